@@ -1,0 +1,73 @@
+import { UserFacingError } from '../errors';
+import { LIMITS } from '../limits';
+import { clamp, getItem } from '../numbers';
+import type { Cue, PieceStructure } from '../schemas/cue';
+import { compilePlayback, getServerMs, MINUTE_MS } from './playback';
+import { findNextBarlineMs } from './schedule';
+import { listWrittenMeasures } from './writtenMeasures';
+
+export function clampTempo(tempoBpm: number): number {
+  return clamp(Math.round(tempoBpm), LIMITS.minTempoBpm, LIMITS.maxTempoBpm);
+}
+
+/** Returns the cue's tempo once all of its steps have taken effect. */
+export function getTargetTempo(cue: Cue): number {
+  return cue.tempoSteps.at(-1)?.tempoBpm ?? cue.tempoBpm;
+}
+
+/** Converts a tempo at `fromMeasure` to the tempo at `toMeasure` that keeps the ratio of the written tempos. */
+export function scaleTempo(
+  piece: PieceStructure & Pick<Cue, 'beatsPerMeasure'>,
+  tempoBpm: number,
+  fromMeasure: number,
+  toMeasure: number,
+): number {
+  const measures = listWrittenMeasures(piece, piece.beatsPerMeasure);
+  const getSpeedAt = (measure: number) => measures.find((written) => written.measure === measure)?.speed ?? 1;
+  return clampTempo((tempoBpm * getSpeedAt(toMeasure)) / getSpeedAt(fromMeasure));
+}
+
+/** Changes the tempo at the first barline at or after `earliestServerMs`, leaving all earlier positions unchanged. */
+export function addTempoStep<Value extends Cue>(
+  cue: Value,
+  tempoBpm: number,
+  earliestServerMs: number,
+): Value {
+  const committedSteps = cue.tempoSteps.filter((step) => step.atServerMs < earliestServerMs);
+  if (committedSteps.length >= LIMITS.tempoStepsPerCue) {
+    throw new UserFacingError(
+      `One run can have ${LIMITS.tempoStepsPerCue} tempo changes at most. Stop and play again.`,
+    );
+  }
+  const atServerMs = findNextBarlineMs(
+    compilePlayback({ ...cue, tempoSteps: committedSteps }),
+    earliestServerMs,
+  );
+  return atServerMs === null ? cue : { ...cue, tempoSteps: [...committedSteps, { atServerMs, tempoBpm }] };
+}
+
+export interface SpeedTrainer {
+  incrementBpm: number;
+  goalBpm: number;
+}
+
+/** Raises the tempo of a looping cue at the start of each pass until it reaches the goal. */
+export function applySpeedTrainer<Value extends Cue>(
+  cue: Value,
+  { incrementBpm, goalBpm }: SpeedTrainer,
+): Value {
+  const playback = compilePlayback({ ...cue, tempoSteps: [] });
+  if (!playback.loop) return cue;
+  const { fromOffset, length } = playback.loop;
+  const passBeats = length * getItem(playback.timeline.measures, cue.startIndex).speed;
+
+  const tempoSteps: Cue['tempoSteps'] = [];
+  let atServerMs = getServerMs(playback, fromOffset + length);
+  let { tempoBpm } = cue;
+  while (tempoBpm < goalBpm) {
+    tempoBpm = Math.min(goalBpm, tempoBpm + incrementBpm);
+    tempoSteps.push({ atServerMs, tempoBpm });
+    atServerMs += (passBeats * MINUTE_MS) / tempoBpm;
+  }
+  return { ...cue, tempoSteps };
+}

@@ -1,0 +1,135 @@
+import { UserFacingError } from '../errors';
+import { LIMITS } from '../limits';
+import { getItem } from '../numbers';
+import { getFirstMeasure, getPrintedNumber } from '../roadmap/numbering';
+import { findLoopRange, findOccurrenceIndex, getOccurrence } from '../roadmap/occurrences';
+import { playedOrder } from '../roadmap/playedOrder';
+import type { Cue, CueSettings, MeasureOccurrence, PieceStructure, Transport } from '../schemas/cue';
+import { compilePlayback, getNextIndex } from './playback';
+import { getPosition } from './position';
+import { getTargetTempo, scaleTempo } from './tempoChanges';
+import { getOpeningTempo } from './writtenMeasures';
+
+type CueStart = MeasureOccurrence & { beat?: number };
+
+/** A piece with no set-up sheet has no known end, so it plays up to the measure limit. */
+export function getPlayableStructure({ roadmap, lastMeasure }: PieceStructure): PieceStructure {
+  return { roadmap, lastMeasure: lastMeasure || LIMITS.measuresPerPiece };
+}
+
+export function getCueSettings({ tempoBpm, beatsPerMeasure, countInBars, loop }: CueSettings): CueSettings {
+  return { tempoBpm, beatsPerMeasure, countInBars, loop };
+}
+
+/** Builds a cue at `start`, or at the start of the loop if `start` is outside it. */
+function createCue(
+  piece: PieceStructure,
+  settings: CueSettings,
+  start: CueStart,
+  startAtServerMs: number,
+): Cue {
+  const { roadmap, lastMeasure } = getPlayableStructure(piece);
+  const order = playedOrder(roadmap, lastMeasure);
+  const requestedIndex = findOccurrenceIndex(order, start);
+  if (requestedIndex === undefined) {
+    throw new UserFacingError(`This piece doesn't play measure ${getPrintedNumber(roadmap, start.measure)}.`);
+  }
+  const range = settings.loop && findLoopRange(order, settings.loop, requestedIndex);
+  if (settings.loop && !range) {
+    const [from, to] = [settings.loop.from, settings.loop.to].map((measure) =>
+      getPrintedNumber(roadmap, measure),
+    );
+    throw new UserFacingError(`The loop can't be played: measure ${to} never follows measure ${from}.`);
+  }
+  const isOutsideLoop = range && (requestedIndex < range.fromIndex || requestedIndex > range.toIndex);
+  const startIndex = isOutsideLoop ? range.fromIndex : requestedIndex;
+  return {
+    ...getCueSettings(settings),
+    roadmap,
+    lastMeasure,
+    startIndex,
+    startMeasure: getItem(order, startIndex),
+    startBeat: isOutsideLoop ? 0 : (start.beat ?? 0),
+    startAtServerMs,
+    tempoSteps: [],
+  };
+}
+
+/** Returns an idle transport at the top of a piece. */
+export function createTransport(piece: PieceStructure, beatsPerMeasure: number): Transport {
+  const settings: CueSettings = {
+    tempoBpm: getOpeningTempo(piece.roadmap),
+    beatsPerMeasure,
+    countInBars: 0,
+    loop: null,
+  };
+  const start = { measure: getFirstMeasure(piece.roadmap), pass: 1 };
+  return { ...createCue(piece, settings, start, 0), state: 'idle', lastStart: null, lastStop: null };
+}
+
+export function seekTransport(
+  transport: Transport,
+  piece: PieceStructure,
+  settings: CueSettings,
+  start: MeasureOccurrence,
+): Transport {
+  const state = transport.state === 'idle' ? 'idle' : 'stopped';
+  return { ...transport, ...createCue(piece, settings, start, 0), state };
+}
+
+export function startTransport(
+  transport: Transport,
+  piece: PieceStructure,
+  settings: CueSettings,
+  start: MeasureOccurrence,
+  startAtServerMs: number,
+): Transport {
+  return {
+    ...transport,
+    ...createCue(piece, settings, start, startAtServerMs),
+    state: 'playing',
+    lastStart: start,
+  };
+}
+
+/** Returns the start of the current measure or, at an open fermata, the beat after the fermata. */
+function getRecueStart(transport: Transport, serverMs: number): CueStart {
+  const playback = compilePlayback(transport);
+  const { order, measures } = playback.timeline;
+  const { phase, index, beat } = getPosition(playback, serverMs);
+  if (phase !== 'openHold') return getOccurrence(order, index);
+  const { beatCount } = getItem(measures, index);
+  const nextIndex = getNextIndex(playback, index);
+  if (beat + 1 >= beatCount && nextIndex !== null) return getOccurrence(order, nextIndex);
+  return { ...getOccurrence(order, index), beat: Math.min(beat + 1, beatCount) };
+}
+
+/** Restarts a playing transport from its position at `serverMs`, after `leadMs`. */
+export function recueTransport(
+  transport: Transport,
+  piece: PieceStructure,
+  settings: CueSettings,
+  serverMs: number,
+  leadMs: number,
+): Transport {
+  if (transport.state !== 'playing') return transport;
+  return {
+    ...transport,
+    ...createCue(piece, settings, getRecueStart(transport, serverMs), serverMs + leadMs),
+  };
+}
+
+/** Stops at the start of the measure that is playing at `serverMs`. */
+export function stopTransport(transport: Transport, serverMs: number): Transport {
+  if (transport.state !== 'playing') return transport;
+  const playback = compilePlayback(transport);
+  const lastStop = getOccurrence(playback.timeline.order, getPosition(playback, serverMs).index);
+  const tempoSteps = transport.tempoSteps.filter((step) => step.atServerMs <= serverMs);
+  const tempoBpm = scaleTempo(
+    transport,
+    getTargetTempo({ ...transport, tempoSteps }),
+    transport.startMeasure,
+    lastStop.measure,
+  );
+  return { ...seekTransport(transport, transport, { ...transport, tempoBpm }, lastStop), lastStop };
+}
