@@ -1,0 +1,55 @@
+// With the worker module imported, pdf.js parses on this thread instead of starting a nested worker.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import {
+  getDocument,
+  VerbosityLevel,
+  type PDFDocumentLoadingTask,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { EmbeddedFileFactory, NoFilterFactory, OffscreenCanvasFactory } from './factories';
+import { MAX_CANVAS_PIXELS } from './rendering';
+
+const BYTES_PER_PIXEL = 4;
+
+function loadDocument(data: ArrayBuffer): PDFDocumentLoadingTask {
+  return getDocument({
+    data,
+    CanvasFactory: OffscreenCanvasFactory,
+    FilterFactory: NoFilterFactory,
+    StandardFontDataFactory: EmbeddedFileFactory,
+    WasmFactory: EmbeddedFileFactory,
+    canvasMaxAreaInBytes: MAX_CANVAS_PIXELS * BYTES_PER_PIXEL,
+    disableFontFace: true,
+    isEvalSupported: false,
+    useSystemFonts: false,
+    useWorkerFetch: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+}
+
+/** Returns a function that runs tasks one at a time, with at most one document open, which bounds memory. */
+export function createDocumentQueue(readFile: (fileUri: string) => Promise<Blob>) {
+  let current: { fileUri: string; loadingTask: PDFDocumentLoadingTask } | undefined;
+  let previousTask: Promise<unknown> = Promise.resolve();
+
+  async function openDocument(fileUri: string): Promise<PDFDocumentProxy> {
+    if (current?.fileUri !== fileUri) {
+      await current?.loadingTask.destroy();
+      current = undefined;
+      const file = await readFile(fileUri);
+      current = { fileUri, loadingTask: loadDocument(await file.arrayBuffer()) };
+    }
+    return current.loadingTask.promise;
+  }
+
+  return function runWithDocument<Result>(
+    fileUri: string,
+    task: (document: PDFDocumentProxy) => Promise<Result>,
+  ): Promise<Result> {
+    const result = previousTask.then(() => openDocument(fileUri)).then(task);
+    previousTask = Promise.allSettled([result]);
+    return result;
+  };
+}

@@ -1,0 +1,37 @@
+import type { Rotation } from '@tactus/core';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import type { RenderedPage, RenderRequest } from '../protocol';
+import { createCanvas, releaseCanvas } from './factories';
+
+/** iOS refuses a larger canvas. */
+export const MAX_CANVAS_PIXELS = 16_777_216;
+
+const JPEG_QUALITY = 0.85;
+
+/** Draws a page `widthPx` wide after rotation, or as wide as the canvas limit allows. The caller releases the canvas. */
+export async function drawPage(page: PDFPageProxy, rotation: Rotation, widthPx: number) {
+  const unscaled = page.getViewport({ scale: 1, rotation: page.rotate + rotation });
+  const maxScale = Math.sqrt(MAX_CANVAS_PIXELS / (unscaled.width * unscaled.height));
+  const viewport = unscaled.clone({ scale: Math.min(widthPx / unscaled.width, maxScale) });
+  const { canvas, context } = createCanvas(
+    Math.max(1, Math.floor(viewport.width)),
+    Math.max(1, Math.floor(viewport.height)),
+  );
+  // pdf.js accepts an OffscreenCanvas, but its types name only HTMLCanvasElement.
+  await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
+  return { canvas, context };
+}
+
+export async function renderPageImage(page: PDFPageProxy, request: RenderRequest): Promise<RenderedPage> {
+  const { canvas, context } = await drawPage(page, request.rotation, request.widthPx);
+  const { width, height } = canvas;
+  if (request.isInverted) {
+    context.globalCompositeOperation = 'difference';
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+  }
+  const image = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  releaseCanvas(canvas);
+  return { width, height, dataUrl: new FileReaderSync().readAsDataURL(image) };
+}
