@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
@@ -33,7 +33,7 @@ function restrictImports(files, { allowed = [], forbidden = [] }) {
 
 const APP_IMPORTS = ['core', 'viewer/protocol', 'viewer/viewer.html'];
 
-module.exports = defineConfig([
+export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/', 'test-results/', 'playwright-report/']),
   expoConfig,
   {

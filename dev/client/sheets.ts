@@ -1,0 +1,78 @@
+import {
+  countMeasures,
+  createLayoutRows,
+  getItem,
+  getLineSettingId,
+  getPageSettingId,
+  SHEET_COLLECTIONS,
+  type CallableResponses,
+  type PageLayout,
+  type UploadOutput,
+} from '@tactus/core';
+import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import type { SheetSource } from '../music/catalog';
+import type { Client } from './users';
+
+export type UploadedSheet = CallableResponses['finalizeUpload']['sheets'][number];
+
+export interface PieceReference {
+  classId: string;
+  pieceId: string;
+}
+
+/** Uploads a file without finalizing it. Returns its staging key. */
+export async function stagePdf(
+  instructor: Client,
+  classId: string,
+  pdf: SheetSource['pdf'],
+): Promise<string> {
+  const body = new Uint8Array(typeof pdf === 'string' ? await readFile(pdf) : pdf);
+  const { stagingKey } = await instructor.call('beginUpload', {
+    requestId: randomUUID(),
+    classId,
+    byteSize: body.length,
+  });
+  const { url } = await instructor.call('signUrl', { storageKey: stagingKey, method: 'PUT' });
+  const response = await fetch(url, { method: 'PUT', headers: { 'Content-Type': 'application/pdf' }, body });
+  if (!response.ok)
+    throw new Error(`PUT ${stagingKey} returned ${response.status}: ${await response.text()}`);
+  return stagingKey;
+}
+
+export async function uploadPdf(
+  instructor: Client,
+  { classId, pieceId }: PieceReference,
+  pdf: SheetSource['pdf'],
+  output: UploadOutput,
+): Promise<UploadedSheet> {
+  const stagingKey = await stagePdf(instructor, classId, pdf);
+  const { sheets } = await instructor.call('finalizeUpload', { stagingKey, pieceId, outputs: [output] });
+  return getItem(sheets, 0);
+}
+
+export async function saveLayout(
+  { firestore }: Client,
+  sheet: Pick<UploadedSheet, 'kind' | 'id'>,
+  pages: PageLayout[],
+  beatsPerMeasure = 4,
+): Promise<void> {
+  const sheetReference = doc(firestore, SHEET_COLLECTIONS[sheet.kind], sheet.id);
+  const layoutVersion = randomUUID();
+  const { pageSettings, lineSettings } = createLayoutRows(pages, sheet.id, layoutVersion);
+  const batch = writeBatch(firestore);
+  for (const row of pageSettings) batch.set(doc(sheetReference, 'pageSettings', getPageSettingId(row)), row);
+  for (const row of lineSettings) batch.set(doc(sheetReference, 'lineSettings', getLineSettingId(row)), row);
+  batch.update(sheetReference, {
+    linesPerPage: Math.max(...pages.map(({ lines }) => lines.length)),
+    beatsPerMeasure,
+    setupComplete: true,
+    layoutVersion,
+    lineCount: lineSettings.length,
+    measureCount: countMeasures(pages),
+    updatedAt: serverTimestamp(),
+  });
+  await batch.commit();
+}

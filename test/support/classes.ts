@@ -1,0 +1,48 @@
+import {
+  createClass,
+  enrollStudent,
+  populatePiece,
+  type CreatedClass,
+  type UploadedPiece,
+} from '../../dev/client/classes';
+import { MORNING_MARCH, type PieceSource } from '../../dev/music/catalog';
+import { createUser, type UserClient } from './users';
+
+export * from '../../dev/client/classes';
+export * from '../../dev/client/sheets';
+export * from '../../dev/music/catalog';
+
+interface EnsembleOptions {
+  name?: string;
+  piece?: PieceSource;
+  /** One student for each entry. A student with `null` has picked no instrument. */
+  instruments?: (string | null)[];
+}
+
+export interface Ensemble extends CreatedClass, UploadedPiece {
+  instructor: UserClient;
+  students: UserClient[];
+}
+
+export async function addStudent(
+  targetClass: CreatedClass & Partial<UploadedPiece>,
+  instrument: string | null = null,
+  displayName = 'Test student',
+): Promise<UserClient> {
+  const student = await createUser(displayName);
+  await enrollStudent(student, targetClass, instrument);
+  return student;
+}
+
+/** Creates an instructor, a class with one set-up piece, and its students. */
+export async function createEnsemble(options: EnsembleOptions = {}): Promise<Ensemble> {
+  const { name, piece = MORNING_MARCH, instruments = [] } = options;
+  const instructor = await createUser('Test instructor');
+  const createdClass = await createClass(instructor, name);
+  const uploadedPiece = await populatePiece(instructor, createdClass, piece);
+  const ensemble: Ensemble = { ...createdClass, ...uploadedPiece, instructor, students: [] };
+  for (const [index, instrument] of instruments.entries()) {
+    ensemble.students.push(await addStudent(ensemble, instrument, `Test student ${index + 1}`));
+  }
+  return ensemble;
+}
