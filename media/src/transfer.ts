@@ -1,0 +1,43 @@
+import type { TransferOptions } from '@tactus/app/src/config/mediaStore';
+import { UserFacingError } from '@tactus/core';
+
+export const STALL_TIMEOUT_MS = 20_000;
+
+/**
+ * Runs a transfer, aborting it when it makes no progress for `STALL_TIMEOUT_MS` or the caller cancels.
+ * @param action names the transfer in error messages.
+ * @returns the HTTP status.
+ */
+export async function runTransfer(
+  action: string,
+  transfer: (options: TransferOptions) => Promise<number>,
+  { onProgress, signal }: TransferOptions = {},
+): Promise<number> {
+  const controller = new AbortController();
+  const abortTransfer = () => controller.abort();
+  let stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  if (signal?.aborted) abortTransfer();
+  signal?.addEventListener('abort', abortTransfer);
+
+  function handleProgress(fraction: number): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+    onProgress?.(fraction);
+  }
+
+  try {
+    return await transfer({ onProgress: handleProgress, signal: controller.signal });
+  } catch (cause) {
+    if (signal?.aborted) throw new UserFacingError(`The ${action} was cancelled.`, { cause });
+    if (cause instanceof Error && cause.name === 'QuotaExceededError') {
+      throw new UserFacingError('This device is out of space. Remove some parts on the Practice tab.', {
+        cause,
+      });
+    }
+    const outcome = controller.signal.aborted ? 'stalled' : 'failed';
+    throw new UserFacingError(`The ${action} ${outcome}. Check your connection and try again.`, { cause });
+  } finally {
+    clearTimeout(stallTimer);
+    signal?.removeEventListener('abort', abortTransfer);
+  }
+}
