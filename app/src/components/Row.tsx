@@ -1,0 +1,10 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+/** Lays its children out side by side and wraps them when they do not fit. */
+export function Row({ style, ...viewProps }: ViewProps) {
+  return <View {...viewProps} style={[styles.row, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,34 @@
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { createStyles, RADIUS, usePalette } from '../theme';
+import { FieldFrame } from './FieldFrame';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, style, ...inputProps }: TextFieldProps) {
+  const styles = useStyles();
+  return (
+    <FieldFrame label={label} error={error}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={usePalette().muted}
+        {...inputProps}
+        style={[styles.input, style]}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.field,
+    fontSize: 16,
+    color: palette.text,
+  },
+}));

@@ -1,0 +1,103 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+
+import { AccountScreen } from '../screens/AccountScreen';
+import { AddMusicScreen } from '../screens/AddMusicScreen';
+import { ClassDetailScreen } from '../screens/ClassDetailScreen';
+import { ClassSettingsScreen } from '../screens/ClassSettingsScreen';
+import { ClassesScreen } from '../screens/ClassesScreen';
+import { CreateClassScreen } from '../screens/CreateClassScreen';
+import { JoinClassScreen } from '../screens/JoinClassScreen';
+import { LiveConsoleScreen } from '../screens/LiveConsoleScreen';
+import { LiveReaderScreen } from '../screens/LiveReaderScreen';
+import { PartSetupScreen } from '../screens/PartSetupScreen';
+import { PickInstrumentScreen } from '../screens/PickInstrumentScreen';
+import { PracticeScreen } from '../screens/PracticeScreen';
+import { PracticeReaderScreen } from '../screens/PracticeReaderScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { RoadmapScreen } from '../screens/RoadmapScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useIsDark } from '../theme';
+import { LINKING_CONFIG, type RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  return (
+    <NavigationContainer
+      theme={useIsDark() ? DarkTheme : DefaultTheme}
+      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Tactus` : 'Tactus') }}
+      // A link opened while signed out stays unhandled until the signed-in navigator mounts.
+      linking={{ enabled: isSignedIn, prefixes: [createURL('/')], config: LINKING_CONFIG }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen
+              name="Classes"
+              component={ClassesScreen}
+              options={{ title: 'Classes', animation: 'none' }}
+            />
+            <Stack.Screen
+              name="Practice"
+              component={PracticeScreen}
+              options={{ title: 'Practice', animation: 'none' }}
+            />
+            <Stack.Screen
+              name="Account"
+              component={AccountScreen}
+              options={{ title: 'Account', animation: 'none' }}
+            />
+            <Stack.Screen
+              name="CreateClass"
+              component={CreateClassScreen}
+              options={{ title: 'Create Class' }}
+            />
+            <Stack.Screen name="JoinClass" component={JoinClassScreen} options={{ title: 'Join Class' }} />
+            <Stack.Screen name="ClassDetail" component={ClassDetailScreen} options={{ title: 'Class' }} />
+            <Stack.Screen
+              name="ClassSettings"
+              component={ClassSettingsScreen}
+              options={{ title: 'Class settings' }}
+            />
+            <Stack.Screen
+              name="PickInstrument"
+              component={PickInstrumentScreen}
+              options={{ title: 'Pick Instrument' }}
+            />
+            <Stack.Screen name="AddMusic" component={AddMusicScreen} options={{ title: 'Add music' }} />
+            <Stack.Screen
+              name="PartSetup"
+              component={PartSetupScreen}
+              options={{ title: 'Part Setup', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="Roadmap"
+              component={RoadmapScreen}
+              options={{ title: 'Roadmap', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="LiveConsole"
+              component={LiveConsoleScreen}
+              options={{ title: 'Live Console', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="LiveReader"
+              component={LiveReaderScreen}
+              options={{ title: 'Live', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="PracticeReader"
+              component={PracticeReaderScreen}
+              options={{ title: 'Practice', gestureEnabled: false }}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'What Tactus stores' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

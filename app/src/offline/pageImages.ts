@@ -1,0 +1,74 @@
+import { UserFacingError, type Rotation } from '@tactus/core';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+
+import type { MediaStore } from '../config/mediaStore';
+import { useServices } from '../config/services';
+import { deviceFiles } from '../platform/deviceFiles';
+import { viewer } from '../viewer/viewerClient';
+
+const WIDTHS_PX = { thumbnail: 200, full: 1800 } as const;
+
+export interface PageImageRequest {
+  storageKey: string;
+  pageIndex: number;
+  rotation: Rotation;
+  size: keyof typeof WIDTHS_PX;
+  isInverted: boolean;
+}
+
+/** Renders wait here and not in the viewer, so that one that is no longer needed can be skipped. */
+const runRender = pLimit(1);
+
+export function getImageDirectory(storageKey: string): string {
+  return `pages/${storageKey}`;
+}
+
+export function getImageQueryKey(storageKey: string) {
+  return ['pageImage', storageKey];
+}
+
+/** Returns the URI of a PDF on the device, downloading it if needed. */
+export async function getLocalPdf(mediaStore: MediaStore, storageKey: string): Promise<string> {
+  const fileUri = await mediaStore.getLocal(storageKey);
+  if (!fileUri)
+    throw new UserFacingError('This part is unavailable. The instructor needs to upload it again.');
+  return fileUri;
+}
+
+async function loadPageImage(
+  mediaStore: MediaStore,
+  request: PageImageRequest,
+  isNeeded: () => boolean,
+): Promise<string | null> {
+  const { storageKey, pageIndex, rotation, size, isInverted } = request;
+  const widthPx = WIDTHS_PX[size];
+  const path = `${getImageDirectory(storageKey)}/${pageIndex}-${rotation}-${widthPx}${isInverted ? '-dark' : ''}.jpg`;
+  const storedUri = await deviceFiles.getUri(path);
+  if (storedUri) return storedUri;
+
+  const fileUri = await getLocalPdf(mediaStore, storageKey);
+  return runRender(async () => {
+    if (isNeeded() && !(await deviceFiles.getUri(path))) {
+      const { dataUrl } = await viewer.renderPage({ fileUri, pageIndex, rotation, widthPx, isInverted });
+      await deviceFiles.writeDataUrl(path, dataUrl);
+    }
+    return deviceFiles.getUri(path);
+  });
+}
+
+export function createPageImageQuery(mediaStore: MediaStore, request: PageImageRequest) {
+  return queryOptions({
+    queryKey: [...getImageQueryKey(request.storageKey), request],
+    queryFn: ({ signal }) => loadPageImage(mediaStore, request, () => !signal.aborted),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+}
+
+/** Its data is the URI of the page's picture, which is drawn once and then kept on the device. */
+export function usePageImage(request: PageImageRequest) {
+  return useQuery(createPageImageQuery(useServices().mediaStore, request));
+}
