@@ -4,14 +4,6 @@ import { once } from 'node:events';
 import { ROOT_DIRECTORY } from './paths';
 import { SetupError } from './setupError';
 
-/** Keeps Expo, the Firebase CLI and Google's client libraries off the network. */
-export const OFFLINE_ENVIRONMENT = {
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
-  METADATA_SERVER_DETECTION: 'none',
-  NO_UPDATE_NOTIFIER: '1',
-};
-
 export async function buildWorkspace(workspace: 'functions' | 'viewer'): Promise<void> {
   await execa('npm', ['run', 'build', '--workspace', workspace], { cwd: ROOT_DIRECTORY });
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import { connect } from 'node:net';
+import { connect, type AddressInfo } from 'node:net';
 
 import { SetupError } from './setupError';
 
@@ -10,15 +10,23 @@ export interface Service {
   stop(): Promise<void>;
 }
 
+export interface HttpService extends Service {
+  url: string;
+}
+
 export interface ListenAddress {
   host: string;
   port: number;
 }
 
-export async function startHttpServer(address: ListenAddress, listener: RequestListener): Promise<Service> {
+export async function startHttpServer(
+  address: ListenAddress,
+  listener: RequestListener,
+): Promise<HttpService> {
   const server = createServer(listener).listen(address);
   await once(server, 'listening');
   return {
+    url: `http://${address.host}:${(server.address() as AddressInfo).port}`,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

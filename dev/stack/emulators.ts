@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { startBackgroundProcess } from '../backgroundProcess';
-import { OFFLINE_ENVIRONMENT } from '../commands';
 import { isResponseOk, startServices, type Service } from '../servers';
 import { SetupError } from '../setupError';
 import { getServiceUrl, PROJECT_ID, type StackConfig } from './config';
@@ -64,7 +63,8 @@ export async function startEmulators(stack: StackConfig, signal?: AbortSignal): 
         ],
         cwd: stack.projectDirectory,
         env: {
-          ...OFFLINE_ENVIRONMENT,
+          METADATA_SERVER_DETECTION: 'none',
+          NO_UPDATE_NOTIFIER: '1',
           FUNCTIONS_DISCOVERY_TIMEOUT: '60',
           TMPDIR: cliDirectory,
           XDG_CONFIG_HOME: cliDirectory,
