@@ -1,4 +1,7 @@
 export { startServerClock, type ClockDevice, type ServerClock } from './clock/serverClock';
+export * from './detection/consensus';
+export * from './detection/detectedPage';
+export * from './detection/reconciliation';
 export * from './errors';
 export * from './instruments';
 export * from './joinCode';

@@ -1,4 +1,4 @@
-import type { Rotation } from '@tactus/core';
+import type { DetectedPage, Rotation } from '@tactus/core';
 
 export interface PageSize {
   width: number;
@@ -17,6 +17,11 @@ export interface RenderRequest extends PageRequest {
   isInverted: boolean;
 }
 
+export interface DetectionRequest extends PageRequest {
+  /** The rotation that the instructor chose, or null to find it. */
+  rotation: Rotation | null;
+}
+
 export interface RenderedPage extends PageSize {
   /** A JPEG `data:` URL. */
   dataUrl: string;
@@ -30,6 +35,8 @@ export interface DocumentMethods {
   /** Returns the size of each page as the PDF displays it, in points. */
   measurePages(fileUri: string): Promise<PageSize[]>;
   renderPage(request: RenderRequest): Promise<RenderedPage>;
+  /** Finds the page's lines, bars and multi-bar rests. `reconcileDetection` turns the results into a layout. */
+  detectPage(request: DetectionRequest): Promise<DetectedPage>;
 }
 
 export interface ScheduledClick {

@@ -2,6 +2,7 @@ import { createBirpc } from 'birpc';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { DocumentMethods, PageRequest } from '../protocol';
+import { detectPdfPage } from './detection';
 import { createDocumentQueue } from './documents';
 import { renderPageImage } from './rendering';
 
@@ -38,6 +39,8 @@ function createDocumentMethods(readFile: PageMethods['readFile']): DocumentMetho
       }),
 
     renderPage: (request) => runWithPage(request, (page) => renderPageImage(page, request)),
+
+    detectPage: (request) => runWithPage(request, (page) => detectPdfPage(page, request.rotation)),
   };
 }
 

@@ -1,0 +1,22 @@
+import type { Rotation, StaffLine } from '../schemas/layout';
+
+/** One interpretation of a line's bars. */
+export type BarReading = Pick<
+  StaffLine,
+  'measures' | 'barlines' | 'measuresPerBar' | 'repeatStarts' | 'repeatEnds'
+>;
+
+/** A line as read from its own page; `doubtful` reflects only that evidence. */
+export interface DetectedLine extends StaffLine {
+  /** The measure number printed at the start of the line, if one was read. */
+  printedNumber: number | null;
+  /** Less likely readings, each differing in one barline or one multi-bar rest, most likely first. */
+  alternatives: BarReading[];
+  /** Printed bars that the engraver may not have numbered, such as the upbeat after a double barline. */
+  upbeatCount: number;
+}
+
+export interface DetectedPage {
+  rotation: Rotation;
+  lines: DetectedLine[];
+}

@@ -1,0 +1,99 @@
+import { createBitmap, getInk, MAX_INK, type Bitmap } from './bitmap';
+
+export type RgbaImage = Pick<ImageData, 'width' | 'height' | 'data'>;
+
+const CHANNEL_COUNT = 4;
+const GREEN_CHANNEL = 1;
+const BLOCK_SIZE_PX = 24;
+const SAMPLE_STEP_PX = 3;
+
+/** Darker "paper" is the scanner's lid or a solid illustration. */
+const MIN_PAPER_BRIGHTNESS = 48;
+
+/** The share of a page of music that is certain to be solid print. */
+const SOLID_SHARE = 0.002;
+const MAX_CONTRAST_GAIN = 2.5;
+
+/** Returns the mean of the block's samples that are at least `minimum`. */
+function getBlockMean(image: RgbaImage, column: number, row: number, minimum: number): number {
+  const right = Math.min(image.width, (column + 1) * BLOCK_SIZE_PX);
+  const bottom = Math.min(image.height, (row + 1) * BLOCK_SIZE_PX);
+  const { data, width } = image;
+  let total = 0;
+  let sampleCount = 0;
+  for (let y = row * BLOCK_SIZE_PX; y < bottom; y += SAMPLE_STEP_PX) {
+    for (let x = column * BLOCK_SIZE_PX; x < right; x += SAMPLE_STEP_PX) {
+      const brightness = data[(y * width + x) * CHANNEL_COUNT + GREEN_CHANNEL] ?? 0;
+      if (brightness < minimum) continue;
+      total += brightness;
+      sampleCount++;
+    }
+  }
+  return total / sampleCount;
+}
+
+function filterNeighbours(blocks: Bitmap, select: (first: number, second: number) => number): Bitmap {
+  const { width, height } = blocks;
+  const data = blocks.data.map((value, index) => {
+    const column = index % width;
+    const row = Math.floor(index / width);
+    let selected = value;
+    for (let y = Math.max(0, row - 1); y < Math.min(height, row + 2); y++) {
+      for (let x = Math.max(0, column - 1); x < Math.min(width, column + 2); x++) {
+        selected = select(selected, getInk(blocks, x, y));
+      }
+    }
+    return selected;
+  });
+  return { width, height, data };
+}
+
+/** Returns the paper's brightness in each block. A morphological closing fills blocks that print covers. */
+function estimatePaper(image: RgbaImage): Bitmap {
+  const paper = createBitmap(Math.ceil(image.width / BLOCK_SIZE_PX), Math.ceil(image.height / BLOCK_SIZE_PX));
+  for (let row = 0; row < paper.height; row++) {
+    for (let column = 0; column < paper.width; column++) {
+      const mean = getBlockMean(image, column, row, 0);
+      paper.data[row * paper.width + column] = getBlockMean(image, column, row, mean);
+    }
+  }
+  return filterNeighbours(filterNeighbours(paper, Math.max), Math.min);
+}
+
+/** Scales faded print up to `MAX_INK`. Mutates `ink`. */
+function stretchContrast({ data }: Bitmap): void {
+  const step = SAMPLE_STEP_PX ** 2;
+  const histogram = new Uint32Array(MAX_INK + 1);
+  for (let index = 0; index < data.length; index += step) {
+    const level = data[index] ?? 0;
+    histogram[level] = (histogram[level] ?? 0) + step;
+  }
+  let solidLevel = MAX_INK;
+  let darkerCount = histogram[solidLevel] ?? 0;
+  while (darkerCount < data.length * SOLID_SHARE) darkerCount += histogram[--solidLevel] ?? 0;
+  if (solidLevel === MAX_INK) return;
+
+  const gain = Math.min(MAX_CONTRAST_GAIN, MAX_INK / solidLevel);
+  const levels = Uint8ClampedArray.from(histogram, (_, level) => level * gain);
+  for (let index = 0; index < data.length; index++) data[index] = levels[data[index] ?? 0] ?? 0;
+}
+
+/** Converts a drawn page to ink density, dividing out shadows and the colour of the paper. */
+export function extractInk({ width, height, data }: RgbaImage): Bitmap {
+  const paper = estimatePaper({ width, height, data });
+  const ink = createBitmap(width, height);
+  const output = ink.data;
+  for (let y = 0; y < height; y++) {
+    for (let column = 0; column < paper.width; column++) {
+      const brightness = Math.max(MIN_PAPER_BRIGHTNESS, getInk(paper, column, Math.floor(y / BLOCK_SIZE_PX)));
+      const scale = MAX_INK / brightness;
+      const end = y * width + Math.min(width, (column + 1) * BLOCK_SIZE_PX);
+      for (let index = y * width + column * BLOCK_SIZE_PX; index < end; index++) {
+        const darkness = brightness - (data[index * CHANNEL_COUNT + GREEN_CHANNEL] ?? 0);
+        if (darkness > 0) output[index] = darkness * scale;
+      }
+    }
+  }
+  stretchContrast(ink);
+  return ink;
+}

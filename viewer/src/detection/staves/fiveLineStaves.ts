@@ -1,0 +1,93 @@
+import { getItem, getMedian, sum } from '@tactus/core';
+
+import type { Bitmap } from '../image/bitmap';
+import { findStaffExtent } from './extent';
+import { findPeaks, sampleProfile, type RidgeProfile } from './profiles';
+import { FIVE_LINE_OFFSETS, getCentreY, getPathY, type Staff } from './staff';
+import { MIN_LINE_STRENGTH, trackPath, type Seed } from './tracking';
+
+const MIN_SPACE_PX = 4.5;
+const MAX_SPACE_PX = 60;
+
+/** How far a line may be from its evenly spaced position, in staff spaces. */
+const SPACING_TOLERANCE = 0.14;
+const MIN_SEED_COUNT = 3;
+
+/** Bounds the work on a page of hatching or noise. */
+const MAX_TRACK_COUNT = 400;
+
+interface StaffSeed extends Seed {
+  space: number;
+}
+
+interface Track {
+  path: number[];
+  spaces: number[];
+}
+
+/** Finds each set of five evenly spaced lines in one band. */
+function findSeeds(profile: RidgeProfile, band: number): StaffSeed[] {
+  const peaks = findPeaks(profile, MIN_LINE_STRENGTH);
+  const seeds: StaffSeed[] = [];
+  peaks.forEach((top, index) => {
+    // A slur or a beam can add up to two peaks between the lines.
+    const nearby = peaks.slice(index, index + FIVE_LINE_OFFSETS.length + 2);
+    for (const bottom of nearby.slice(FIVE_LINE_OFFSETS.length - 1)) {
+      const space = (bottom - top) / (FIVE_LINE_OFFSETS.length - 1);
+      const y = (top + bottom) / 2;
+      if (space < MIN_SPACE_PX || space > MAX_SPACE_PX) continue;
+      const hasLine = (offset: number) =>
+        nearby.some((peak) => Math.abs((peak - y) / space - offset) <= SPACING_TOLERANCE);
+      if (FIVE_LINE_OFFSETS.every(hasLine)) seeds.push({ band, y, space });
+    }
+  });
+  return seeds;
+}
+
+function isOnTrack({ path, spaces }: Track, seed: StaffSeed): boolean {
+  const outerLineError =
+    Math.abs(getItem(path, seed.band) - seed.y) + 2 * Math.abs(getItem(spaces, 0) - seed.space);
+  return outerLineError < 2 * SPACING_TOLERANCE * seed.space;
+}
+
+function trackSeeds(profiles: RidgeProfile[]): Track[] {
+  const tracks: Track[] = [];
+  const getStrength = ({ band, y, space }: StaffSeed) =>
+    Math.min(
+      ...FIVE_LINE_OFFSETS.map((offset) => sampleProfile(getItem(profiles, band), y + offset * space)),
+    );
+  const seeds = profiles.flatMap(findSeeds).map((seed) => ({ ...seed, strength: getStrength(seed) }));
+  for (const seed of seeds.sort((first, second) => second.strength - first.strength)) {
+    const track = tracks.find((candidate) => isOnTrack(candidate, seed));
+    if (track) track.spaces.push(seed.space);
+    else if (tracks.length < MAX_TRACK_COUNT) {
+      const lineOffsets = FIVE_LINE_OFFSETS.map((offset) => offset * seed.space);
+      tracks.push({ path: trackPath(profiles, seed, lineOffsets), spaces: [seed.space] });
+    }
+  }
+  return tracks.filter((track) => track.spaces.length >= MIN_SEED_COUNT);
+}
+
+/** Scores a track by its weakest line, so that four lines and a row of ledger lines lose to the real five. */
+function scoreTrack(profiles: RidgeProfile[], { path, spaces }: Track) {
+  const space = getMedian(spaces);
+  const lineStrengths = FIVE_LINE_OFFSETS.map((offset) =>
+    sum(profiles.map((profile, band) => sampleProfile(profile, getItem(path, band) + offset * space))),
+  );
+  return { path, space, score: Math.min(...lineStrengths) };
+}
+
+export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
+  const candidates = trackSeeds(profiles).map((track) => scoreTrack(profiles, track));
+  const staves: Staff[] = [];
+  for (const { path, space } of candidates.sort((first, second) => second.score - first.score)) {
+    const isOverlapping = staves.some(
+      (staff) =>
+        Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff)) <
+        2.5 * (space + staff.space),
+    );
+    const extent = isOverlapping ? null : findStaffExtent(page, path, space);
+    if (extent) staves.push({ lineCount: 5, space, path, left: extent.start, right: extent.end });
+  }
+  return staves;
+}

@@ -1,0 +1,96 @@
+import { getItem, getMedian } from '@tactus/core';
+
+import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
+import { findBest, findRuns, getLength, getShare, type Run } from '../series';
+import { hasLineInk } from './extent';
+import { findPeaks, type RidgeProfile } from './profiles';
+import { getPathY, PATH_STEP_PX, type Staff } from './staff';
+import { MIN_LINE_STRENGTH, trackPath, type Seed } from './tracking';
+
+const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
+const MAX_DROPOUT_PX = 12;
+const MIN_BARLINE_REACH_PX = 6;
+const MAX_BARLINE_REACH_PX = 60;
+const MIN_LINE_COVERAGE = 0.9;
+
+/** The share of a staff's columns that show nothing but the line. */
+const MIN_BARE_SHARE = 0.25;
+
+/** The least distance from the middle line of another staff, in its staff spaces. */
+const MIN_STAFF_DISTANCE = 4.5;
+
+/** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
+const MAX_SPACE_SHARE = 0.0105;
+
+/** Returns how many pixels of ink continue vertically from the line. */
+function measureReach(page: Bitmap, x: number, y: number, direction: number): number {
+  let reach = 0;
+  while (reach <= MAX_BARLINE_REACH_PX && getInk(page, x, y + direction * (reach + 1)) >= FAINT_INK) reach++;
+  return reach;
+}
+
+/**
+ * Returns how far barlines reach to each side of a line, or null if it has none. Only a staff is crossed by
+ * strokes that are centred on it; brackets, frames and underlines have strokes on one side.
+ */
+function measureBarlineReach(page: Bitmap, path: number[], extent: Run): number | null {
+  const getReaches = (x: number) =>
+    [-1, 1].map((direction) => measureReach(page, x, Math.round(getPathY(path, x)), direction));
+  const isCrossed = (x: number) => {
+    const shorter = Math.min(...getReaches(x));
+    const longer = Math.max(...getReaches(x));
+    return (
+      shorter >= MIN_BARLINE_REACH_PX && longer <= MAX_BARLINE_REACH_PX && longer - shorter <= 1 + longer / 5
+    );
+  };
+  const isBare = (x: number) => Math.max(...getReaches(x)) < MIN_BARLINE_REACH_PX / 2 + 1;
+  if (getShare(extent, isBare) < MIN_BARE_SHARE) return null;
+
+  const crossings = findRuns(extent, isCrossed);
+  const last = crossings.at(-1);
+  if (!last || crossings.length < 2) return null;
+  const reach = getMedian(
+    crossings.map((run) => Math.min(...getReaches(Math.floor((run.start + run.end) / 2)))),
+  );
+  return extent.end - last.end < MIN_STAFF_DISTANCE * reach ? reach : null;
+}
+
+function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined): Staff | null {
+  const isOnLine = (x: number) => hasLineInk(page, x, getPathY(path, x));
+  const extent = findBest(findRuns({ start: 0, end: page.width }, isOnLine, MAX_DROPOUT_PX), getLength);
+  if (!extent || getShare(extent, isOnLine) < MIN_LINE_COVERAGE) return null;
+  const reach = measureBarlineReach(page, path, extent);
+  if (reach === null) return null;
+  const space = reach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? reach / 2 : reach;
+  return { lineCount: 1, space: knownSpace ?? space, path, left: extent.start, right: extent.end };
+}
+
+function startsLongLine(page: Bitmap, { band, y }: Seed): boolean {
+  const start = band * PATH_STEP_PX;
+  return getShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y)) >= 0.97;
+}
+
+/** Finds percussion staves in the space that `fiveLineStaves` leave free. */
+export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLineStaves: Staff[]): Staff[] {
+  const staves = [...fiveLineStaves];
+  const visitedPaths: number[][] = [];
+  const seeds = profiles.flatMap((profile, band) =>
+    findPeaks(profile, 2 * MIN_LINE_STRENGTH).map((y) => ({ band, y })),
+  );
+  for (const seed of seeds) {
+    const getDistance = (path: number[]) => Math.abs(getItem(path, seed.band) - seed.y);
+    if (staves.some(({ path, space }) => getDistance(path) < MIN_STAFF_DISTANCE * space)) continue;
+    if (visitedPaths.some((path) => getDistance(path) < 2) || !startsLongLine(page, seed)) continue;
+    const path = trackPath(profiles, seed, [0]);
+    visitedPaths.push(path);
+    // Beams and rests pull the path of a single line aside, so the deskewed line is taken as level.
+    const y = getMedian(path.slice(seed.band));
+    const staff = traceStaff(
+      page,
+      path.map(() => y),
+      fiveLineStaves[0]?.space,
+    );
+    if (staff) staves.push(staff);
+  }
+  return staves.slice(fiveLineStaves.length);
+}

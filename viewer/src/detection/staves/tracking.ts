@@ -1,0 +1,39 @@
+import { getItem, getMedian } from '@tactus/core';
+
+import { findBest } from '../series';
+import { sampleProfile, type RidgeProfile } from './profiles';
+
+/** The ridge strength below which a row holds no line. */
+export const MIN_LINE_STRENGTH = 20;
+
+const STEP_OFFSETS_PX = [0, -0.5, 0.5, -1, 1];
+const SMOOTHING_RADIUS_BANDS = 2;
+
+/** A position at which a staff was seen. */
+export interface Seed {
+  band: number;
+  y: number;
+}
+
+/** Returns the y near `y` at which the lines fit `profile` best, or `y` itself where most lines are hidden. */
+function fitLines(profile: RidgeProfile, y: number, lineOffsets: number[]): number {
+  const getStrengths = (shift: number) =>
+    lineOffsets.map((offset) => sampleProfile(profile, y + shift + offset));
+  // Square roots keep one strong ridge, such as a beam, from outweighing the other lines.
+  const getFit = (shift: number) => getStrengths(shift).reduce((total, value) => total + Math.sqrt(value), 0);
+  const shift = findBest(STEP_OFFSETS_PX, getFit) ?? 0;
+  return getMedian(getStrengths(shift)) >= MIN_LINE_STRENGTH ? y + shift : y;
+}
+
+/** Follows parallel lines, `lineOffsets` pixels from `seed`, to both edges of the page. Returns y by band. */
+export function trackPath(profiles: RidgeProfile[], seed: Seed, lineOffsets: number[]): number[] {
+  const path = profiles.map(() => seed.y);
+  for (const direction of [-1, 1]) {
+    for (let band = seed.band + direction; band >= 0 && band < profiles.length; band += direction) {
+      path[band] = fitLines(getItem(profiles, band), getItem(path, band - direction), lineOffsets);
+    }
+  }
+  return path.map((_, band) =>
+    getMedian(path.slice(Math.max(0, band - SMOOTHING_RADIUS_BANDS), band + SMOOTHING_RADIUS_BANDS + 1)),
+  );
+}

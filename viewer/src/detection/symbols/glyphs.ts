@@ -1,0 +1,30 @@
+import { getInk, SOLID_INK } from '../image/bitmap';
+import { findBest, findRuns, getLength, getShare, type Run } from '../series';
+import { getRow, getRows, SPACE, type Strip } from './strip';
+
+/** A run of strip columns that hold a symbol. `top` and `bottom` are staff spaces below the middle line. */
+export interface Glyph extends Run {
+  top: number;
+  bottom: number;
+}
+
+const GLYPH_INK = SOLID_INK * 0.7;
+const MIN_COLUMN_INK_PX = 2;
+const MIN_SIZE_PX = SPACE / 4;
+
+/** Splits `columns` into the symbols on the staff, from the left. */
+export function findGlyphs({ symbols }: Strip, columns: Run): Glyph[] {
+  const staffRows = getRows(-2.7, 2.7);
+  const hasSymbol = (x: number) =>
+    getShare(staffRows, (y) => getInk(symbols, x, y) >= GLYPH_INK) * getLength(staffRows) >=
+    MIN_COLUMN_INK_PX;
+  return findRuns(columns, hasSymbol, 1).flatMap((run) => {
+    const hasInk = (y: number) => getShare(run, (x) => getInk(symbols, x, y) >= GLYPH_INK) > 0;
+    const rows = findBest(
+      findRuns({ start: 0, end: symbols.height }, hasInk, SPACE / 2),
+      ({ start, end }) => Math.min(end, staffRows.end) - Math.max(start, staffRows.start),
+    );
+    if (!rows || Math.min(getLength(run), getLength(rows)) < MIN_SIZE_PX) return [];
+    return [{ ...run, top: (rows.start - getRow(0)) / SPACE, bottom: (rows.end - getRow(0)) / SPACE }];
+  });
+}
