@@ -24,14 +24,17 @@ export interface ClockDevice {
 export interface ServerClock {
   /** Estimated server time, or null until five pings have succeeded. */
   serverNow(): number | null;
-  /** Discards all measurements and starts again. */
-  restart(): void;
+  /** Estimated server time minus local time. After a restart, the previous value until there is a new one. */
+  getOffsetMs(): number | null;
+  /** Discards all measurements and starts again. `localStepMs` is a known jump of the local clock. */
+  restart(localStepMs?: number): void;
   stop(): void;
 }
 
 export function startServerClock(device: ClockDevice): ServerClock {
   let bounds: OffsetBound[] = [];
   let estimate: ClockEstimate | null = null;
+  let previousOffsetMs: number | null = null;
   let pingCount = 0;
   /** Cancels the pending delay, or abandons the ping in flight. */
   let cancelPending = () => {};
@@ -83,13 +86,20 @@ export function startServerClock(device: ClockDevice): ServerClock {
     device.ping().then(settlePing, () => settlePing(null));
   }
 
+  function getOffsetMs(): number | null {
+    return estimate ? estimate.offsetMs + estimate.drift * (device.now() - estimate.atMs) : previousOffsetMs;
+  }
+
   sendPing();
   return {
+    getOffsetMs,
     serverNow() {
       const localMs = device.now();
       return estimate && localMs + estimate.offsetMs + estimate.drift * (localMs - estimate.atMs);
     },
-    restart() {
+    restart(localStepMs = 0) {
+      const offsetMs = getOffsetMs();
+      previousOffsetMs = offsetMs === null ? null : offsetMs - localStepMs;
       cancelPending();
       bounds = [];
       estimate = null;

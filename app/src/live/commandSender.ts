@@ -1,0 +1,77 @@
+import { UserFacingError, type CallableRequest, type LiveSession } from '@tactus/core';
+
+import { ConnectionError } from '../data/errors';
+
+/** The server refuses a command after this time, so one that was reported as failed cannot apply later. */
+export const COMMAND_LIFETIME_MS = 8000;
+export const DOUBLE_TAP_MS = 400;
+const ATTEMPT_TIMEOUT_MS = 4000;
+const RETRY_DELAY_MS = 300;
+
+type CommandName = 'sessionPlay' | 'sessionSeek' | 'sessionStepTempo' | 'sessionSelectPiece' | 'sessionStop';
+
+export interface CommandEnvelope {
+  sessionId: string;
+  sequence: number;
+  deadlineServerMs: number | null;
+}
+
+export type Command = {
+  [Name in CommandName]: { name: Name; fields: Omit<CallableRequest<Name>, keyof CommandEnvelope> };
+}[CommandName];
+
+export interface CommandChannel {
+  call(command: Command, envelope: CommandEnvelope, timeoutMs: number): Promise<LiveSession>;
+  getServerTime(timeoutMs: number): Promise<number>;
+  isOnline(): boolean;
+}
+
+/** The response does not say whether a command was applied, so this checks for its effect. */
+function hasTakenEffect(command: Command, session: LiveSession): boolean {
+  switch (command.name) {
+    case 'sessionPlay':
+      return session.state === 'playing' && session.tempoBpm === command.fields.tempoBpm;
+    case 'sessionSelectPiece':
+      return session.pieceId === command.fields.pieceId;
+    case 'sessionSeek':
+    case 'sessionStop':
+      return session.state !== 'playing';
+    case 'sessionStepTempo':
+      return session.state === 'playing';
+  }
+}
+
+/** Creates the function that numbers, sends and retries one console's commands. */
+export function createCommandSender(channel: CommandChannel) {
+  let lastSequence = 0;
+
+  async function sendCommand(command: Command, session: LiveSession): Promise<void> {
+    const sequence = Math.max(lastSequence, session.sequence) + 1;
+    lastSequence = sequence;
+    const isStop = command.name === 'sessionStop';
+    const deadlineServerMs = isStop
+      ? null
+      : (await channel.getServerTime(ATTEMPT_TIMEOUT_MS)) + COMMAND_LIFETIME_MS;
+    const result = await callWithRetry(command, { sessionId: session.id, sequence, deadlineServerMs });
+    if (sequence !== lastSequence || hasTakenEffect(command, result)) return;
+    if (isStop) return sendCommand(command, result);
+    throw new UserFacingError('The session changed just before that. Try again.');
+  }
+
+  async function callWithRetry(command: Command, envelope: CommandEnvelope): Promise<LiveSession> {
+    const deadlineMs = performance.now() + COMMAND_LIFETIME_MS;
+    let timeoutMs = ATTEMPT_TIMEOUT_MS;
+    for (;;) {
+      try {
+        return await channel.call(command, envelope, timeoutMs);
+      } catch (error) {
+        if (!(error instanceof ConnectionError) || !channel.isOnline()) throw error;
+        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+        timeoutMs = Math.min(ATTEMPT_TIMEOUT_MS, deadlineMs - performance.now());
+        if (timeoutMs <= 0 || envelope.sequence !== lastSequence) throw error;
+      }
+    }
+  }
+
+  return sendCommand;
+}

@@ -1,0 +1,57 @@
+import { getInstrumentKey, type Membership, type Presence } from '@tactus/core';
+
+import { ECHO_TIMEOUT_MS, HEARTBEAT_INTERVAL_MS } from './connectionMonitor';
+
+/** Allows for one late heartbeat and the reconnection that follows it. */
+export const PRESENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 2 * ECHO_TIMEOUT_MS;
+
+/** A student with several devices has the first of these statuses that any of the devices has. */
+const DEVICE_STATUSES = ['ready', 'syncing', 'downloading', 'noPart', 'lost'] as const;
+
+export type RosterStatus = (typeof DEVICE_STATUSES)[number] | 'notJoined';
+
+export interface RosterEntry {
+  userId: string;
+  displayName: string;
+  status: RosterStatus;
+}
+
+export interface RosterSection {
+  instrument: string | null;
+  entries: RosterEntry[];
+}
+
+export interface Roster {
+  /** Students' devices that are not lost. */
+  joinedDeviceCount: number;
+  /** Sorted by instrument, with the students who have none last. */
+  sections: RosterSection[];
+}
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
+function compareSections(left: RosterSection, right: RosterSection): number {
+  if (left.instrument === null) return 1;
+  if (right.instrument === null) return -1;
+  return nameCollator.compare(left.instrument, right.instrument);
+}
+
+export function buildRoster(members: Membership[], devices: Presence[], serverMs: number): Roster {
+  const students = members.filter(({ role }) => role === 'student');
+  const sections = new Map<string | null, RosterSection>();
+  let joinedDeviceCount = 0;
+
+  for (const { userId, displayName, instrument } of students) {
+    const statuses = devices
+      .filter((device) => device.userId === userId)
+      .map((device) => (serverMs - device.heartbeatAt > PRESENCE_TIMEOUT_MS ? 'lost' : device.readiness));
+    joinedDeviceCount += statuses.filter((status) => status !== 'lost').length;
+
+    const status = DEVICE_STATUSES.find((candidate) => statuses.includes(candidate)) ?? 'notJoined';
+    const sectionKey = instrument && getInstrumentKey(instrument);
+    const section = sections.get(sectionKey) ?? { instrument, entries: [] };
+    section.entries.push({ userId, displayName, status });
+    sections.set(sectionKey, section);
+  }
+  return { joinedDeviceCount, sections: [...sections.values()].sort(compareSections) };
+}

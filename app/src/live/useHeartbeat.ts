@@ -1,0 +1,46 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useServices } from '../config/services';
+import { useOwnPresence, type Readiness } from '../data/presence';
+import { reconnectFirestore } from '../data/reconnection';
+import { probeServer } from '../data/serverTime';
+import { startConnectionMonitor, type ConnectionMonitor } from './connectionMonitor';
+import { subscribeToInterruptions } from './interruptions';
+import { useLiveStore } from './liveStore';
+
+/** Reports `readiness` to the session, keeps the connection alive and writes `isReconnecting` to the store. */
+export function useHeartbeat(sessionId: string, readiness: Readiness): void {
+  const { firestore, functions } = useServices();
+  const presence = useOwnPresence(sessionId);
+  const monitorRef = useRef<ConnectionMonitor>(null);
+  const writePresence = useEffectEvent(() => presence.write(readiness));
+
+  useEffect(() => {
+    const monitor = startConnectionMonitor({
+      sendHeartbeat: () => writePresence(),
+      probe: () => probeServer(functions),
+      reconnect: () => void reconnectFirestore(firestore),
+      onChange: (isReconnecting) => useLiveStore.setState({ isReconnecting }),
+    });
+    monitorRef.current = monitor;
+    if (!onlineManager.isOnline()) monitor.startRecovery();
+    const subscriptions = [
+      presence.subscribe({ onEcho: monitor.recordEcho, onStale: monitor.expectEcho }),
+      onlineManager.subscribe(monitor.startRecovery),
+      subscribeToInterruptions(({ cause }) => {
+        // `useFirestoreReconnection` handles a return to the foreground.
+        if (cause !== 'foreground') void reconnectFirestore(firestore);
+        monitor.sendHeartbeat();
+      }),
+    ];
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      monitor.stop();
+      presence.remove();
+      useLiveStore.setState({ isReconnecting: false });
+    };
+  }, [firestore, functions, presence]);
+
+  useEffect(() => monitorRef.current?.sendHeartbeat(), [presence, readiness]);
+}
