@@ -1,0 +1,18 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+import pMap from 'p-map';
+
+import { purgeDeletedClasses } from './classDeletion';
+import { purgeDetachedFiles } from './files/detachedFiles';
+import { FILE_JOB_OPTIONS } from './files/fileServer';
+import { endIdleSessions } from './sessions';
+import { deleteExpiredUploads } from './uploads';
+
+const CLEANUP_TASKS = [purgeDeletedClasses, purgeDetachedFiles, deleteExpiredUploads, endIdleSessions];
+
+/** Finishes interrupted deletions, and clears abandoned uploads and sessions. */
+export const cleanUpExpiredData = onSchedule(
+  { ...FILE_JOB_OPTIONS, schedule: 'every 60 minutes' },
+  async () => {
+    await pMap(CLEANUP_TASKS, (runTask) => runTask(), { concurrency: 1, stopOnError: false });
+  },
+);

@@ -1,0 +1,73 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+import { v5 as createNameBasedUuid } from 'uuid';
+import type * as z from 'zod';
+
+import { firestore } from './firebase';
+
+export const collections = {
+  users: firestore.collection('users'),
+  classes: firestore.collection('classes'),
+  memberships: firestore.collection('memberships'),
+  pieces: firestore.collection('pieces'),
+  parts: firestore.collection('parts'),
+  scoreFiles: firestore.collection('scoreFiles'),
+  liveSessions: firestore.collection('liveSessions'),
+  markings: firestore.collection('markings'),
+
+  // No client can read or write these.
+  joinCodes: firestore.collection('joinCodes'),
+  joinAttempts: firestore.collection('joinAttempts'),
+  emailCodes: firestore.collection('emailCodes'),
+  revocations: firestore.collection('revocations'),
+  uploads: firestore.collection('uploads'),
+  detachedFiles: firestore.collection('detachedFiles'),
+  deletedClasses: firestore.collection('deletedClasses'),
+};
+
+/** Twice the SDK's default, because a whole class joins at the same moment. */
+const MAX_TRANSACTION_ATTEMPTS = 10;
+
+export function runTransaction<Result>(update: (transaction: Transaction) => Promise<Result>) {
+  return firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+}
+
+/** Runs `read` on a consistent snapshot, without locks. */
+export function runReadOnlyTransaction<Result>(read: (transaction: Transaction) => Promise<Result>) {
+  return firestore.runTransaction(read, { readOnly: true });
+}
+
+/** Returns null if the document does not exist. */
+export function parseDocument<Value>(schema: z.ZodType<Value>, snapshot: DocumentSnapshot): Value | null {
+  return snapshot.exists ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+}
+
+export function parseDocuments<Value>(schema: z.ZodType<Value>, snapshot: QuerySnapshot): Value[] {
+  return snapshot.docs.map((document) => schema.parse({ ...document.data(), id: document.id }));
+}
+
+export async function countDocuments(transaction: Transaction, query: Query): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
+}
+
+/** Returns the same UUID for each retry of a request, without letting the caller choose a document ID. */
+export function deriveDocumentId(parentId: string, requestId: string): string {
+  return createNameBasedUuid(parentId, requestId);
+}
+
+export async function listReferences(query: Query): Promise<DocumentReference[]> {
+  return (await query.select().get()).docs.map((document) => document.ref);
+}
+
+/** Deletes the documents that match `query`, but not their subcollections. */
+export async function deleteDocuments(query: Query): Promise<void> {
+  const references = await listReferences(query);
+  const writer = firestore.bulkWriter();
+  // `close` never rejects, so each write's own promise is awaited too.
+  await Promise.all([...references.map((reference) => writer.delete(reference)), writer.close()]);
+}
