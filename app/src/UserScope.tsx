@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { LoadingState } from './components/StateView';
-import { useAuthState, UserIdContext } from './data/currentUser';
+import { useAuthState, UserEmailContext, UserIdContext } from './data/currentUser';
 import { QueryProvider } from './data/QueryProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { switchDeviceUser } from './offline/deviceData';
@@ -10,7 +10,8 @@ import { SavedSheetSync } from './offline/SavedSheetSync';
 
 /** Mounts the screens anew for each user, so that no state outlives a sign-out. */
 export function UserScope() {
-  const userId = useAuthState();
+  const account = useAuthState();
+  const userId = account && account.userId;
   const { showBoundary } = useErrorBoundary();
   const [loadedUserId, setLoadedUserId] = useState<string | null>();
 
@@ -21,10 +22,12 @@ export function UserScope() {
   if (userId === undefined || userId !== loadedUserId) return <LoadingState />;
   return (
     <UserIdContext key={userId} value={userId}>
-      <QueryProvider userId={userId}>
-        {userId !== null && <SavedSheetSync />}
-        <RootNavigator isSignedIn={userId !== null} />
-      </QueryProvider>
+      <UserEmailContext value={account?.email ?? ''}>
+        <QueryProvider userId={userId}>
+          {userId !== null && <SavedSheetSync />}
+          <RootNavigator isSignedIn={userId !== null} />
+        </QueryProvider>
+      </UserEmailContext>
     </UserIdContext>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles, RADIUS, usePalette } from '../theme';
@@ -6,9 +7,11 @@ import { FieldFrame } from './FieldFrame';
 export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
+  /** A control inside the outline, after the text. */
+  accessory?: ReactNode;
 }
 
-export function TextField({ label, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, accessory, style, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   return (
     <FieldFrame label={label} error={error}>
@@ -18,6 +21,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         {...inputProps}
         style={[styles.input, style]}
       />
+      {accessory}
     </FieldFrame>
   );
 }

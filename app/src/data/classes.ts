@@ -1,8 +1,9 @@
-import { classSchema } from '@tactus/core';
+import { classSchema, type ClassRecord } from '@tactus/core';
 import { useQuery } from '@tanstack/react-query';
-import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
+import { collection, doc, query, updateDoc, where, type Firestore } from 'firebase/firestore';
 
 import { useServices } from '../config/services';
+import { runOnline } from './connection';
 import { createDocumentQuery } from './liveQueries';
 import { getClassKey } from './queryKeys';
 
@@ -17,4 +18,12 @@ export function createClassQuery(firestore: Firestore, classId: string) {
 
 export function useClass(classId: string) {
   return useQuery(createClassQuery(useServices().firestore, classId));
+}
+
+export function updateClass(
+  firestore: Firestore,
+  classId: string,
+  changes: Partial<Pick<ClassRecord, 'name' | 'archived'>>,
+): Promise<void> {
+  return runOnline(() => updateDoc(doc(firestore, 'classes', classId), changes));
 }

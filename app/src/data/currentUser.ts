@@ -2,8 +2,10 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { createContext, use, useEffect, useState } from 'react';
 
 import { useServices } from '../config/services';
+import { readDeviceAccount, writeDeviceAccount, type Account } from '../offline/deviceAccount';
 
 export const UserIdContext = createContext<string | null>(null);
+export const UserEmailContext = createContext('');
 
 /** Returns the signed-in user's ID. Only for screens behind sign-in. */
 export function useUserId(): string {
@@ -12,10 +14,29 @@ export function useUserId(): string {
   return userId;
 }
 
-/** Follows the sign-in state: undefined until the stored sign-in has been read, then a user ID or null. */
-export function useAuthState(): string | null | undefined {
+export function useUserEmail(): string {
+  return use(UserEmailContext);
+}
+
+/**
+ * Follows the sign-in state: undefined until it is known, then an account or null.
+ *
+ * The Auth SDK reloads a stored user over the network before it reports them, which takes 30 to 60 s on a
+ * stalled connection. Until it reports, the result is the device's last account.
+ */
+export function useAuthState(): Account | null | undefined {
   const { auth } = useServices();
-  const [userId, setUserId] = useState<string | null>();
-  useEffect(() => onAuthStateChanged(auth, (user) => setUserId(user?.uid ?? null)), [auth]);
-  return userId;
+  const [storedAccount, setStoredAccount] = useState<Account>();
+  const [reportedAccount, setReportedAccount] = useState<Account | null>();
+
+  useEffect(() => {
+    void readDeviceAccount().then((account) => setStoredAccount(account ?? undefined));
+    return onAuthStateChanged(auth, (user) => {
+      const account = user && { userId: user.uid, email: user.email ?? '' };
+      setReportedAccount(account);
+      void writeDeviceAccount(account);
+    });
+  }, [auth]);
+
+  return reportedAccount === undefined ? storedAccount : reportedAccount;
 }

@@ -7,26 +7,26 @@ import {
   type SheetKind,
 } from '@tactus/core';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { doc, type Firestore } from 'firebase/firestore';
+import { doc, serverTimestamp, updateDoc, type Firestore } from 'firebase/firestore';
 
 import { useServices } from '../config/services';
 import { selectByClass } from './classes';
+import { runOnline } from './connection';
 import { createCollectionQuery } from './liveQueries';
 import { getClassKey } from './queryKeys';
+import { compareNames } from './sorting';
 
 export const SCORE_NAME = 'Full score';
 
 /** A part or a full score. A score's `instrument` is `SCORE_NAME`. */
 export type Sheet = Part & { kind: SheetKind };
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
 function listSheets(scores: ScoreFile[], parts: Part[]): Sheet[] {
   return [
     ...scores.map((score): Sheet => ({ ...score, kind: 'score', instrument: SCORE_NAME })),
     ...parts
       .map((part): Sheet => ({ ...part, kind: 'part' }))
-      .sort((left, right) => nameCollator.compare(left.instrument, right.instrument)),
+      .sort((left, right) => compareNames(left.instrument, right.instrument)),
   ];
 }
 
@@ -59,4 +59,9 @@ export function useSheets(classId: string) {
 
 export function getSheetReference(firestore: Firestore, sheet: Pick<Sheet, 'kind' | 'id'>) {
   return doc(firestore, SHEET_COLLECTIONS[sheet.kind], sheet.id);
+}
+
+export function renamePart(firestore: Firestore, partId: string, instrument: string): Promise<void> {
+  const reference = getSheetReference(firestore, { kind: 'part', id: partId });
+  return runOnline(() => updateDoc(reference, { instrument, updatedAt: serverTimestamp() }));
 }

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
+import { AccountGate } from '../account/AccountGate';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AddMusicScreen } from '../screens/AddMusicScreen';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
@@ -29,9 +30,18 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       theme={useIsDark() ? DarkTheme : DefaultTheme}
       documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Tactus` : 'Tactus') }}
       // A link opened while signed out stays unhandled until the signed-in navigator mounts.
-      linking={{ enabled: isSignedIn, prefixes: [createURL('/')], config: LINKING_CONFIG }}
+      // Unlike the default, `getLinkingURL` also returns a link that arrived after the launch.
+      linking={{
+        enabled: isSignedIn,
+        prefixes: [createURL('/')],
+        config: LINKING_CONFIG,
+        getInitialURL: getLinkingURL,
+      }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={isSignedIn ? ({ children }) => <AccountGate>{children}</AccountGate> : undefined}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen
