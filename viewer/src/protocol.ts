@@ -27,6 +27,19 @@ export interface RenderedPage extends PageSize {
   dataUrl: string;
 }
 
+/** A run of a page's text layer, in points from the top left of the displayed page. */
+export interface TextItem {
+  text: string;
+  left: number;
+  baseline: number;
+  width: number;
+  fontSize: number;
+}
+
+export interface PageText extends PageSize {
+  items: TextItem[];
+}
+
 export type DocumentDescription = { pageCount: number } | { refusal: 'password' | 'unreadable' };
 
 /** Methods that run in the viewer's worker. */
@@ -35,6 +48,7 @@ export interface DocumentMethods {
   /** Returns the size of each page as the PDF displays it, in points. */
   measurePages(fileUri: string): Promise<PageSize[]>;
   renderPage(request: RenderRequest): Promise<RenderedPage>;
+  readPageText(request: PageRequest): Promise<PageText>;
   /** Finds the page's lines, bars and multi-bar rests. `reconcileDetection` turns the results into a layout. */
   detectPage(request: DetectionRequest): Promise<DetectedPage>;
 }

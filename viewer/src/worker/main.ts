@@ -4,6 +4,7 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { DocumentMethods, PageRequest } from '../protocol';
 import { detectPdfPage } from './detection';
 import { createDocumentQueue } from './documents';
+import { readPageText } from './pageText';
 import { renderPageImage } from './rendering';
 
 export interface PageMethods {
@@ -39,6 +40,8 @@ function createDocumentMethods(readFile: PageMethods['readFile']): DocumentMetho
       }),
 
     renderPage: (request) => runWithPage(request, (page) => renderPageImage(page, request)),
+
+    readPageText: (request) => runWithPage(request, readPageText),
 
     detectPage: (request) => runWithPage(request, (page) => detectPdfPage(page, request.rotation)),
   };
