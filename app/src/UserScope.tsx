@@ -4,6 +4,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { LoadingState } from './components/StateView';
 import { useAuthState, UserEmailContext, UserIdContext } from './data/currentUser';
 import { QueryProvider } from './data/QueryProvider';
+import { useFirestoreReconnection } from './data/reconnection';
 import { RootNavigator } from './navigation/RootNavigator';
 import { switchDeviceUser } from './offline/deviceData';
 import { SavedSheetSync } from './offline/SavedSheetSync';
@@ -14,6 +15,7 @@ export function UserScope() {
   const userId = account && account.userId;
   const { showBoundary } = useErrorBoundary();
   const [loadedUserId, setLoadedUserId] = useState<string | null>();
+  useFirestoreReconnection();
 
   useEffect(() => {
     if (userId !== undefined) switchDeviceUser(userId).then(() => setLoadedUserId(userId), showBoundary);

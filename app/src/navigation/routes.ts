@@ -13,7 +13,7 @@ export type RouteParams = {
   ClassSettings: { classId: string };
   PickInstrument: { classId: string; pieceId?: string };
   AddMusic: { classId: string; pieceId: string; kind: 'part' | 'score'; replacesPartId?: string };
-  PartSetup: { classId: string; sheetId: string };
+  PartSetup: { classId: string; sheetId: string; mode?: 'review' };
   Roadmap: { classId: string; pieceId: string };
   LiveConsole: { classId: string };
   LiveReader: { classId: string };

@@ -1,0 +1,72 @@
+import type { ClassRecord } from '@tactus/core';
+import { useMutation } from '@tanstack/react-query';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { ErrorNotice } from '../components/Notice';
+import { captureSvg, shareImage } from '../platform/shareImage';
+import { RADIUS } from '../theme';
+import { CARD_SIZE, InvitationCard, JoinQrCode } from './InvitationCard';
+
+interface InvitationDialogProps {
+  classRecord: ClassRecord;
+  onClose: () => void;
+}
+
+export function ShareDialog({ classRecord, onClose }: InvitationDialogProps) {
+  const cardRef = useRef<Svg>(null);
+  const sharing = useMutation({
+    async mutationFn() {
+      if (!cardRef.current) return;
+      const pngBase64 = await captureSvg(cardRef.current, CARD_SIZE);
+      await shareImage({ pngBase64, fileName: 'tactus-invitation.png', title: `Join ${classRecord.name}` });
+    },
+  });
+  return (
+    <Dialog title="Invite students" onClose={onClose}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Invitation to ${classRecord.name} with the code ${classRecord.joinCode}`}
+        style={styles.card}
+      >
+        <InvitationCard ref={cardRef} classRecord={classRecord} />
+      </View>
+      <ErrorNotice error={sharing.error} />
+      <Button label="Share invitation" icon={Share2} isBusy={sharing.isPending} onPress={sharing.mutate} />
+    </Dialog>
+  );
+}
+
+export function QrDialog({ classRecord: { joinCode }, onClose }: InvitationDialogProps) {
+  return (
+    <Dialog title="Scan to join" onClose={onClose}>
+      <View accessible role="img" aria-label={`QR code for ${joinCode}`} style={styles.qrCode}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
+          <JoinQrCode joinCode={joinCode} size={100} />
+        </Svg>
+      </View>
+      <AppText variant="number" isCentered style={styles.joinCode}>
+        {joinCode}
+      </AppText>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '100%',
+    maxWidth: 320,
+    alignSelf: 'center',
+    aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
+  qrCode: { width: '100%', aspectRatio: 1 },
+  joinCode: { letterSpacing: 6 },
+});

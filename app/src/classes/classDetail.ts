@@ -1,0 +1,12 @@
+import type { LiveSession, Piece } from '@tactus/core';
+
+import type { ClassMusic } from '../data/classMusic';
+
+export interface ClassDetailProps {
+  music: ClassMusic;
+  /** The selected piece. */
+  piece: Piece;
+  /** Null when no session is open or the device is offline, and undefined while loading. */
+  session: LiveSession | null | undefined;
+  onSelectPiece: (pieceId: string) => void;
+}
