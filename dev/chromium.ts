@@ -1,3 +1,4 @@
+import { chromium, type Browser } from '@playwright/test';
 import which from 'which';
 
 import { SetupError } from './setupError';
@@ -24,4 +25,8 @@ export function getChromiumLaunchOptions(): { executablePath: string; args: stri
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
   };
+}
+
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch(getChromiumLaunchOptions());
 }

@@ -1,6 +1,4 @@
-import { chromium } from '@playwright/test';
-
-import { getChromiumLaunchOptions } from './chromium';
+import { launchBrowser } from './chromium';
 import { runScript } from './commands';
 import { resolveFromRoot } from './paths';
 
@@ -45,7 +43,7 @@ function drawIcon({ markScale, cornerRadius }: IconSpec): string {
 }
 
 runScript(async () => {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const browser = await launchBrowser();
   for (const icon of ICONS) {
     const page = await browser.newPage({ viewport: { width: icon.pixelSize, height: icon.pixelSize } });
     await page.setContent(drawIcon(icon));

@@ -70,10 +70,10 @@ export async function assertPortsFree(ports: Record<string, number>): Promise<vo
   }
 }
 
-/** Returns whether a request succeeds. A refused connection counts as a failure. */
-export function isResponseOk(url: string, request?: RequestInit): Promise<boolean> {
+/** Returns a request's HTTP status, or null if the connection fails. */
+export function fetchStatus(url: string, request?: RequestInit): Promise<number | null> {
   return fetch(url, request).then(
-    (response) => response.ok,
-    () => false,
+    (response) => response.status,
+    () => null,
   );
 }

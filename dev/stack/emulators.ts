@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { startBackgroundProcess } from '../backgroundProcess';
-import { isResponseOk, startServices, type Service } from '../servers';
+import { fetchStatus, startServices, type Service } from '../servers';
 import { SetupError } from '../setupError';
 import { getServiceUrl, PROJECT_ID, type StackConfig } from './config';
 
@@ -12,12 +12,18 @@ export function getEmulatorLogPath(stack: StackConfig): string {
 }
 
 /** The CLI reports that it is ready even when the functions failed to load, so this calls one. */
-export function areEmulatorsReady(stack: StackConfig): Promise<boolean> {
-  return isResponseOk(`${getServiceUrl(stack, 'functions')}/${PROJECT_ID}/us-central1/timeSync`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data: {} }),
-  }).then((isCallable) => isCallable && isResponseOk(getServiceUrl(stack, 'auth')));
+async function areEmulatorsReady(stack: StackConfig): Promise<boolean> {
+  if ((await fetchStatus(getServiceUrl(stack, 'auth'))) !== 200) return false;
+  const status = await fetchStatus(
+    `${getServiceUrl(stack, 'functions')}/${PROJECT_ID}/us-central1/timeSync`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ data: {} }),
+    },
+  );
+  // A loaded function refuses this signed-out call; a missing one is a 404.
+  return status === 401;
 }
 
 /** Writes a CLI configuration with no login and a fresh message of the day, so that it fetches nothing. */

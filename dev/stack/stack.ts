@@ -4,10 +4,10 @@ import which from 'which';
 
 import { buildWorkspace } from '../commands';
 import { startFileHost } from '../fileHost/server';
-import { assertPortsFree, startServices, type Service } from '../servers';
+import { assertPortsFree, isPortInUse, startServices, type Service } from '../servers';
 import { SetupError } from '../setupError';
 import { FILE_HOST_CREDENTIALS, type StackConfig } from './config';
-import { areEmulatorsReady, startEmulators } from './emulators';
+import { startEmulators } from './emulators';
 import { watchFunctionsBuild, writeFirebaseProject } from './firebaseProject';
 import { printMail, startMailCatcher } from './mailCatcher';
 import { startPasswordResetPrinter } from './passwordResets';
@@ -50,5 +50,5 @@ export async function startStack(stack: StackConfig, options: StackOptions = {})
 
 /** Starts the stack unless it is running. Stopping the result leaves a reused stack running. */
 export async function ensureStack(stack: StackConfig, options?: StackOptions): Promise<Service> {
-  return (await areEmulatorsReady(stack)) ? { stop: async () => {} } : startStack(stack, options);
+  return (await isPortInUse(stack.ports.inbox)) ? { stop: async () => {} } : startStack(stack, options);
 }

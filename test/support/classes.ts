@@ -14,6 +14,7 @@ export * from '../../dev/music/catalog';
 
 interface EnsembleOptions {
   name?: string;
+  /** Each sheet takes about a second to upload, so the default is Morning March with only the parts in use. */
   piece?: PieceSource;
   /** One student for each entry. A student with `null` has picked no instrument. */
   instruments?: (string | null)[];
@@ -22,6 +23,12 @@ interface EnsembleOptions {
 export interface Ensemble extends CreatedClass, UploadedPiece {
   instructor: UserClient;
   students: UserClient[];
+}
+
+/** Returns `piece` with only the parts for `instruments`, and no score. */
+export function selectParts(piece: PieceSource, instruments: (string | null)[]): PieceSource {
+  const parts = Object.entries(piece.parts).filter(([instrument]) => instruments.includes(instrument));
+  return { ...piece, parts: Object.fromEntries(parts), score: undefined };
 }
 
 export async function addStudent(
@@ -36,7 +43,7 @@ export async function addStudent(
 
 /** Creates an instructor, a class with one set-up piece, and its students. */
 export async function createEnsemble(options: EnsembleOptions = {}): Promise<Ensemble> {
-  const { name, piece = MORNING_MARCH, instruments = [] } = options;
+  const { name, instruments = [], piece = selectParts(MORNING_MARCH, ['Flute', ...instruments]) } = options;
   const instructor = await createUser('Test instructor');
   const createdClass = await createClass(instructor, name);
   const uploadedPiece = await populatePiece(instructor, createdClass, piece);

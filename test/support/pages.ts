@@ -45,3 +45,8 @@ export async function openAppPage(
   if (user) await signIn(page, user);
   return page;
 }
+
+/** Waits until the service worker has cached the app and controls `page`. */
+export async function waitForServiceWorker(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}

@@ -15,7 +15,7 @@ import {
 } from '../../dev/servers';
 import { getAppEnvironment, TEST_PORT_OFFSET, TEST_STACK } from '../../dev/stack/config';
 import { ensureStack } from '../../dev/stack/stack';
-import { SKIPS_EXPORT, WEB_DIRECTORY, WEB_PORT } from './settings';
+import { EXTERNAL_APP_URL, SKIPS_EXPORT, WEB_DIRECTORY, WEB_PORT } from './settings';
 
 async function exportDevEntry(): Promise<void> {
   await buildWorkspace('viewer');
@@ -39,6 +39,7 @@ export function serveSinglePageApp(directory: string, port: number): Promise<Htt
 
 /** Starts or reuses the test stack, and serves an optimised web build of the dev entry at `APP_URL`. */
 export async function startTestApp(): Promise<Service> {
+  if (EXTERNAL_APP_URL) return ensureStack(TEST_STACK);
   await assertPortsFree({ web: WEB_PORT });
   if (!SKIPS_EXPORT) await exportDevEntry();
   return startServices([() => ensureStack(TEST_STACK), () => serveSinglePageApp(WEB_DIRECTORY, WEB_PORT)]);
