@@ -1,0 +1,77 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import type { LineEntry } from '../draft/lineList';
+import type { LayoutEditor } from './useLayoutEditor';
+
+/** The page's width in the enlarged line at each zoom level, in points. */
+export const ZOOM_PAGE_WIDTHS = [560, 900, 1400, 2200];
+
+interface LineToolbarProps {
+  editor: LayoutEditor;
+  entry: LineEntry;
+  zoomLevel: number;
+  onZoom: (zoomLevel: number) => void;
+}
+
+function describeMeasures({ line, firstMeasure }: LineEntry): string {
+  return line.measures === 1
+    ? `Measure ${firstMeasure}`
+    : `Measures ${firstMeasure}–${firstMeasure + line.measures - 1}`;
+}
+
+export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarProps) {
+  const { lineEntries, setSelection } = editor;
+  const entryIndex = lineEntries.indexOf(entry);
+  const previousEntry = lineEntries[entryIndex - 1];
+  const nextEntry = lineEntries[entryIndex + 1];
+  return (
+    <View style={styles.toolbar}>
+      <View aria-live="polite" style={styles.title}>
+        <AppText role="heading" variant="heading">
+          Line {entry.lineNumber}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {describeMeasures(entry)}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          label="Zoom out"
+          icon={ZoomOut}
+          isDisabled={zoomLevel === 0}
+          onPress={() => onZoom(zoomLevel - 1)}
+        />
+        <IconButton
+          label="Zoom in"
+          icon={ZoomIn}
+          isDisabled={zoomLevel === ZOOM_PAGE_WIDTHS.length - 1}
+          onPress={() => onZoom(zoomLevel + 1)}
+        />
+        <IconButton
+          label="Previous line"
+          icon={ChevronUp}
+          isDisabled={!previousEntry}
+          onPress={() => setSelection(previousEntry ?? entry)}
+        />
+        <IconButton
+          label="Next line"
+          icon={ChevronDown}
+          isDisabled={!nextEntry}
+          onPress={() => setSelection(nextEntry ?? entry)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row' },
+});

@@ -1,0 +1,89 @@
+import { getItem } from '@tactus/core';
+import { View } from 'react-native';
+
+import { formatCount } from '../../components/format';
+import { PendingState } from '../../components/StateView';
+import { Touchable } from '../../components/Touchable';
+import { getAspectRatio } from '../../offline/savedSheets';
+import { createStyles, RADIUS } from '../../theme';
+import { getSkewAngle } from '../draft/lineGeometry';
+import type { LineEntry } from '../draft/lineList';
+import { DraftPageImage, useDraftPageImage } from './DraftPageImage';
+import { getBandFrame, LineBand } from './LineBand';
+import { SelectedLineBand } from './SelectedLineBand';
+import type { LayoutEditor } from './useLayoutEditor';
+import { useMeasuredSize, type Size } from './useMeasuredSize';
+
+/** A line's touch area extends this page-height fraction above and below its band. */
+const TOUCH_PADDING = 0.02;
+
+function LineButton({ entry, pageSize, onPress }: { entry: LineEntry; pageSize: Size; onPress: () => void }) {
+  const { line, lineNumber } = entry;
+  const frame = getBandFrame(line, pageSize);
+  const padding = TOUCH_PADDING * pageSize.height;
+  return (
+    <Touchable
+      aria-label={`Line ${lineNumber}, ${formatCount(line.measures, 'measure')}${line.doubtful ? ', to check' : ''}`}
+      onPress={onPress}
+      style={{
+        ...frame,
+        position: 'absolute',
+        top: frame.top - padding,
+        height: frame.height + 2 * padding,
+        paddingVertical: padding,
+        transform: [{ rotate: `${getSkewAngle(line, pageSize.width / pageSize.height)}rad` }],
+      }}
+    >
+      <LineBand line={line} pageWidth={pageSize.width} />
+    </Touchable>
+  );
+}
+
+/** The selected page with its lines drawn over it, as large as its width and `maxHeight` allow. */
+export function PageCanvas({ editor, maxHeight }: { editor: LayoutEditor; maxHeight: number }) {
+  const styles = useStyles();
+  const [area, handleLayout] = useMeasuredSize();
+  const { draft, storageKey, pageIndex, selectedEntry } = editor;
+  const { rotation } = getItem(draft.pages, pageIndex);
+  const imageRequest = { storageKey, pageIndex, rotation, size: 'full' } as const;
+  const image = useDraftPageImage(imageRequest);
+  const aspectRatio = getAspectRatio(getItem(draft.pageSizes, pageIndex), rotation);
+  const width = Math.min(area.width, maxHeight * aspectRatio);
+  const pageSize = { width, height: width / aspectRatio };
+
+  return (
+    <View onLayout={handleLayout} style={styles.area}>
+      {image.isError && <PendingState queries={[image]} />}
+      {!image.isError && width > 0 && (
+        <View role="group" aria-label={`Lines of page ${pageIndex + 1}`} style={[styles.page, pageSize]}>
+          <DraftPageImage {...imageRequest} />
+          {editor.pageEntries.map((entry) => (
+            <LineButton
+              key={entry.lineId}
+              entry={entry}
+              pageSize={pageSize}
+              onPress={() => editor.setSelection(entry)}
+            />
+          ))}
+          {selectedEntry && (
+            <SelectedLineBand
+              line={selectedEntry.line}
+              pageSize={pageSize}
+              onEdit={editor.editSelectedLine}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  area: { alignItems: 'center' },
+  page: {
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    backgroundColor: palette.paper,
+    boxShadow: `0 0 0 1px ${palette.border}`,
+  },
+}));

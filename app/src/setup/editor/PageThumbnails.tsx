@@ -1,0 +1,109 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { createStyles, SIZE } from '../../theme';
+import { getOrientation, type DraftPage } from '../draft/draft';
+import { rotatePage } from '../draft/pageEdits';
+import { DoubtMarker } from './DoubtMarker';
+import { DraftPageImage } from './DraftPageImage';
+import type { LayoutEditor } from './useLayoutEditor';
+import type { Size } from './useMeasuredSize';
+
+const IMAGE_SIZES = { portrait: { width: 48, height: 64 }, landscape: { width: 64, height: 48 } };
+const ITEM_GAP = 10;
+
+interface ThumbnailProps {
+  editor: LayoutEditor;
+  page: DraftPage;
+  pageIndex: number;
+  size: Size;
+}
+
+function Thumbnail({ editor, page, pageIndex, size }: ThumbnailProps) {
+  const styles = useStyles();
+  const pageNumber = pageIndex + 1;
+  const isSelected = pageIndex === editor.pageIndex;
+  const hasDoubtfulLine = page.lines.some((line) => line.doubtful);
+  const selection = { pageIndex, lineId: null };
+  const details = [page.rotation !== 0 && `rotated ${page.rotation}°`, hasDoubtfulLine && 'to check'];
+  return (
+    <View style={styles.item}>
+      <Touchable
+        aria-label={[`Show page ${pageNumber}`, ...details].filter(Boolean).join(', ')}
+        onPress={() => editor.setSelection(selection)}
+        style={[styles.frame, size, isSelected && styles.selected]}
+      >
+        <DraftPageImage
+          storageKey={editor.storageKey}
+          pageIndex={pageIndex}
+          rotation={page.rotation}
+          size="thumbnail"
+        />
+        {hasDoubtfulLine && <DoubtMarker />}
+      </Touchable>
+      <Touchable
+        aria-label={`Rotate page ${pageNumber}`}
+        onPress={() => editor.editDraft((draft) => rotatePage(draft, pageIndex), selection)}
+        style={styles.rotateButton}
+      >
+        <AppText variant="badge" color={isSelected ? 'link' : 'muted'} maxFontSizeMultiplier={1.3}>
+          {pageNumber}
+        </AppText>
+        <Icon glyph={RotateCw} color="link" size={18} />
+      </Touchable>
+    </View>
+  );
+}
+
+export function PageThumbnails({ editor, isHorizontal }: { editor: LayoutEditor; isHorizontal: boolean }) {
+  const styles = useStyles();
+  const listRef = useRef<FlatList<DraftPage>>(null);
+  const { draft, pageIndex } = editor;
+  const size = IMAGE_SIZES[getOrientation(draft)];
+  const itemLength = isHorizontal ? size.width + SIZE.target : size.height + ITEM_GAP;
+
+  useEffect(() => {
+    listRef.current?.scrollToIndex({ index: Math.max(0, pageIndex - 1) });
+  }, [pageIndex]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal={isHorizontal}
+      data={draft.pages}
+      renderItem={({ item, index }) => (
+        <Thumbnail editor={editor} page={item} pageIndex={index} size={size} />
+      )}
+      getItemLayout={(_, index) => ({ index, length: itemLength, offset: itemLength * index })}
+      initialNumToRender={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+    />
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  list: { flexGrow: 0, flexShrink: 0 },
+  item: { flexDirection: 'row', marginBottom: ITEM_GAP },
+  frame: {
+    alignItems: 'flex-end',
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: palette.inactive,
+    overflow: 'hidden',
+    backgroundColor: palette.paper,
+  },
+  selected: { borderWidth: 3, borderColor: palette.link },
+  rotateButton: {
+    width: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingRight: 12,
+  },
+}));

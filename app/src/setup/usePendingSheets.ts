@@ -1,0 +1,31 @@
+import { useQueries } from '@tanstack/react-query';
+
+import { useServices } from '../config/services';
+import { createLayoutQuery } from '../data/layouts';
+import type { Sheet } from '../data/sheets';
+import { findReviewReason } from './measureTotals';
+
+export interface SheetReview {
+  sheet: Sheet;
+  reason: string;
+}
+
+/** Divides a piece's unconfirmed layouts into those that need a review and those that do not. */
+export function usePendingSheets(pieceSheets: Sheet[]) {
+  const { firestore } = useServices();
+  const pendingSheets = pieceSheets.filter((sheet) => !sheet.setupComplete && sheet.layoutVersion !== null);
+  const layouts = useQueries({ queries: pendingSheets.map((sheet) => createLayoutQuery(firestore, sheet)) });
+
+  const confidentSheets: Sheet[] = [];
+  const reviews: SheetReview[] = [];
+  for (const [index, sheet] of pendingSheets.entries()) {
+    const layout = layouts[index];
+    if (!layout || layout.isPending) continue;
+    const reason = layout.data
+      ? findReviewReason(sheet, layout.data, pieceSheets)
+      : "Couldn't load its lines";
+    if (reason === null) confidentSheets.push(sheet);
+    else reviews.push({ sheet, reason });
+  }
+  return { confidentSheets, reviews, isLoading: layouts.some((layout) => layout.isPending) };
+}

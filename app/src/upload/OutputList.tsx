@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { createStyles } from '../theme';
+import { listConflictCandidates } from './formValidation';
+import { OutputFields } from './OutputFields';
+import {
+  appendOutput,
+  findExistingSheet,
+  findNameError,
+  listUnusedPages,
+  type NamedSheet,
+  type OutputDraft,
+} from './outputs';
+import type { UploadItem } from './uploadQueue';
+
+const MAX_LISTED_PAGES = 8;
+
+interface OutputListProps {
+  item: UploadItem;
+  /** The outputs of every file in the form. */
+  allOutputs: OutputDraft[];
+  pieceSheets: NamedSheet[];
+  isTargetFixed: boolean;
+  onChange: (outputs: OutputDraft[]) => void;
+}
+
+function describeUnusedPages(pages: number[]): string {
+  if (pages.length > MAX_LISTED_PAGES) return `${pages.length} pages will be left out.`;
+  return `${pages.length === 1 ? 'Page' : 'Pages'} ${pages.join(', ')} will be left out.`;
+}
+
+/** The fields of each sheet that one file will become. */
+export function OutputList({ item, allOutputs, pieceSheets, isTargetFixed, onChange }: OutputListProps) {
+  const styles = useStyles();
+  const { outputs, pageCount } = item;
+  const sheets = listConflictCandidates(item, pieceSheets);
+  const unusedPages = listUnusedPages(outputs, pageCount);
+  const isSplit = outputs.length > 1;
+  const [hasPageRanges, setHasPageRanges] = useState(isSplit || unusedPages.length > 0);
+  return (
+    <>
+      {outputs.map((output) => (
+        <View key={output.id} style={isSplit && styles.separated}>
+          <OutputFields
+            output={output}
+            pageCount={pageCount}
+            hasPageRange={hasPageRanges}
+            isTargetFixed={isTargetFixed}
+            existingSheet={findExistingSheet(output, sheets)}
+            nameError={findNameError(output, allOutputs, sheets)}
+            onChange={(changes) =>
+              onChange(outputs.map((other) => (other === output ? { ...output, ...changes } : other)))
+            }
+            onShowPageRange={() => setHasPageRanges(true)}
+            onRemove={isSplit ? () => onChange(outputs.filter((other) => other !== output)) : undefined}
+          />
+        </View>
+      ))}
+      {unusedPages.length > 0 && <Notice tone="neutral" message={describeUnusedPages(unusedPages)} />}
+      {hasPageRanges && !isTargetFixed && (
+        <Button
+          label="Add another part from this PDF"
+          variant="link"
+          icon={Plus}
+          onPress={() => onChange(appendOutput(outputs, pageCount))}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  separated: { paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.border },
+}));

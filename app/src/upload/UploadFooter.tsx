@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { sum } from '@tactus/core';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
+
+import { Button } from '../components/Button';
+import { formatCount } from '../components/format';
+import { Notice } from '../components/Notice';
+import { ProgressBar } from '../components/ProgressBar';
+import { findFormError } from './formValidation';
+import type { NamedSheet } from './outputs';
+import type { UploadItem } from './uploadQueue';
+
+interface UploadFooterProps {
+  items: UploadItem[];
+  pieceSheets: NamedSheet[];
+  onUpload: () => void;
+}
+
+export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps) {
+  const navigation = useNavigation();
+  const [isValidated, setIsValidated] = useState(false);
+  const listItems = (...statuses: UploadItem['status'][]) =>
+    items.filter((item) => statuses.includes(item.status));
+
+  if (listItems('inspecting').length > 0) return <Button label="Reading files…" isBusy onPress={onUpload} />;
+  if (listItems('uploading', 'finalizing').length > 0) {
+    const startedItems = listItems('uploading', 'finalizing', 'uploaded');
+    const fraction = sum(startedItems.map((item) => item.progress)) / startedItems.length;
+    return (
+      <>
+        <ProgressBar label="All uploads" fraction={fraction} />
+        <Button
+          label={`Uploaded ${listItems('uploaded').length} of ${startedItems.length}`}
+          isBusy
+          onPress={onUpload}
+        />
+      </>
+    );
+  }
+  const editedItems = listItems('editing');
+  if (editedItems.length === 0)
+    return <Button label="Done" variant="secondary" onPress={navigation.goBack} />;
+
+  const formError = findFormError(items, pieceSheets);
+  const failedCount = editedItems.filter((item) => item.error).length;
+  const uploadLabel = editedItems.length === 1 ? 'Upload' : `Upload ${editedItems.length} files`;
+
+  function submitForm(): void {
+    setIsValidated(true);
+    if (formError === undefined) onUpload();
+  }
+
+  return (
+    <>
+      {isValidated && formError !== undefined && <Notice tone="danger" message={formError} />}
+      {failedCount > 0 && items.length > 1 && (
+        <Notice tone="warning" message={`${formatCount(failedCount, 'file')} didn't upload.`} />
+      )}
+      <Button
+        label={failedCount > 0 ? 'Try again' : uploadLabel}
+        icon={Upload}
+        requiresValidFields
+        onPress={submitForm}
+      />
+    </>
+  );
+}
