@@ -10,7 +10,10 @@ function listReferences(roadmap: Roadmap): Record<string, (number | undefined)[]
   const { holds = [], marks = [], numbering = [] } = roadmap;
   return {
     'meter change': meters.map((meter) => meter.measure),
-    'tempo change': tempos.flatMap((tempo) => [tempo.measure, tempo.rampFrom]),
+    // A ramp ends at the start of `measure`, so a final rit. names the measure after the last.
+    'tempo change': tempos.flatMap(({ measure, rampFrom }) =>
+      rampFrom === undefined ? [measure] : [rampFrom, Math.max(rampFrom, measure - 1)],
+    ),
     repeat: repeats.flatMap((repeat) => [repeat.from, repeat.to]),
     ending: endings.flatMap((ending) => [ending.from, ending.to]),
     jump: jumps.flatMap((jump) => [jump.at, jump.to]),

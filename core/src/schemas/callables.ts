@@ -39,7 +39,12 @@ const uploadOutputSchema = z.discriminatedUnion('kind', [
 ]);
 
 /** `sequence` is one more than the highest that the console has seen or sent; see `applySessionCommand`. */
-const command = { sessionId: id, sequence: z.int().min(1).max(1e9) };
+const command = {
+  sessionId: id,
+  sequence: z.int().min(1).max(1e9),
+  /** A stalled request that arrives after this time is refused: its console has reported it as failed. */
+  deadlineServerMs: z.number().nullish(),
+};
 
 export const callableRequestSchemas = {
   timeSync: z.strictObject({}),

@@ -54,6 +54,9 @@ export function applySessionCommand(
   const winsTie = command.type === 'stop' && session.state === 'playing';
   const isNewest = command.sequence > session.sequence || (winsTie && command.sequence === session.sequence);
   if (!isNewest) return session;
+  if (serverMs > (command.deadlineServerMs ?? Infinity)) {
+    throw new UserFacingError('That took too long to reach Tactus. Try again.');
+  }
   return {
     ...session,
     ...runCommand(session, command, serverMs),

@@ -4,6 +4,7 @@ import { getItem } from '../numbers';
 import { getFirstMeasure, getPrintedNumber } from '../roadmap/numbering';
 import { findLoopRange, findOccurrenceIndex, getOccurrence } from '../roadmap/occurrences';
 import { playedOrder } from '../roadmap/playedOrder';
+import { RoadmapError } from '../roadmap/RoadmapError';
 import type { Cue, CueSettings, MeasureOccurrence, PieceStructure, Transport } from '../schemas/cue';
 import { compilePlayback, getNextIndex } from './playback';
 import { getPosition } from './position';
@@ -132,4 +133,16 @@ export function stopTransport(transport: Transport, serverMs: number): Transport
     lastStop.measure,
   );
   return { ...seekTransport(transport, transport, { ...transport, tempoBpm }, lastStop), lastStop };
+}
+
+/** Returns why a piece cannot be played, or undefined if it can. */
+export function findRoadmapError(piece: PieceStructure): RoadmapError | undefined {
+  const { roadmap, lastMeasure } = getPlayableStructure(piece);
+  try {
+    playedOrder(roadmap, lastMeasure);
+    return undefined;
+  } catch (error) {
+    if (error instanceof RoadmapError) return error;
+    throw error;
+  }
 }
