@@ -22,7 +22,7 @@ interface ScreenProps {
 export function Screen({ title, titleAccessory, actions, footer, layout = 'column', children }: ScreenProps) {
   const styles = useStyles();
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame footer={footer} hasWideFooter={layout === 'fill'}>
       <View style={styles.bar}>
         <View style={styles.side}>
           <BackButton />

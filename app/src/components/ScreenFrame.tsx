@@ -11,11 +11,13 @@ interface ScreenFrameProps {
   hasHero?: boolean;
   /** Stays at the bottom, above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Lets the footer be wider than the column, under content that fills the screen. */
+  hasWideFooter?: boolean;
   children: ReactNode;
 }
 
 /** Keeps a screen clear of the system bars and the keyboard. */
-export function ScreenFrame({ hasHero, footer, children }: ScreenFrameProps) {
+export function ScreenFrame({ hasHero, footer, hasWideFooter, children }: ScreenFrameProps) {
   const styles = useStyles();
   const isDark = useIsDark();
   return (
@@ -28,7 +30,7 @@ export function ScreenFrame({ hasHero, footer, children }: ScreenFrameProps) {
         </SafeAreaView>
         {footer ? (
           <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footer}>
-            <View style={styles.footerContent}>{footer}</View>
+            <View style={[styles.footerContent, hasWideFooter && styles.wideFooter]}>{footer}</View>
           </SafeAreaView>
         ) : null}
       </KeyboardAvoidingView>
@@ -66,6 +68,7 @@ const useStyles = createStyles((palette) => ({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
+  wideFooter: { maxWidth: 900 },
   column: {
     flexGrow: 1,
     width: '100%',

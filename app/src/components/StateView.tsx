@@ -45,13 +45,14 @@ export function LoadingState({ message = 'Loading…' }: { message?: string }) {
 interface PendingStateProps {
   queries: { error: unknown; refetch: () => unknown }[];
   loadingMessage?: string;
+  needsNetwork?: boolean;
 }
 
 /** Shows why `queries` have no data yet: the device is offline, one of them failed, or they are loading. */
-export function PendingState({ queries, loadingMessage }: PendingStateProps) {
+export function PendingState({ queries, loadingMessage, needsNetwork = true }: PendingStateProps) {
   const isOnline = useIsOnline();
   const failedQueries = queries.filter((query) => query.error);
-  if (!isOnline) {
+  if (needsNetwork && !isOnline) {
     return (
       <EmptyState
         icon={WifiOff}

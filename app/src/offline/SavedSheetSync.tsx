@@ -6,6 +6,7 @@ import { useOwnMemberships } from '../data/memberships';
 import { usePieces } from '../data/pieces';
 import { getKeyClassId } from '../data/queryKeys';
 import { useSheets, type Sheet } from '../data/sheets';
+import { useMarkingUpload } from '../markings/markingStore';
 import { removeSavedSheet, useBackgroundSave } from './savedSheets';
 import { savedSheets } from './tables';
 
@@ -44,6 +45,7 @@ export function SavedSheetSync() {
   const client = useQueryClient();
   const entries = savedSheets.useEntries();
   const memberships = useConfirmedData(useOwnMemberships());
+  useMarkingUpload();
 
   useEffect(() => {
     if (!memberships) return;

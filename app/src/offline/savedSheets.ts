@@ -75,11 +75,15 @@ function createSaveQuery(services: Services, sheet: Sheet, piece: Piece) {
   });
 }
 
+/** Returns the device's copy of a sheet, if it has one. */
+export function useDeviceCopy(sheetId: string | undefined): SavedSheet | undefined {
+  return savedSheets.useEntries((entries) => (sheetId === undefined ? undefined : entries[sheetId]));
+}
+
 /** Saves a sheet on the device. `savedSheet` is the latest complete copy, which may be older than `sheet`. */
 export function useSavedSheet(sheet: Sheet, piece: Piece) {
   const query = useQuery(createSaveQuery(useServices(), sheet, piece));
-  const savedSheet = savedSheets.useEntries((entries): SavedSheet | undefined => entries[sheet.id]);
-  return { savedSheet, query };
+  return { savedSheet: useDeviceCopy(sheet.id), query };
 }
 
 /** Saves `sheets` on the device in the background, with their first pages drawn. */

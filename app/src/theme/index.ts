@@ -11,12 +11,12 @@ export const CARD_SHADOW = '0 4px 12px rgba(15, 23, 42, 0.07)';
 
 const TWO_PANE_MIN_WIDTH = 760;
 
-/** Set to true to draw a subtree dark whatever the system's setting, as the reader's dark page does. */
-export const ForceDarkContext = createContext(false);
+/** Overrides the system's colour scheme for a subtree, as the reader does for its page. */
+export const DarkOverrideContext = createContext<boolean | null>(null);
 
 export function useIsDark(): boolean {
   const colorScheme = useColorScheme();
-  return use(ForceDarkContext) || colorScheme === 'dark';
+  return use(DarkOverrideContext) ?? colorScheme === 'dark';
 }
 
 export function usePalette(): Palette {

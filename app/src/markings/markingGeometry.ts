@@ -1,0 +1,85 @@
+import { clamp, getItem, LIMITS, type Marking, type Rotation } from '@tactus/core';
+import simplify from 'simplify-js';
+
+import type { Point, Size } from '../reader/scene/geometry';
+import { STROKE_STYLES, TEXT_SIZE_FRACTION } from './strokes';
+
+const SIMPLIFY_TOLERANCE = 0.0004;
+const COORDINATE_DECIMALS = 4;
+
+/** Average width of a character, as a share of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.55;
+
+/** Maps a point, in page fractions, to the same spot after the page has been rotated clockwise. */
+function rotatePoint({ x, y }: Point, degrees: number): Point {
+  if (degrees === 90) return { x: 1 - y, y: x };
+  if (degrees === 180) return { x: 1 - x, y: 1 - y };
+  return degrees === 270 ? { x: y, y: 1 - x } : { x, y };
+}
+
+/** Converts a stroke on the upright page to stored coordinates, simplified until it fits the limit. */
+export function encodePoints(uprightPoints: Point[], rotation: Rotation): number[] {
+  let points = simplify(uprightPoints, SIMPLIFY_TOLERANCE);
+  for (
+    let tolerance = 2 * SIMPLIFY_TOLERANCE;
+    2 * points.length > LIMITS.markingCoordinates;
+    tolerance *= 2
+  ) {
+    points = simplify(uprightPoints, tolerance);
+  }
+  return points
+    .map((point) => rotatePoint(point, 360 - rotation))
+    .flatMap(({ x, y }) => [x, y])
+    .map((coordinate) => Number(clamp(coordinate, 0, 1).toFixed(COORDINATE_DECIMALS)));
+}
+
+/** Converts stored coordinates to pixels of the upright page. */
+export function decodePoints(coordinates: number[], rotation: Rotation, pageSize: Size): Point[] {
+  return Array.from({ length: Math.floor(coordinates.length / 2) }, (_, index) => {
+    const { x, y } = rotatePoint(
+      { x: getItem(coordinates, 2 * index), y: getItem(coordinates, 2 * index + 1) },
+      rotation,
+    );
+    return { x: x * pageSize.width, y: y * pageSize.height };
+  });
+}
+
+/** Returns points along a path, at most `spacing` apart. */
+function samplePath(points: Point[], spacing: number): Point[] {
+  return points.flatMap((start, index) => {
+    const end = points[index + 1] ?? start;
+    const sampleCount = Math.max(1, Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / spacing));
+    return Array.from({ length: sampleCount }, (_, step) => ({
+      x: start.x + ((end.x - start.x) * step) / sampleCount,
+      y: start.y + ((end.y - start.y) * step) / sampleCount,
+    }));
+  });
+}
+
+/** Returns a stroke's path, or the line through the middle of a text, in pixels. */
+function getMarkingPath({ tool, points, text }: Marking, rotation: Rotation, pageSize: Size): Point[] {
+  const path = decodePoints(points, rotation, pageSize);
+  const textWidth = text.length * CHARACTER_WIDTH_RATIO * TEXT_SIZE_FRACTION * pageSize.width;
+  return tool === 'text'
+    ? path.flatMap(({ x, y }) => [
+        { x: x - textWidth / 2, y },
+        { x: x + textWidth / 2, y },
+      ])
+    : path;
+}
+
+/** Returns the markings that an eraser stroke touches. `eraserPoints` are fractions of the upright page. */
+export function findErasedMarkings(
+  markings: Marking[],
+  eraserPoints: Point[],
+  rotation: Rotation,
+  pageSize: Size,
+): Marking[] {
+  const radius = (STROKE_STYLES.eraser.widthFraction * pageSize.width) / 2;
+  const eraserSamples = samplePath(decodePoints(encodePoints(eraserPoints, 0), 0, pageSize), radius / 2);
+  return markings.filter((marking) =>
+    samplePath(getMarkingPath(marking, rotation, pageSize), radius / 2).some((point) =>
+      eraserSamples.some((sample) => Math.hypot(sample.x - point.x, sample.y - point.y) <= radius),
+    ),
+  );
+}

@@ -1,0 +1,70 @@
+import { buildBarTable, findBarAtPoint, type PrintedBar } from '@tactus/core';
+import { useMemo, useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+
+import { usePreference } from '../offline/preferences';
+import { getPageAspectRatio } from '../offline/savedSheets';
+import { createStyles, DarkOverrideContext } from '../theme';
+import type { Size } from './scene/geometry';
+import { buildLineScene } from './scene/lineScene';
+import { buildPageScene } from './scene/pageScene';
+import { SceneView, type SceneViewProps } from './SceneView';
+
+const EMPTY_TABLE = buildBarTable([], 1);
+
+interface MusicViewProps extends Omit<SceneViewProps, 'scene' | 'onTap'> {
+  isLineView?: boolean;
+  hasReadLine?: boolean;
+  onBarPress?: (bar: PrintedBar) => void;
+}
+
+function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...sceneProps }: MusicViewProps) {
+  const styles = useStyles();
+  const { savedSheet, table } = sceneProps;
+  const [viewport, setViewport] = useState<Size>();
+
+  const scene = useMemo(() => {
+    if (!viewport) return undefined;
+    const aspectRatios = savedSheet.pages.map((_, pageIndex) => getPageAspectRatio(savedSheet, pageIndex));
+    return isLineView && table
+      ? buildLineScene(table, aspectRatios, viewport)
+      : buildPageScene(table ?? EMPTY_TABLE, aspectRatios, viewport);
+  }, [isLineView, savedSheet, table, viewport]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser reports an empty layout while another screen covers this one.
+    if (layout.width > 0 && layout.height > 0) setViewport({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View style={styles.paper} onLayout={handleLayout}>
+      {scene && (
+        <SceneView
+          // The camera's values mean nothing in a scene with other spreads.
+          key={`${savedSheet.sheet.storageKey} ${scene.mode} ${scene.spreadCount} ${scene.viewport.width}`}
+          {...sceneProps}
+          scene={scene}
+          table={hasReadLine ? table : undefined}
+          onTap={(tile, { x, y }) => {
+            const bar = table && findBarAtPoint(table, tile.pageIndex, x, y);
+            if (bar) onBarPress?.(bar);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A sheet's pages with the read line. The paper follows the dark page preference, not the system's theme. */
+export function MusicView(props: MusicViewProps) {
+  const [isDarkPage] = usePreference('isDarkPage');
+  return (
+    <DarkOverrideContext value={isDarkPage}>
+      <MeasuredMusicView {...props} />
+    </DarkOverrideContext>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  paper: { flex: 1, overflow: 'hidden', backgroundColor: palette.paper },
+}));

@@ -1,0 +1,91 @@
+import type { BarTable } from '@tactus/core';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+
+import { createStyles } from '../theme';
+import type { Playhead } from '../transport/playhead';
+import { getFollowingCamera } from './scene/camera';
+import type { Scene } from './scene/geometry';
+import { scrollCamera, type CameraValues } from './useCamera';
+import { useReadHead, type ReadHead } from './useReadHead';
+
+const LINE_THICKNESS = 3;
+
+interface ReadLineProps {
+  scene: Scene;
+  table: BarTable;
+  playhead: Playhead;
+  camera: CameraValues;
+}
+
+/** Turns and scrolls to the read line whenever it moves. While it is still, the camera is the user's. */
+function useFollowingCamera(
+  camera: CameraValues,
+  { row, rowOffset }: ReadHead,
+  { playback }: Playhead,
+): void {
+  const { bounds, zoom } = camera;
+  const { startAtServerMs } = playback.cue;
+  useAnimatedReaction(
+    () => ({
+      startAtServerMs,
+      row: row.get(),
+      rowOffset: rowOffset.get(),
+      target: getFollowingCamera(bounds, row.get(), rowOffset.get(), zoom.get()),
+    }),
+    (current, previous) => {
+      const hasJumped = current.row !== previous?.row || current.startAtServerMs !== previous.startAtServerMs;
+      if (!hasJumped && current.rowOffset === previous.rowOffset) return;
+      camera.x.set(current.target.x);
+      if (camera.spreadIndex.get() !== current.row.spreadIndex) {
+        camera.spreadIndex.set(current.row.spreadIndex);
+        camera.y.set(current.target.y);
+      } else if (hasJumped) {
+        scrollCamera(camera, current.target.y);
+      } else if (current.target.y !== previous.target.y) {
+        camera.y.set(current.target.y);
+      }
+    },
+  );
+}
+
+/** The tinted row, the rule that grows under it and the tick at its head. They move without React renders. */
+export function ReadLine({ scene, table, playhead, camera }: ReadLineProps) {
+  const styles = useStyles();
+  const head = useReadHead(scene, table, playhead);
+  const { row, rowOffset } = head;
+  useFollowingCamera(camera, head, playhead);
+
+  const rowStyle = useAnimatedStyle(() => {
+    const { frame, angle } = row.get();
+    return {
+      width: frame.width,
+      height: frame.height,
+      transform: [{ translateX: frame.x }, { translateY: frame.y }, { rotate: `${angle}rad` }],
+    };
+  });
+  const headStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: rowOffset.get() + LINE_THICKNESS / 2 }],
+  }));
+
+  return (
+    <Animated.View testID="current-line" style={[styles.row, rowStyle]}>
+      <Animated.View style={[styles.rule, headStyle]}>
+        <Animated.View testID="read-line" style={styles.tick} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  row: { position: 'absolute', borderRadius: 6, overflow: 'hidden', backgroundColor: palette.lineTint },
+  // Starts outside the row on the left and slides in, so that one transform moves both the rule and the tick.
+  rule: {
+    left: '-100%',
+    width: '100%',
+    height: '100%',
+    alignItems: 'flex-end',
+    borderBottomWidth: LINE_THICKNESS,
+    borderColor: palette.readLine,
+  },
+  tick: { flex: 1, width: LINE_THICKNESS, opacity: 0.85, backgroundColor: palette.readLine },
+}));

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Tile } from './scene/geometry';
+import { TileView, type TileContent } from './TileView';
+
+interface SceneTileProps extends TileContent {
+  tile: Tile;
+  visibleSpreadIndex: SharedValue<number>;
+  isHidden: boolean;
+}
+
+/** A tile in the scene. Upcoming pages are mounted but transparent, so a turn is only a change of opacity. */
+export const SceneTile = memo(function SceneTile({
+  visibleSpreadIndex,
+  isHidden,
+  ...tileProps
+}: SceneTileProps) {
+  const { spreadIndex, frame } = tileProps.tile;
+  const visibility = useAnimatedStyle(() => ({ opacity: visibleSpreadIndex.get() === spreadIndex ? 1 : 0 }));
+  return (
+    <Animated.View
+      testID="tile"
+      aria-hidden={isHidden}
+      style={[styles.tile, isHidden && styles.hidden, { left: frame.x, top: frame.y }, visibility]}
+    >
+      <TileView {...tileProps} />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
+  hidden: { pointerEvents: 'none' },
+});

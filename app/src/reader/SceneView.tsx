@@ -1,0 +1,113 @@
+import { getItem, locateMeasure, type BarTable } from '@tactus/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { StrokeTool } from '../markings/strokes';
+import { readPosition, usePositionSelector, type Playhead } from '../transport/playhead';
+import { NextLinePreview } from './NextLinePreview';
+import { ReadLine } from './ReadLine';
+import { getFollowingCamera } from './scene/camera';
+import type { Scene } from './scene/geometry';
+import { findDestination, getBarRow } from './scene/lookahead';
+import { listMountedTileIndexes, type ViewWindow } from './scene/mountedTiles';
+import { SceneTile } from './SceneTile';
+import { StrokePreview } from './StrokePreview';
+import type { TileContent } from './TileView';
+import { useCamera, type CameraValues } from './useCamera';
+import { useSceneGestures, type SceneHandlers } from './useSceneGestures';
+
+interface SceneContent extends TileContent {
+  scene: Scene;
+  playhead: Playhead;
+  /** The bars that the read line follows. Without them there is no read line. */
+  table: BarTable | undefined;
+}
+
+export interface SceneViewProps extends SceneContent, SceneHandlers {
+  strokeTool?: StrokeTool;
+}
+
+function SceneTiles({
+  scene,
+  table,
+  playhead,
+  camera,
+  view,
+  ...content
+}: SceneContent & { camera: CameraValues; view: ViewWindow }) {
+  const tileIndexes = usePositionSelector(playhead, ({ index, measure }) => {
+    const barIndexes = table
+      ? [
+          locateMeasure(table, measure, 0).barIndex,
+          findDestination(scene, table, playhead.playback, index)?.barIndex,
+        ]
+      : [];
+    const rows = barIndexes
+      .filter((barIndex) => barIndex !== undefined)
+      .map((barIndex) => getBarRow(scene, barIndex));
+    return listMountedTileIndexes(scene, view, rows);
+  });
+  return tileIndexes.map((tileIndex) => {
+    const tile = getItem(scene.tiles, tileIndex);
+    return (
+      <SceneTile
+        key={tileIndex}
+        {...content}
+        tile={tile}
+        visibleSpreadIndex={camera.spreadIndex}
+        isHidden={tile.spreadIndex !== view.spreadIndex}
+      />
+    );
+  });
+}
+
+/** Draws a scene. Its pages, markings and read line move under one transform. */
+export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneViewProps) {
+  const { scene, table, playhead } = content;
+  const [initialRow] = useState(
+    () => table && getBarRow(scene, locateMeasure(table, readPosition(playhead).measure, 0).barIndex),
+  );
+  const { camera, view } = useCamera(
+    scene,
+    initialRow?.spreadIndex ?? 0,
+    initialRow ? getFollowingCamera(scene, initialRow, 0, 1).y : 0,
+  );
+  const isDriven = usePositionSelector(
+    playhead,
+    ({ phase, measure }) =>
+      table !== undefined && playhead.isPlaying && phase !== 'ended' && measure <= table.lastMeasure,
+  );
+  const { gesture, strokePoints } = useSceneGestures(scene, camera, isDriven, { onTap, onStroke });
+  const { x, y, zoom } = camera;
+  const cameraStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="music" collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          style={[styles.content, { width: scene.viewport.width, height: scene.contentHeight }, cameraStyle]}
+        >
+          <SceneTiles {...content} camera={camera} view={view} />
+          {table && <ReadLine scene={scene} table={table} playhead={playhead} camera={camera} />}
+        </Animated.View>
+        {table && <NextLinePreview {...content} table={table} camera={camera} zoom={view.zoom} />}
+        {strokeTool && (
+          <StrokePreview
+            points={strokePoints}
+            camera={camera}
+            tool={strokeTool}
+            pageWidth={getItem(scene.tiles, 0).pageSize.width * view.zoom}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { position: 'absolute', transformOrigin: 'top left' },
+});

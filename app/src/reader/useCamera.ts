@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clampCamera, clampZoom, type Camera, type SceneBounds } from './scene/camera';
+import type { Point, Scene } from './scene/geometry';
+import type { ViewWindow } from './scene/mountedTiles';
+
+const SCROLL_DURATION_MS = 350;
+
+/** React learns of the zoom in steps of this size, so that a pinch does not render on every frame. */
+const ZOOM_STEP = 0.1;
+
+/** The camera and the visible spread, on the UI thread. */
+export interface CameraValues {
+  bounds: SceneBounds;
+  x: SharedValue<number>;
+  y: SharedValue<number>;
+  zoom: SharedValue<number>;
+  spreadIndex: SharedValue<number>;
+}
+
+export function readCamera({ x, y, zoom }: CameraValues): Camera {
+  'worklet';
+  return { x: x.get(), y: y.get(), zoom: zoom.get() };
+}
+
+export function moveCamera(values: CameraValues, camera: Camera): void {
+  'worklet';
+  const { x, y, zoom } = clampCamera(values.bounds, camera);
+  values.x.set(x);
+  values.y.set(y);
+  values.zoom.set(zoom);
+}
+
+/** Zooms so that `contentPoint` is drawn at `viewportPoint`. */
+export function zoomCamera(
+  values: CameraValues,
+  requestedZoom: number,
+  contentPoint: Point,
+  viewportPoint: Point,
+): void {
+  'worklet';
+  const zoom = clampZoom(requestedZoom);
+  moveCamera(values, {
+    zoom,
+    x: viewportPoint.x - contentPoint.x * zoom,
+    y: viewportPoint.y - contentPoint.y * zoom,
+  });
+}
+
+/** Scrolls smoothly, or at once to a target that is more than a screen away. */
+export function scrollCamera(values: CameraValues, requestedY: number): void {
+  'worklet';
+  const { y } = clampCamera(values.bounds, { x: 0, y: requestedY, zoom: values.zoom.get() });
+  const isNear = Math.abs(y - values.y.get()) <= values.bounds.viewport.height;
+  values.y.set(isNear ? withTiming(y, { duration: SCROLL_DURATION_MS }) : y);
+}
+
+export function useCamera({ viewport, contentHeight }: Scene, initialSpreadIndex: number, initialY: number) {
+  const x = useSharedValue(0);
+  const y = useSharedValue(initialY);
+  const zoom = useSharedValue(1);
+  const spreadIndex = useSharedValue(initialSpreadIndex);
+  const camera = useMemo(
+    (): CameraValues => ({ bounds: { viewport, contentHeight }, x, y, zoom, spreadIndex }),
+    [viewport, contentHeight, x, y, zoom, spreadIndex],
+  );
+
+  const [view, setView] = useState<ViewWindow & { zoom: number }>({
+    spreadIndex: initialSpreadIndex,
+    screenIndex: Math.floor(-initialY / viewport.height),
+    zoom: 1,
+  });
+  useAnimatedReaction(
+    () => ({
+      spreadIndex: spreadIndex.get(),
+      screenIndex: Math.floor(-y.get() / zoom.get() / viewport.height),
+      zoom: 1 + Math.ceil((zoom.get() - 1) / ZOOM_STEP) * ZOOM_STEP,
+    }),
+    (current, previous) => {
+      const isSame =
+        current.spreadIndex === previous?.spreadIndex &&
+        current.screenIndex === previous.screenIndex &&
+        current.zoom === previous.zoom;
+      if (!isSame) scheduleOnRN(setView, current);
+    },
+  );
+  return { camera, view };
+}

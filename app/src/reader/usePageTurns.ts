@@ -1,0 +1,55 @@
+import { useKeys } from '../transport/useKeys';
+import { clampCamera, unprojectPoint } from './scene/camera';
+import type { Scene } from './scene/geometry';
+import { moveCamera, readCamera, scrollCamera, zoomCamera, type CameraValues } from './useCamera';
+
+/** Share of the viewport that a turn scrolls by, where the content scrolls. */
+const SCROLL_RATIO = 0.75;
+const KEY_ZOOM_FACTOR = 1.5;
+
+/** Returns whether there was anywhere to go. */
+export type TurnPage = (direction: 1 | -1) => boolean;
+
+/** Turns pages by hand, key or pedal. A turn first scrolls through whatever of the spread is off screen. */
+export function usePageTurns(scene: Scene, camera: CameraValues, isDriven: boolean): TurnPage {
+  const { viewport } = scene;
+
+  const turnPage: TurnPage = (direction) => {
+    if (isDriven) return false;
+    const current = readCamera(camera);
+    const { y } = clampCamera(scene, {
+      ...current,
+      y: current.y - direction * viewport.height * SCROLL_RATIO,
+    });
+    if (Math.abs(y - current.y) > 1) {
+      scrollCamera(camera, y);
+      return true;
+    }
+    const spreadIndex = camera.spreadIndex.get() + direction;
+    if (spreadIndex < 0 || spreadIndex >= scene.spreadCount) return false;
+    camera.spreadIndex.set(spreadIndex);
+    moveCamera(camera, { ...current, x: 0, y: direction > 0 ? 0 : -Infinity });
+    return true;
+  };
+
+  function zoomBy(factor: number): void {
+    const centre = { x: viewport.width / 2, y: viewport.height / 2 };
+    const current = readCamera(camera);
+    if (scene.mode === 'page')
+      zoomCamera(camera, current.zoom * factor, unprojectPoint(current, centre), centre);
+  }
+
+  const turnForward = () => turnPage(1);
+  const turnBack = () => turnPage(-1);
+  useKeys({
+    ArrowRight: turnForward,
+    ArrowDown: turnForward,
+    PageDown: turnForward,
+    ArrowLeft: turnBack,
+    ArrowUp: turnBack,
+    PageUp: turnBack,
+    '+': () => zoomBy(KEY_ZOOM_FACTOR),
+    '-': () => zoomBy(1 / KEY_ZOOM_FACTOR),
+  });
+  return turnPage;
+}

@@ -1,0 +1,49 @@
+import { listOccurrenceIndexes } from '@tactus/core';
+import { useState } from 'react';
+
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { formatOrdinal } from '../components/format';
+import { Notice } from '../components/Notice';
+import { Row } from '../components/Row';
+import { MeasureField } from './MeasureField';
+import type { CueControls } from './useCueControls';
+
+const PASS_NAMES = ['First', 'Second', 'Third', 'Fourth'];
+
+interface JumpDialogProps {
+  controls: CueControls;
+  initialMeasure: number;
+  onClose: () => void;
+}
+
+/** Asks for a measure and, if it is played more than once, for which time. */
+export function JumpDialog({ controls, initialMeasure, onClose }: JumpDialogProps) {
+  const [measure, setMeasure] = useState(initialMeasure);
+  const indexes = listOccurrenceIndexes(controls.order, measure);
+
+  function jumpToPass(pass: number): void {
+    controls.jumpTo({ measure, pass });
+    onClose();
+  }
+
+  return (
+    <Dialog title="Jump to" onClose={onClose}>
+      <Row>
+        <MeasureField label="Measure" piece={controls.piece} measure={measure} onCommit={setMeasure} />
+      </Row>
+      {indexes.length === 0 && <Notice tone="warning" message="The roadmap skips this measure." />}
+      {indexes.map((_, passIndex) => (
+        <Button
+          key={passIndex}
+          label={
+            indexes.length === 1 ? 'Go' : `${PASS_NAMES[passIndex] ?? formatOrdinal(passIndex + 1)} time`
+          }
+          variant={passIndex === 0 ? 'primary' : 'secondary'}
+          requiresValidFields
+          onPress={() => jumpToPass(passIndex + 1)}
+        />
+      ))}
+    </Dialog>
+  );
+}
