@@ -6,7 +6,10 @@ import { createIntegerSchema, createTextSchema, measureSchema as measure, tempoS
 export const MAX_REPEAT_PASSES = 99;
 
 const beatsMessage = `Beats must be from 0.25 to ${LIMITS.beatsPerMeasure}.`;
-const beats = z.number(beatsMessage).min(0.25, beatsMessage).max(LIMITS.beatsPerMeasure, beatsMessage);
+export const beatCountSchema = z
+  .number(beatsMessage)
+  .min(0.25, beatsMessage)
+  .max(LIMITS.beatsPerMeasure, beatsMessage);
 
 export const markLabelSchema = createTextSchema('Enter the letter or number of the mark.', 12);
 
@@ -18,9 +21,9 @@ function createSignListSchema<Shape extends z.ZodRawShape>(shape: Shape) {
 }
 
 export const roadmapSchema = z.strictObject({
-  pickupBeats: beats.optional(),
+  pickupBeats: beatCountSchema.optional(),
   /** `once` limits the meter to that measure. */
-  meters: createSignListSchema({ measure, beats, once: z.boolean().optional() }),
+  meters: createSignListSchema({ measure, beats: beatCountSchema, once: z.boolean().optional() }),
   /** `rampFrom` is the measure at which a rit. or accel. towards `bpm` begins. */
   tempos: createSignListSchema({ measure, bpm: tempoSchema, rampFrom: measure.optional() }),
   /** `to` is the measure with the closing sign. */
@@ -46,7 +49,7 @@ export const roadmapSchema = z.strictObject({
     withRepeats: z.boolean().optional(),
   }),
   /** `beat` counts from 1. `beats` is the added length; without it, playback waits for the next cue. */
-  holds: createSignListSchema({ measure, beat: beats, beats: beats.optional() }),
+  holds: createSignListSchema({ measure, beat: beatCountSchema, beats: beatCountSchema.optional() }),
   marks: createSignListSchema({ measure, label: markLabelSchema }),
   /** From `measure` onwards, printed numbers count up from `printed`. */
   numbering: createSignListSchema({ measure, printed: measure }),

@@ -1,0 +1,128 @@
+import { getFirstMeasure, getItem, type MeasureRange, type Piece } from '@tactus/core';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { formatCount } from '../components/format';
+import { ErrorNotice, Notice } from '../components/Notice';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { Column, ScrollArea } from '../components/ScreenFrame';
+import { UnsavedChangesGuard } from '../components/UnsavedChangesGuard';
+import type { Sheet } from '../data/sheets';
+import { useDeviceCopy } from '../offline/savedSheets';
+import { SheetDownload } from '../reader/SheetDownload';
+import { useBarTable } from '../reader/useBarTable';
+import { createStyles, useHasTwoPanes } from '../theme';
+import { isSameSlot } from './barSigns';
+import { listDetectedSigns } from './listSigns';
+import { RoadmapMusic } from './RoadmapMusic';
+import { RoadmapSummary } from './RoadmapSummary';
+import { SignDialog } from './SignDialog';
+import { useRoadmapDraft, type RoadmapDraft } from './useRoadmapDraft';
+
+function EditorFooter({ draft, onAddSign }: { draft: RoadmapDraft; onAddSign: () => void }) {
+  const { save, hasChanges, roadmapError } = draft;
+  return (
+    <>
+      <ErrorNotice error={roadmapError ?? save.error} />
+      <Row>
+        <Button label="Add sign" variant="secondary" icon={Plus} onPress={onAddSign} />
+        <Button
+          label={save.isSuccess ? 'Saved' : 'Save'}
+          isBusy={save.isPending}
+          isDisabled={!hasChanges || roadmapError !== undefined}
+          onPress={save.mutate}
+          style={useStyles().saveButton}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** @param sheets the piece's set-up sheets; at least one. */
+export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[] }) {
+  const styles = useStyles();
+  const hasTwoPanes = useHasTwoPanes();
+  const draft = useRoadmapDraft(piece);
+  const [shownSheetId, setShownSheetId] = useState(sheets.find(({ kind }) => kind === 'part')?.id);
+  const [editedBar, setEditedBar] = useState<MeasureRange>();
+  const sheet = sheets.find(({ id }) => id === shownSheetId) ?? getItem(sheets, 0);
+  const savedSheet = useDeviceCopy(sheet.id);
+  const table = useBarTable(savedSheet, draft.numbering);
+  const firstMeasure = getFirstMeasure(draft.numbering);
+  const suggestedSigns = (table ? listDetectedSigns(table) : []).filter(
+    (detected) => !draft.signs.some((sign) => isSameSlot(sign, detected)),
+  );
+
+  return (
+    <Screen
+      title={`Roadmap: ${piece.title}`}
+      layout="fill"
+      footer={
+        <EditorFooter
+          draft={draft}
+          onAddSign={() => setEditedBar({ from: firstMeasure, to: firstMeasure })}
+        />
+      }
+    >
+      <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
+        <View style={styles.music}>
+          {savedSheet && table ? (
+            <RoadmapMusic
+              savedSheet={savedSheet}
+              table={table}
+              signs={draft.signs}
+              onBarPress={setEditedBar}
+            />
+          ) : (
+            <SheetDownload sheet={sheet} piece={piece} />
+          )}
+        </View>
+        <View style={hasTwoPanes ? styles.sideSummary : styles.bottomSummary}>
+          <ScrollArea>
+            <Column>
+              {suggestedSigns.length > 0 && (
+                <Notice
+                  icon={Sparkles}
+                  message={`Found ${formatCount(suggestedSigns.length, 'repeat sign')} in ${sheet.instrument}.`}
+                  action={
+                    <Button label="Add them" variant="link" onPress={() => draft.addSigns(suggestedSigns)} />
+                  }
+                />
+              )}
+              <RoadmapSummary
+                draft={draft}
+                sheets={sheets}
+                shownSheet={sheet}
+                onShowSheet={setShownSheetId}
+              />
+            </Column>
+          </ScrollArea>
+        </View>
+      </View>
+      {editedBar && (
+        <SignDialog
+          piece={{ roadmap: draft.numbering, lastMeasure: draft.lastMeasure }}
+          initialBar={editedBar}
+          signs={draft.signs}
+          onAdd={(sign) => draft.addSigns([sign])}
+          onRemove={draft.removeSign}
+          onClose={() => setEditedBar(undefined)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={draft.hasChanges} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  music: { flex: 2 },
+  sideSummary: { width: 340, borderLeftWidth: 1, borderColor: palette.border },
+  bottomSummary: { flex: 1, borderTopWidth: 1, borderColor: palette.border },
+  saveButton: { flexGrow: 1 },
+}));

@@ -1,0 +1,54 @@
+import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
+import { Chip } from '../components/Chip';
+import { Row } from '../components/Row';
+import { Section } from '../components/Section';
+import type { Sheet } from '../data/sheets';
+import { SignList } from './SignList';
+import type { RoadmapDraft } from './useRoadmapDraft';
+
+interface RoadmapSummaryProps {
+  draft: RoadmapDraft;
+  sheets: Sheet[];
+  shownSheet: Sheet;
+  onShowSheet: (sheetId: string) => void;
+}
+
+export function RoadmapSummary({ draft, sheets, shownSheet, onShowSheet }: RoadmapSummaryProps) {
+  return (
+    <>
+      <Section title="Played order">
+        <Card>
+          <AppText testID="played-order" color={draft.description ? 'text' : 'muted'}>
+            {draft.description ?? 'The order shows here once the roadmap can be played.'}
+          </AppText>
+        </Card>
+      </Section>
+      <Section title="Signs">
+        {draft.signs.length === 0 ? (
+          <AppText color="muted">
+            Tap a bar to add a repeat, a jump, a fermata, a mark or a change of meter or tempo. Every part
+            follows it.
+          </AppText>
+        ) : (
+          <SignList numbering={draft.numbering} signs={draft.signs} onRemove={draft.removeSign} />
+        )}
+      </Section>
+      {sheets.length > 1 && (
+        <Section title="Show on">
+          <Row role="radiogroup" aria-label="Show on">
+            {sheets.map(({ id, instrument }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={instrument}
+                isSelected={id === shownSheet.id}
+                onPress={() => onShowSheet(id)}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { getFirstMeasure, getPrintedNumber, type MeasureRange, type PieceStructure } from '@tactus/core';
+import { useState } from 'react';
+
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { Dialog } from '../components/Dialog';
+import { Row } from '../components/Row';
+import { TextField } from '../components/TextField';
+import { useForm } from '../components/useForm';
+import { MeasureField } from '../transport/MeasureField';
+import { CLOSING_SIGNS, SIGN_NAMES, type BarSign, type SignDetails, type SignType } from './barSigns';
+import { SIGN_FORMS, type SignForm } from './signForms';
+import { SignList } from './SignList';
+
+const SIGN_GROUPS: Record<string, SignType[]> = {
+  Repeats: ['repeatStart', 'repeatEnd', 'ending'],
+  Jumps: ['daCapo', 'dalSegno', 'segno', 'fine', 'toCoda', 'coda'],
+  Time: ['pickup', 'meter', 'shortBar', 'tempo', 'ramp', 'fermata'],
+  Labels: ['mark', 'number'],
+};
+
+function SignFields({ signForm, onAdd }: { signForm: SignForm; onAdd: (details: SignDetails) => void }) {
+  const { fields, hint, schema } = signForm;
+  const form = useForm({
+    schema,
+    initialValues: Object.fromEntries(fields.map(({ name, initialText }) => [name, initialText])),
+    onSubmit: onAdd,
+  });
+  return (
+    <>
+      {fields.map(({ name, label, inputMode }, index) => (
+        <TextField
+          key={name}
+          label={label}
+          inputMode={inputMode}
+          autoFocus={index === 0}
+          selectTextOnFocus
+          {...form.getFieldProps(name)}
+        />
+      ))}
+      {hint !== undefined && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+      <Button label="Add" onPress={form.submit} />
+    </>
+  );
+}
+
+function SignChoices({
+  isFirstMeasure,
+  onChoose,
+}: {
+  isFirstMeasure: boolean;
+  onChoose: (type: SignType) => void;
+}) {
+  return Object.entries(SIGN_GROUPS).map(([groupName, types]) => (
+    <Row key={groupName} role="group" aria-label={groupName}>
+      {types
+        .filter((type) => isFirstMeasure || type !== 'pickup')
+        .map((type) => (
+          <Chip key={type} label={SIGN_NAMES[type]} onPress={() => onChoose(type)} />
+        ))}
+    </Row>
+  ));
+}
+
+interface SignDialogProps {
+  piece: PieceStructure;
+  /** The measures of the tapped bar: more than one for a multi-bar rest. */
+  initialBar: MeasureRange;
+  signs: BarSign[];
+  onAdd: (sign: BarSign) => void;
+  onRemove: (sign: BarSign) => void;
+  onClose: () => void;
+}
+
+/** Lists a bar's signs and adds one, asking for its values if it has any. */
+export function SignDialog({ piece, initialBar, signs, onAdd, onRemove, onClose }: SignDialogProps) {
+  const [bar, setBar] = useState(initialBar);
+  const [chosenType, setChosenType] = useState<SignType>();
+  const firstMeasure = getFirstMeasure(piece.roadmap);
+  const getMeasure = (type: SignType) => (CLOSING_SIGNS.includes(type) ? bar.to : bar.from);
+
+  function addSign(details: SignDetails): void {
+    onAdd({ ...details, measureIndex: getMeasure(details.type) - firstMeasure });
+    onClose();
+  }
+
+  function chooseType(type: SignType): void {
+    if (type === 'repeatStart' || type === 'segno' || type === 'fine' || type === 'toCoda' || type === 'coda')
+      addSign({ type });
+    else setChosenType(type);
+  }
+
+  if (!chosenType) {
+    const barSigns = signs.filter(
+      ({ measureIndex }) => firstMeasure + measureIndex >= bar.from && firstMeasure + measureIndex <= bar.to,
+    );
+    return (
+      <Dialog title="Add a sign" onClose={onClose}>
+        <Row>
+          <MeasureField
+            label="Measure"
+            piece={piece}
+            measure={bar.from}
+            onCommit={(measure) => setBar({ from: measure, to: measure })}
+          />
+        </Row>
+        <SignChoices isFirstMeasure={bar.from === firstMeasure} onChoose={chooseType} />
+        {barSigns.length > 0 && <SignList numbering={piece.roadmap} signs={barSigns} onRemove={onRemove} />}
+      </Dialog>
+    );
+  }
+  const signForm = SIGN_FORMS[chosenType];
+  return (
+    <Dialog
+      title={`${SIGN_NAMES[chosenType]} in measure ${getPrintedNumber(piece.roadmap, getMeasure(chosenType))}`}
+      onClose={onClose}
+    >
+      {signForm && <SignFields signForm={signForm} onAdd={addSign} />}
+      {(chosenType === 'daCapo' || chosenType === 'dalSegno') && (
+        <>
+          <Button label="Without repeats" onPress={() => addSign({ type: chosenType, withRepeats: false })} />
+          <Button
+            label="With repeats"
+            variant="secondary"
+            onPress={() => addSign({ type: chosenType, withRepeats: true })}
+          />
+        </>
+      )}
+    </Dialog>
+  );
+}
