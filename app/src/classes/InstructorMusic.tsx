@@ -75,7 +75,7 @@ export function InstructorMusic({ music, piece, onSelectPiece }: ClassDetailProp
       <ListCard>
         <ListRow
           title="Roadmap"
-          subtitle="Repeats, tempos and rehearsal marks"
+          subtitle="Repeats, tempos and marks"
           icon={Route}
           onPress={() => navigation.navigate('Roadmap', { classId, pieceId: piece.id })}
         />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Piece } from '@tactus/core';
-import Ruler from 'lucide-react-native/icons/ruler';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
@@ -30,7 +29,7 @@ export function NextStepCard({ piece: { id: pieceId, classId }, pieceSheets, onI
   return (
     <ListCard>
       <ListRow
-        {...STEP_ROWS[nextStep.name]}
+        {...STEP_ROWS[nextStep]}
         iconTone="warning"
         onPress={nextStep === 'invite' ? onInvite : openUpload}
       />
