@@ -74,6 +74,8 @@ function AddMusicForm({ music, piece, target, title, introduction }: AddMusicFor
 
   return (
     <Screen
+      // Remounting when the uploads end scrolls back to the top, where the next step is shown.
+      key={isUploading ? 'uploading' : 'idle'}
       title={title}
       footer={
         items.length > 0 && <UploadFooter items={items} pieceSheets={sheets} onUpload={queue.uploadItems} />

@@ -81,7 +81,7 @@ export function OutputFields({
         {!isTargetFixed && (
           <Chip
             role="switch"
-            label={SCORE_NAME}
+            label="This is the score"
             isSelected={isScore}
             onPress={() => onChange({ kind: isScore ? 'part' : 'score', replacesSheetId: null })}
           />

@@ -33,7 +33,7 @@ function describeStatus({ status, file, pageCount, progress, outputs }: UploadIt
     case 'editing':
       return `${formatCount(pageCount, 'page')} · ${formatByteSize(file.byteSize)}`;
     case 'uploading':
-      return `Uploading… ${Math.round(progress * 100)}%`;
+      return progress === 0 ? 'Waiting…' : `Uploading… ${Math.round(progress * 100)}%`;
     case 'finalizing':
       return 'Finishing…';
     case 'uploaded':

@@ -44,6 +44,7 @@ export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps
 
   const formError = findFormError(items, pieceSheets);
   const failedCount = editedItems.filter((item) => item.error).length;
+  const refusedCount = listItems('refused').length;
   const uploadLabel = editedItems.length === 1 ? 'Upload' : `Upload ${editedItems.length} files`;
 
   function submitForm(): void {
@@ -54,6 +55,9 @@ export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps
   return (
     <>
       {isValidated && formError !== undefined && <Notice tone="danger" message={formError} />}
+      {refusedCount > 0 && (
+        <Notice tone="warning" message={`${formatCount(refusedCount, 'file')} will be skipped.`} />
+      )}
       {failedCount > 0 && items.length > 1 && (
         <Notice tone="warning" message={`${formatCount(failedCount, 'file')} didn't upload.`} />
       )}

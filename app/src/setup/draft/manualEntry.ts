@@ -4,6 +4,7 @@ import { createEvenLines, getItem, type Orientation, type StaffLine } from '@tac
 import { createDraftLines, getOrientation, type Draft, type DraftLine, type DraftPage } from './draft';
 import { setPageLines } from './pageEdits';
 
+const ORIENTATIONS = ['portrait', 'landscape'] as const;
 const GEOMETRY_FIELDS = ['topFraction', 'bottomFraction', 'leftFraction', 'rightFraction', 'skew'] as const;
 
 function hasDefaultMeasures(line: DraftLine): boolean {
@@ -11,10 +12,10 @@ function hasDefaultMeasures(line: DraftLine): boolean {
 }
 
 /** True when no line has been moved or resized since the lines were spread. */
-function hasEvenGeometry(lines: readonly StaffLine[], orientation: Orientation): boolean {
-  return createEvenLines(lines.length, 1, orientation).every((evenLine, index) =>
-    GEOMETRY_FIELDS.every((field) => evenLine[field] === getItem(lines, index)[field]),
-  );
+function hasEvenGeometry(lines: readonly StaffLine[]): boolean {
+  const matchesLine = (evenLine: StaffLine, index: number) =>
+    GEOMETRY_FIELDS.every((field) => evenLine[field] === getItem(lines, index)[field]);
+  return ORIENTATIONS.some((orientation) => createEvenLines(lines.length, 1, orientation).every(matchesLine));
 }
 
 /** Spreads `lineCount` lines evenly. Each keeps the measures and barlines of the previous line at its index. */
@@ -43,12 +44,9 @@ export function enableManualEntry(draft: Draft): Draft {
 
 /** Returns to detection for the pages that hold only the default lines. */
 export function disableManualEntry(draft: Draft): Draft {
-  const orientation = getOrientation(draft);
   const pages = draft.pages.map((page): DraftPage => {
     const isDefault =
-      !page.hasOwnLineCount &&
-      page.lines.every(hasDefaultMeasures) &&
-      hasEvenGeometry(page.lines, orientation);
+      !page.hasOwnLineCount && page.lines.every(hasDefaultMeasures) && hasEvenGeometry(page.lines);
     if (!isDefault) return page;
     return { ...page, lines: [], pendingDetection: 'lines' };
   });
@@ -78,10 +76,9 @@ export function setMeasuresPerLine(draft: Draft, measuresPerLine: number): Draft
 
 /** Sets the orientation and applies its margins to the pages whose lines are still evenly spread. */
 export function setOrientation(draft: Draft, orientation: Orientation): Draft {
-  const previousOrientation = getOrientation(draft);
   const orientedDraft = { ...draft, chosenOrientation: orientation };
   const pages = draft.pages.map((page) =>
-    hasEvenGeometry(page.lines, previousOrientation)
+    hasEvenGeometry(page.lines)
       ? { ...page, lines: spreadLines(orientedDraft, page.lines.length, page.lines) }
       : page,
   );

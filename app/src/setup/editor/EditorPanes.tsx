@@ -1,96 +1,67 @@
-import { clamp } from '@tactus/core';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { createStyles, useHasTwoPanes } from '../../theme';
+import { createStyles, SIZE, useHasTwoPanes } from '../../theme';
 import { DetectionNotice } from './DetectionNotice';
 import { LinePanel } from './LinePanel';
 import { PageCanvas } from './PageCanvas';
 import { PageThumbnails } from './PageThumbnails';
 import { SettingsPanel } from './SettingsPanel';
 import type { LayoutEditor } from './useLayoutEditor';
-import { useMeasuredSize } from './useMeasuredSize';
 
 const PADDING = 16;
-/** In one pane, the page takes at most this share of the window's height. */
-const PAGE_HEIGHT_RATIO = 0.52;
-/** Height of the line panel's toolbar, enlarged line and count fields, in points. */
-const LINE_PANEL_HEIGHT = 330;
+const WIDE_THUMBNAIL_WIDTH = 64;
 
-function SinglePane({ editor }: { editor: LayoutEditor }) {
+/** The page stays in view while the controls scroll, under it or beside it. */
+export function EditorPanes({ editor }: { editor: LayoutEditor }) {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const scrollRef = useRef<ScrollView>(null);
-  const [viewport, handleViewportLayout] = useMeasuredSize();
-  const [pageArea, handlePageLayout] = useMeasuredSize();
-  const { pageIndex, selectedEntry } = editor;
-  const lineId = selectedEntry?.lineId;
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useHasTwoPanes() || width > height;
+  const controlsRef = useRef<ScrollView>(null);
+  const { pageIndex } = editor;
+  const lineId = editor.selectedEntry?.lineId;
 
-  const revealLinePanel = useEffectEvent(() => {
-    scrollRef.current?.scrollTo({
-      y: clamp(pageArea.height + LINE_PANEL_HEIGHT - viewport.height, 0, pageArea.height),
-    });
-  });
   useEffect(() => {
-    if (lineId !== undefined) revealLinePanel();
-  }, [pageIndex, lineId, pageArea.height]);
+    if (lineId !== undefined) controlsRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pageIndex, lineId]);
 
-  return (
-    <>
-      <View style={styles.pinnedNotice}>
-        <DetectionNotice editor={editor} />
-      </View>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        onLayout={handleViewportLayout}
-        contentContainerStyle={[styles.controls, styles.underNotice]}
-      >
-        <View onLayout={handlePageLayout}>
-          <PageThumbnails editor={editor} isHorizontal />
-          <PageCanvas editor={editor} maxHeight={window.height * PAGE_HEIGHT_RATIO} />
-        </View>
-        <LinePanel editor={editor} />
-        <SettingsPanel editor={editor} />
-      </ScrollView>
-    </>
+  const notice = (
+    <View style={styles.notice}>
+      <DetectionNotice editor={editor} />
+    </View>
   );
-}
-
-function TwoPanes({ editor }: { editor: LayoutEditor }) {
-  const styles = useStyles();
-  const [pageArea, handlePageLayout] = useMeasuredSize();
   return (
-    <View style={styles.panes}>
-      <View style={styles.pagePane}>
-        <PageThumbnails editor={editor} isHorizontal={false} />
-        <View onLayout={handlePageLayout} style={styles.pageArea}>
-          <PageCanvas editor={editor} maxHeight={pageArea.height} />
-        </View>
+    <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
+      {!isSideBySide && notice}
+      <View style={[styles.pagePane, isSideBySide && styles.pagePaneBeside]}>
+        <PageCanvas editor={editor} />
+        <PageThumbnails editor={editor} width={isSideBySide ? WIDE_THUMBNAIL_WIDTH : SIZE.target} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.controlPane}
-        contentContainerStyle={styles.controls}
-      >
-        <DetectionNotice editor={editor} />
-        <LinePanel editor={editor} />
-        <SettingsPanel editor={editor} />
-      </ScrollView>
+      <View style={[styles.controlPane, isSideBySide ? styles.controlPaneBeside : styles.controlPaneBelow]}>
+        {isSideBySide && notice}
+        <ScrollView
+          ref={controlsRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.controls}
+        >
+          <LinePanel editor={editor} />
+          <SettingsPanel editor={editor} />
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
-export function EditorPanes({ editor }: { editor: LayoutEditor }) {
-  return useHasTwoPanes() ? <TwoPanes editor={editor} /> : <SinglePane editor={editor} />;
-}
-
 const useStyles = createStyles((palette) => ({
-  pinnedNotice: { paddingHorizontal: PADDING, paddingVertical: 10 },
-  controls: { gap: 12, padding: PADDING },
-  underNotice: { paddingTop: 0 },
-  panes: { flex: 1, flexDirection: 'row' },
-  pagePane: { flex: 4, flexDirection: 'row', padding: PADDING },
-  pageArea: { flex: 1 },
-  controlPane: { flex: 3, borderLeftWidth: 1, borderLeftColor: palette.border },
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  notice: { paddingHorizontal: PADDING, paddingVertical: 10 },
+  // Reversed, so that the page mounts, and is therefore drawn, before its thumbnails.
+  pagePane: { flex: 6, flexDirection: 'row-reverse', gap: 10, paddingHorizontal: PADDING, paddingBottom: 10 },
+  pagePaneBeside: { flex: 7, paddingTop: 10 },
+  controlPane: { flex: 5, borderColor: palette.border },
+  controlPaneBeside: { borderLeftWidth: 1 },
+  // The minimum height keeps a field visible when the keyboard opens.
+  controlPaneBelow: { minHeight: 150, borderTopWidth: 1 },
+  controls: { gap: 12, padding: PADDING, paddingTop: 6 },
 }));

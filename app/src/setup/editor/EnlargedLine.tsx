@@ -1,4 +1,5 @@
-import { getItem } from '@tactus/core';
+import { clamp, getItem } from '@tactus/core';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,23 +10,47 @@ import type { DraftLine } from '../draft/draft';
 import { BarlineHandle } from './BarlineHandle';
 import { EnlargedStaff } from './EnlargedStaff';
 import type { LayoutEditor } from './useLayoutEditor';
+import { useMeasuredSize } from './useMeasuredSize';
+
+// The page's width before zooming, in points. It grows with the bar count, to keep the handles apart.
+const PAGE_WIDTH_PER_BAR = 90;
+const MIN_PAGE_WIDTH = 540;
+const MAX_PAGE_WIDTH = 1200;
 
 interface EnlargedLineProps {
   editor: LayoutEditor;
   line: DraftLine;
-  /** The width of the whole page at the current zoom, in points. */
-  pageWidth: number;
+  zoomScale: number;
   selectedBarIndex: number;
   onSelectBar: (barIndex: number) => void;
 }
 
 /** The selected line at a size that fingers can edit, with a button under each bar. It scrolls sideways. */
-export function EnlargedLine({ editor, line, pageWidth, selectedBarIndex, onSelectBar }: EnlargedLineProps) {
+export function EnlargedLine({ editor, line, zoomScale, selectedBarIndex, onSelectBar }: EnlargedLineProps) {
   const styles = useStyles();
   const { barlines, measuresPerBar } = getEditableBars(line);
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewport, handleLayout] = useMeasuredSize();
+  const [baseWidth] = useState(
+    clamp(measuresPerBar.length * PAGE_WIDTH_PER_BAR, MIN_PAGE_WIDTH, MAX_PAGE_WIDTH),
+  );
+  const pageWidth = Math.max(viewport.width, baseWidth * zoomScale);
   const getLeft = (barlineIndex: number) => getItem(barlines, barlineIndex) * pageWidth;
+
+  function scrollToSelectedBar(): void {
+    scrollRef.current?.scrollTo({ x: getLeft(selectedBarIndex) - SIZE.target, animated: false });
+  }
+
   return (
-    <ScrollView horizontal persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.frame}>
+    <ScrollView
+      ref={scrollRef}
+      onLayout={handleLayout}
+      onContentSizeChange={scrollToSelectedBar}
+      horizontal
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      style={styles.frame}
+    >
       <View style={{ width: pageWidth }}>
         <EnlargedStaff editor={editor} line={line} pageWidth={pageWidth} />
         <View role="radiogroup" aria-label="Bars" style={styles.bars}>
@@ -43,8 +68,7 @@ export function EnlargedLine({ editor, line, pageWidth, selectedBarIndex, onSele
               ]}
             >
               <AppText variant="badge" color="info" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {barIndex + 1}
-                {measureCount > 1 && ` · rest ${measureCount}`}
+                {measureCount > 1 ? `Rest ${measureCount}` : barIndex + 1}
               </AppText>
             </Touchable>
           ))}

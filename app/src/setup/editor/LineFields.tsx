@@ -17,11 +17,11 @@ import type { LayoutEditor } from './useLayoutEditor';
 interface LineFieldsProps {
   editor: LayoutEditor;
   entry: LineEntry;
-  pageWidth: number;
+  zoomScale: number;
 }
 
 /** Edits one line. Mount it with the line as its key, because it holds the selected bar. */
-export function LineFields({ editor, entry, pageWidth }: LineFieldsProps) {
+export function LineFields({ editor, entry, zoomScale }: LineFieldsProps) {
   const { line, lineNumber } = entry;
   const { editSelectedLine } = editor;
   const { measuresPerBar } = getEditableBars(line);
@@ -40,7 +40,7 @@ export function LineFields({ editor, entry, pageWidth }: LineFieldsProps) {
       <EnlargedLine
         editor={editor}
         line={line}
-        pageWidth={pageWidth}
+        zoomScale={zoomScale}
         selectedBarIndex={barIndex}
         onSelectBar={setChosenBarIndex}
       />

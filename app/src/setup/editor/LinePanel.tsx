@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { LineFields } from './LineFields';
-import { LineToolbar, ZOOM_PAGE_WIDTHS } from './LineToolbar';
+import { LineToolbar, ZOOM_SCALES } from './LineToolbar';
 import type { LayoutEditor } from './useLayoutEditor';
 
 const INITIAL_ZOOM_LEVEL = 1;
@@ -27,12 +27,12 @@ export function LinePanel({ editor }: { editor: LayoutEditor }) {
         key={`${entry.pageIndex}/${entry.lineId}`}
         editor={editor}
         entry={entry}
-        pageWidth={getItem(ZOOM_PAGE_WIDTHS, zoomLevel)}
+        zoomScale={getItem(ZOOM_SCALES, zoomLevel)}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 10 },
+  panel: { gap: 8 },
 });

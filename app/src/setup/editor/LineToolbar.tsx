@@ -9,8 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import type { LineEntry } from '../draft/lineList';
 import type { LayoutEditor } from './useLayoutEditor';
 
-/** The page's width in the enlarged line at each zoom level, in points. */
-export const ZOOM_PAGE_WIDTHS = [560, 900, 1400, 2200];
+export const ZOOM_SCALES = [0.65, 1, 1.6, 2.5];
 
 interface LineToolbarProps {
   editor: LayoutEditor;
@@ -36,7 +35,7 @@ export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarPro
         <AppText role="heading" variant="heading">
           Line {entry.lineNumber}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText variant="badge" color="muted">
           {describeMeasures(entry)}
         </AppText>
       </View>
@@ -50,7 +49,7 @@ export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarPro
         <IconButton
           label="Zoom in"
           icon={ZoomIn}
-          isDisabled={zoomLevel === ZOOM_PAGE_WIDTHS.length - 1}
+          isDisabled={zoomLevel === ZOOM_SCALES.length - 1}
           onPress={() => onZoom(zoomLevel + 1)}
         />
         <IconButton
@@ -72,6 +71,6 @@ export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarPro
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: 90 },
   buttons: { flexDirection: 'row' },
 });

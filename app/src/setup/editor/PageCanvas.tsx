@@ -17,14 +17,14 @@ import { useMeasuredSize, type Size } from './useMeasuredSize';
 /** A line's touch area extends this page-height fraction above and below its band. */
 const TOUCH_PADDING = 0.02;
 
-function LineButton({ entry, pageSize, onPress }: { entry: LineEntry; pageSize: Size; onPress: () => void }) {
+function LineButton({ editor, entry, pageSize }: { editor: LayoutEditor; entry: LineEntry; pageSize: Size }) {
   const { line, lineNumber } = entry;
   const frame = getBandFrame(line, pageSize);
   const padding = TOUCH_PADDING * pageSize.height;
   return (
     <Touchable
       aria-label={`Line ${lineNumber}, ${formatCount(line.measures, 'measure')}${line.doubtful ? ', to check' : ''}`}
-      onPress={onPress}
+      onPress={() => editor.setSelection(entry)}
       style={{
         ...frame,
         position: 'absolute',
@@ -34,13 +34,13 @@ function LineButton({ entry, pageSize, onPress }: { entry: LineEntry; pageSize: 
         transform: [{ rotate: `${getSkewAngle(line, pageSize.width / pageSize.height)}rad` }],
       }}
     >
-      <LineBand line={line} pageWidth={pageSize.width} />
+      {entry !== editor.selectedEntry && <LineBand line={line} pageWidth={pageSize.width} />}
     </Touchable>
   );
 }
 
-/** The selected page with its lines drawn over it, as large as its width and `maxHeight` allow. */
-export function PageCanvas({ editor, maxHeight }: { editor: LayoutEditor; maxHeight: number }) {
+/** The selected page with its lines drawn over it, as large as the pane allows. */
+export function PageCanvas({ editor }: { editor: LayoutEditor }) {
   const styles = useStyles();
   const [area, handleLayout] = useMeasuredSize();
   const { draft, storageKey, pageIndex, selectedEntry } = editor;
@@ -48,7 +48,7 @@ export function PageCanvas({ editor, maxHeight }: { editor: LayoutEditor; maxHei
   const imageRequest = { storageKey, pageIndex, rotation, size: 'full' } as const;
   const image = useDraftPageImage(imageRequest);
   const aspectRatio = getAspectRatio(getItem(draft.pageSizes, pageIndex), rotation);
-  const width = Math.min(area.width, maxHeight * aspectRatio);
+  const width = Math.min(area.width, area.height * aspectRatio);
   const pageSize = { width, height: width / aspectRatio };
 
   return (
@@ -58,12 +58,7 @@ export function PageCanvas({ editor, maxHeight }: { editor: LayoutEditor; maxHei
         <View role="group" aria-label={`Lines of page ${pageIndex + 1}`} style={[styles.page, pageSize]}>
           <DraftPageImage {...imageRequest} />
           {editor.pageEntries.map((entry) => (
-            <LineButton
-              key={entry.lineId}
-              entry={entry}
-              pageSize={pageSize}
-              onPress={() => editor.setSelection(entry)}
-            />
+            <LineButton key={entry.lineId} entry={entry} editor={editor} pageSize={pageSize} />
           ))}
           {selectedEntry && (
             <SelectedLineBand
@@ -79,7 +74,7 @@ export function PageCanvas({ editor, maxHeight }: { editor: LayoutEditor; maxHei
 }
 
 const useStyles = createStyles((palette) => ({
-  area: { alignItems: 'center' },
+  area: { flex: 1, alignItems: 'center' },
   page: {
     borderRadius: RADIUS.field,
     overflow: 'hidden',

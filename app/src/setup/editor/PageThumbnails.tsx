@@ -13,8 +13,7 @@ import { DraftPageImage } from './DraftPageImage';
 import type { LayoutEditor } from './useLayoutEditor';
 import type { Size } from './useMeasuredSize';
 
-const IMAGE_SIZES = { portrait: { width: 48, height: 64 }, landscape: { width: 64, height: 48 } };
-const ITEM_GAP = 10;
+const ASPECT_RATIOS = { portrait: 3 / 4, landscape: 4 / 3 };
 
 interface ThumbnailProps {
   editor: LayoutEditor;
@@ -31,7 +30,7 @@ function Thumbnail({ editor, page, pageIndex, size }: ThumbnailProps) {
   const selection = { pageIndex, lineId: null };
   const details = [page.rotation !== 0 && `rotated ${page.rotation}°`, hasDoubtfulLine && 'to check'];
   return (
-    <View style={styles.item}>
+    <View>
       <Touchable
         aria-label={[`Show page ${pageNumber}`, ...details].filter(Boolean).join(', ')}
         onPress={() => editor.setSelection(selection)}
@@ -59,12 +58,12 @@ function Thumbnail({ editor, page, pageIndex, size }: ThumbnailProps) {
   );
 }
 
-export function PageThumbnails({ editor, isHorizontal }: { editor: LayoutEditor; isHorizontal: boolean }) {
+export function PageThumbnails({ editor, width }: { editor: LayoutEditor; width: number }) {
   const styles = useStyles();
   const listRef = useRef<FlatList<DraftPage>>(null);
   const { draft, pageIndex } = editor;
-  const size = IMAGE_SIZES[getOrientation(draft)];
-  const itemLength = isHorizontal ? size.width + SIZE.target : size.height + ITEM_GAP;
+  const size = { width, height: Math.max(SIZE.target, width / ASPECT_RATIOS[getOrientation(draft)]) };
+  const itemLength = size.height + SIZE.target;
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: Math.max(0, pageIndex - 1) });
@@ -73,7 +72,7 @@ export function PageThumbnails({ editor, isHorizontal }: { editor: LayoutEditor;
   return (
     <FlatList
       ref={listRef}
-      horizontal={isHorizontal}
+      showsVerticalScrollIndicator={false}
       data={draft.pages}
       renderItem={({ item, index }) => (
         <Thumbnail editor={editor} page={item} pageIndex={index} size={size} />
@@ -89,7 +88,6 @@ export function PageThumbnails({ editor, isHorizontal }: { editor: LayoutEditor;
 
 const useStyles = createStyles((palette) => ({
   list: { flexGrow: 0, flexShrink: 0 },
-  item: { flexDirection: 'row', marginBottom: ITEM_GAP },
   frame: {
     alignItems: 'flex-end',
     borderRadius: 6,
@@ -100,10 +98,11 @@ const useStyles = createStyles((palette) => ({
   },
   selected: { borderWidth: 3, borderColor: palette.link },
   rotateButton: {
-    width: SIZE.target,
+    height: SIZE.target,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    paddingRight: 12,
+    paddingBottom: 14,
   },
 }));
