@@ -7,6 +7,7 @@ export interface TableLine extends StaffLine {
   /** Vertical extent of the line's notes and dynamics: halfway to the neighbouring lines. */
   cropTop: number;
   cropBottom: number;
+  bars: PrintedBar[];
 }
 
 export interface PrintedBar {
@@ -48,6 +49,7 @@ function listTableLines({ lines }: PageLayout, pageIndex: number): TableLine[] {
     return {
       ...line,
       pageIndex,
+      bars: [],
       cropTop: Math.max(0, line.topFraction - getMargin(gapAbove)),
       cropBottom: Math.min(1, line.bottomFraction + getMargin(gapBelow)),
     };
@@ -63,7 +65,9 @@ export function buildBarTable(pages: readonly PageLayout[], firstMeasure: number
     const { barlines, measuresPerBar } = getLineBars(line);
     for (const [index, measureCount] of measuresPerBar.entries()) {
       const [left, right] = [getItem(barlines, index), getItem(barlines, index + 1)];
-      bars.push({ lineIndex, firstMeasure: firstMeasure + barIndexes.length, measureCount, left, right });
+      const bar = { lineIndex, firstMeasure: firstMeasure + barIndexes.length, measureCount, left, right };
+      bars.push(bar);
+      line.bars.push(bar);
       barIndexes.push(...Array.from({ length: measureCount }, () => bars.length - 1));
     }
   }
@@ -95,11 +99,10 @@ export function findBarAtPoint(
   x: number,
   y: number,
 ): PrintedBar | undefined {
-  const lineIndex = table.lines.findIndex((line) => {
+  const bars = table.lines.find((line) => {
     const levelY = y - getSkewOffset(line, x);
     const isInColumn = x >= line.leftFraction && x <= line.rightFraction;
     return line.pageIndex === pageIndex && isInColumn && levelY >= line.cropTop && levelY <= line.cropBottom;
-  });
-  const lineBars = table.bars.filter((bar) => bar.lineIndex === lineIndex);
-  return lineBars.find((bar) => x <= bar.right) ?? lineBars.at(-1);
+  })?.bars;
+  return bars?.find((bar) => x <= bar.right) ?? bars?.at(-1);
 }

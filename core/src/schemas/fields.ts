@@ -37,7 +37,7 @@ export function createIntegerSchema(label: string, minimum: number, maximum: num
 /** Parses a typed number, with full-width digits or a decimal comma. Returns NaN for anything else. */
 export function parseTypedNumber(text: string): number {
   const digits = normalizeText(text.normalize('NFKC'));
-  return /^\d+([.,]\d{0,2})?$/.test(digits) ? Number(digits.replace(',', '.')) : NaN;
+  return /^(\d+[.,]?|\d*[.,]\d{1,2})$/.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 }
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/, "That link isn't valid.");
