@@ -23,7 +23,7 @@ export function IconButton({ label, icon, onPress, color = 'text', isOn, isDisab
       onPress={onPress}
       style={[styles.button, isOn && styles.on]}
     >
-      <Icon glyph={icon} color={isOn ? 'onFill' : color} />
+      <Icon glyph={icon} color={isOn ? 'link' : color} />
     </Touchable>
   );
 }
@@ -36,5 +36,5 @@ const useStyles = createStyles((palette) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
-  on: { backgroundColor: palette.action },
+  on: { borderWidth: 3, borderColor: palette.surface, backgroundColor: palette.infoTint },
 }));

@@ -41,7 +41,11 @@ function PieceConsole({ music, session, onEnded, connection, commands }: PieceCo
   useKeys({ ' ': controls.togglePlay });
 
   const title = piece?.title ?? music.classRecord.name;
-  const statusProps = { playhead, overrideMessage: describeConnection(session, connection) ?? clickMessage };
+  const statusProps = {
+    playhead,
+    overrideMessage:
+      describeConnection(session, connection) ?? (commands.isPending ? 'Sending…' : clickMessage),
+  };
   return (
     <>
       <ConsoleLayout

@@ -1,18 +1,15 @@
-import type { BarTable } from '@tactus/core';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyles } from '../theme';
 import type { Playhead } from '../transport/playhead';
 import { getFollowingCamera } from './scene/camera';
-import type { Scene } from './scene/geometry';
 import { scrollCamera, type CameraValues } from './useCamera';
-import { useReadHead, type ReadHead } from './useReadHead';
+import type { ReadHead } from './useReadHead';
 
 const LINE_THICKNESS = 3;
 
 interface ReadLineProps {
-  scene: Scene;
-  table: BarTable;
+  head: ReadHead;
   playhead: Playhead;
   camera: CameraValues;
 }
@@ -49,9 +46,8 @@ function useFollowingCamera(
 }
 
 /** The tinted row, the rule that grows under it and the tick at its head. They move without React renders. */
-export function ReadLine({ scene, table, playhead, camera }: ReadLineProps) {
+export function ReadLine({ head, playhead, camera }: ReadLineProps) {
   const styles = useStyles();
-  const head = useReadHead(scene, table, playhead);
   const { row, rowOffset } = head;
   useFollowingCamera(camera, head, playhead);
 

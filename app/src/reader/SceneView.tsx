@@ -16,6 +16,7 @@ import { SceneTile } from './SceneTile';
 import { StrokePreview } from './StrokePreview';
 import type { TileContent } from './TileView';
 import { useCamera, type CameraValues } from './useCamera';
+import { useReadHead } from './useReadHead';
 import { useSceneGestures, type SceneHandlers } from './useSceneGestures';
 
 interface SceneContent extends TileContent {
@@ -65,7 +66,8 @@ function SceneTiles({
 
 /** Draws a scene. Its pages, markings and read line move under one transform. */
 export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneViewProps) {
-  const { scene, table, playhead } = content;
+  const { scene, table, playhead, ...tileContent } = content;
+  const head = useReadHead(scene, table, playhead);
   const [initialRow] = useState(
     () => table && getBarRow(scene, locateMeasure(table, readPosition(playhead).measure, 0).barIndex),
   );
@@ -92,9 +94,19 @@ export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneView
           style={[styles.content, { width: scene.viewport.width, height: scene.contentHeight }, cameraStyle]}
         >
           <SceneTiles {...content} camera={camera} view={view} />
-          {table && <ReadLine scene={scene} table={table} playhead={playhead} camera={camera} />}
+          {table && <ReadLine head={head} playhead={playhead} camera={camera} />}
         </Animated.View>
-        {table && <NextLinePreview {...content} table={table} camera={camera} zoom={view.zoom} />}
+        {table && (
+          <NextLinePreview
+            content={tileContent}
+            scene={scene}
+            table={table}
+            playhead={playhead}
+            head={head}
+            camera={camera}
+            zoom={view.zoom}
+          />
+        )}
         {strokeTool && (
           <StrokePreview
             points={strokePoints}

@@ -12,8 +12,25 @@ export interface ReadHead {
   rowOffset: DerivedValue<number>;
 }
 
-export function useReadHead({ rows, rowIndexes }: Scene, table: BarTable, { position }: Playhead): ReadHead {
+/** Stands for the head of a sheet that has no read line. */
+const NO_HEAD: { row: SceneRow; rowOffset: number } = {
+  row: {
+    tileIndex: 0,
+    spreadIndex: 0,
+    crop: { left: 0, top: 0, right: 1, bottom: 1 },
+    frame: { x: 0, y: 0, width: 0, height: 0 },
+    angle: 0,
+  },
+  rowOffset: 0,
+};
+
+export function useReadHead(
+  { rows, rowIndexes }: Scene,
+  table: BarTable | undefined,
+  { position }: Playhead,
+): ReadHead {
   const head = useDerivedValue(() => {
+    if (!table) return NO_HEAD;
     const { measure, fraction } = position.get();
     const { barIndex, x } = locateMeasure(table, measure, fraction);
     const row = getItem(rows, getItem(rowIndexes, barIndex));

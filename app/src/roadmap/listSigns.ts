@@ -39,18 +39,16 @@ export function listRoadmapSigns(roadmap: Roadmap): BarSign[] {
 }
 
 /** Lists the repeat signs that detection found on a sheet. */
-export function listDetectedSigns({ lines, bars, firstMeasure }: BarTable): BarSign[] {
-  return lines.flatMap(({ repeatStarts, repeatEnds }, lineIndex) =>
-    bars
-      .filter((bar) => bar.lineIndex === lineIndex)
-      .flatMap((bar, barIndex) => {
-        const measureIndex = bar.firstMeasure - firstMeasure;
-        const signs: BarSign[] = [];
-        if (repeatStarts.includes(barIndex) && measureIndex > 0)
-          signs.push({ type: 'repeatStart', measureIndex });
-        if (repeatEnds.includes(barIndex))
-          signs.push({ type: 'repeatEnd', times: 2, measureIndex: measureIndex + bar.measureCount - 1 });
-        return signs;
-      }),
+export function listDetectedSigns({ lines, firstMeasure }: BarTable): BarSign[] {
+  return lines.flatMap(({ bars, repeatStarts, repeatEnds }) =>
+    bars.flatMap((bar, barIndex) => {
+      const measureIndex = bar.firstMeasure - firstMeasure;
+      const signs: BarSign[] = [];
+      if (repeatStarts.includes(barIndex) && measureIndex > 0)
+        signs.push({ type: 'repeatStart', measureIndex });
+      if (repeatEnds.includes(barIndex))
+        signs.push({ type: 'repeatEnd', times: 2, measureIndex: measureIndex + bar.measureCount - 1 });
+      return signs;
+    }),
   );
 }

@@ -54,10 +54,10 @@ export interface Scene {
 }
 
 /** A row takes at most this share of the viewport's height, which leaves room to preview the next one. */
-export const MAX_ROW_HEIGHT_RATIO = 0.72;
+export const MAX_ROW_HEIGHT_RATIO = 0.75;
 
 /** How far the tint extends from the staff towards the edge of the line's crop. */
-const TINT_MARGIN_RATIO = 0.6;
+const TINT_MARGIN_RATIO = 0.75;
 
 export function createTile(
   pageIndex: number,
@@ -68,7 +68,7 @@ export function createTile(
 ): Tile {
   const width = (crop.right - crop.left) * pageSize.width;
   const height = (crop.bottom - crop.top) * pageSize.height;
-  return { pageIndex, spreadIndex, crop, pageSize, frame: { ...origin, width, height } };
+  return { pageIndex, spreadIndex, crop, pageSize, frame: { x: origin.x, y: origin.y, width, height } };
 }
 
 export function getPageSize(pageWidth: number, aspectRatio: number): Size {
@@ -130,4 +130,14 @@ export function findNearestTile({ tiles }: Scene, spreadIndex: number, { x, y }:
   return tiles
     .filter((tile) => tile.spreadIndex === spreadIndex)
     .reduce((nearest, tile) => (getDistance(tile) < getDistance(nearest) ? tile : nearest));
+}
+
+export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
+  'worklet';
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
 }

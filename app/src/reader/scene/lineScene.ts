@@ -1,4 +1,4 @@
-import { getItem, type BarTable, type TableLine } from '@tactus/core';
+import { getItem, type BarTable, type PrintedBar, type TableLine } from '@tactus/core';
 
 import {
   createRow,
@@ -21,11 +21,12 @@ const MAX_STAFF_RATIO = 0.05;
 const LINE_START_PADDING = 0.03;
 const BARLINE_PADDING = 0.006;
 
+const BALANCE_STEP = 0.05;
+
 interface Slice {
-  line: TableLine;
-  pageWidth: number;
   left: number;
   right: number;
+  barCount: number;
 }
 
 function chooseEnlargedWidth(line: TableLine, aspectRatio: number, bounds: Size): number {
@@ -38,34 +39,41 @@ function chooseEnlargedWidth(line: TableLine, aspectRatio: number, bounds: Size)
   return Math.min(Math.max(STAFF_HEIGHT_PX / staffHeight, wholeLineWidth), maxWidth);
 }
 
-/** Cuts the lines at barlines into slices that fit the width. Also returns each bar's slice index. */
-function cutSlices(table: BarTable, aspectRatios: number[], bounds: Size) {
+/** Cuts one line's bars into as few runs as fit `maxWidth`, a fraction of the page width. */
+function packBars(line: TableLine, bars: PrintedBar[], maxWidth: number): Slice[] {
   const slices: Slice[] = [];
-  const sliceIndexes = table.bars.map((bar, barIndex) => {
-    const line = getItem(table.lines, bar.lineIndex);
-    const isLastBar = table.bars[barIndex + 1]?.lineIndex !== bar.lineIndex;
-    const right = (isLastBar ? Math.max(bar.right, line.rightFraction) : bar.right) + BARLINE_PADDING;
+  for (const bar of bars) {
+    const right =
+      (bar === bars.at(-1) ? Math.max(bar.right, line.rightFraction) : bar.right) + BARLINE_PADDING;
     const slice = slices.at(-1);
-    if (slice?.line === line && (right - slice.left) * slice.pageWidth <= bounds.width) {
+    if (slice && right - slice.left <= maxWidth) {
       slice.right = right;
+      slice.barCount += 1;
     } else {
-      const left = slice?.line === line ? bar.left - BARLINE_PADDING : line.leftFraction - LINE_START_PADDING;
       slices.push({
-        line,
-        left,
+        left: slice ? bar.left - BARLINE_PADDING : line.leftFraction - LINE_START_PADDING,
         right,
-        pageWidth: chooseEnlargedWidth(line, getItem(aspectRatios, line.pageIndex), bounds),
+        barCount: 1,
       });
     }
-    return slices.length - 1;
-  });
-  return { slices, sliceIndexes };
+  }
+  return slices;
+}
+
+/** Narrows the limit while the number of slices stays the same, so that the last one is not a lone bar. */
+function cutLine(line: TableLine, bars: PrintedBar[], maxWidth: number): Slice[] {
+  let slices = packBars(line, bars, maxWidth);
+  for (let ratio = 1 - BALANCE_STEP; ratio > 0.5; ratio -= BALANCE_STEP) {
+    const narrowerSlices = packBars(line, bars, maxWidth * ratio);
+    if (narrowerSlices.length > slices.length) break;
+    slices = narrowerSlices;
+  }
+  return slices;
 }
 
 /** Shows enlarged slices of the lines in one scrolling column. A bar that is too wide is scaled to fit. */
 export function buildLineScene(table: BarTable, aspectRatios: number[], viewport: Size): Scene {
   const bounds = { ...viewport, width: viewport.width - 2 * SIDE_PADDING_PX };
-  const { slices, sliceIndexes } = cutSlices(table, aspectRatios, bounds);
   const scene: Scene = {
     mode: 'line',
     viewport,
@@ -73,22 +81,24 @@ export function buildLineScene(table: BarTable, aspectRatios: number[], viewport
     spreadCount: 1,
     tiles: [],
     rows: [],
-    rowIndexes: sliceIndexes,
+    rowIndexes: [],
   };
-
-  for (const [tileIndex, { line, left, right, pageWidth }] of slices.entries()) {
-    const crop = getLineCrop(line, left, right);
-    const pageSize = getPageSize(
-      Math.min(pageWidth, bounds.width / (right - left)),
-      getItem(aspectRatios, line.pageIndex),
-    );
-    const tile = createTile(line.pageIndex, 0, crop, pageSize, {
-      x: SIDE_PADDING_PX,
-      y: scene.contentHeight,
-    });
-    scene.tiles.push(tile);
-    scene.rows.push(createRow(tile, tileIndex, line, crop));
-    scene.contentHeight += tile.frame.height;
+  for (const line of table.lines) {
+    const aspectRatio = getItem(aspectRatios, line.pageIndex);
+    const pageWidth = chooseEnlargedWidth(line, aspectRatio, bounds);
+    for (const { left, right, barCount } of cutLine(line, line.bars, bounds.width / pageWidth)) {
+      const crop = getLineCrop(line, left, right);
+      const pageSize = getPageSize(Math.min(pageWidth, bounds.width / (right - left)), aspectRatio);
+      const tile = createTile(line.pageIndex, 0, crop, pageSize, {
+        x: SIDE_PADDING_PX,
+        y: scene.contentHeight,
+      });
+      const tileIndex = scene.tiles.length;
+      scene.tiles.push(tile);
+      scene.rows.push(createRow(tile, tileIndex, line, crop));
+      scene.rowIndexes.push(...Array.from({ length: barCount }, () => tileIndex));
+      scene.contentHeight += tile.frame.height;
+    }
   }
   return scene;
 }

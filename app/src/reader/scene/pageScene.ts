@@ -12,7 +12,7 @@ import {
   type Size,
 } from './geometry';
 
-const TWO_PAGE_MIN_WIDTH = 1000;
+const TWO_PAGE_MIN_WIDTH = 900;
 const TWO_PAGE_MIN_ASPECT_RATIO = 1.3;
 
 /** A page that would be narrower than this fills the width instead, and scrolls. */
@@ -37,12 +37,15 @@ function getPageCrop(lines: TableLine[], hasTitle: boolean): Crop {
   };
 }
 
-function choosePageWidth(crop: Crop, lines: TableLine[], aspectRatio: number, slot: Size): number {
+function choosePageWidth(crop: Crop, aspectRatio: number, slot: Size): number {
   const wholePageWidth = fitPageWidth(crop, aspectRatio, slot);
-  const readableWidth =
-    wholePageWidth < MIN_PAGE_WIDTH ? slot.width / (crop.right - crop.left) : wholePageWidth;
+  return wholePageWidth < MIN_PAGE_WIDTH ? slot.width / (crop.right - crop.left) : wholePageWidth;
+}
+
+/** Returns the largest width at which a single page's tallest line leaves room to preview the next one. */
+function getMaxSinglePageWidth(lines: TableLine[], aspectRatio: number, viewport: Size): number {
   const tallestLine = Math.max(0, ...lines.map((line) => line.cropBottom - line.cropTop));
-  return Math.min(readableWidth, (slot.height * MAX_ROW_HEIGHT_RATIO * aspectRatio) / tallestLine);
+  return (viewport.height * MAX_ROW_HEIGHT_RATIO * aspectRatio) / tallestLine;
 }
 
 /** Shows whole pages, one at a time or two side by side on a wide screen. */
@@ -55,7 +58,8 @@ export function buildPageScene(table: BarTable, aspectRatios: number[], viewport
   const tiles = aspectRatios.map((aspectRatio, pageIndex) => {
     const lines = table.lines.filter((line) => line.pageIndex === pageIndex);
     const crop = getPageCrop(lines, pageIndex === table.lines[0]?.pageIndex);
-    const pageSize = getPageSize(choosePageWidth(crop, lines, aspectRatio, slot), aspectRatio);
+    const maxWidth = pagesPerSpread === 1 ? getMaxSinglePageWidth(lines, aspectRatio, viewport) : Infinity;
+    const pageSize = getPageSize(Math.min(choosePageWidth(crop, aspectRatio, slot), maxWidth), aspectRatio);
     const x =
       slot.width * (pageIndex % pagesPerSpread) +
       (slot.width - pageSize.width * (crop.right - crop.left)) / 2;
