@@ -1,8 +1,14 @@
 import { execa } from 'execa';
 import { once } from 'node:events';
+import which from 'which';
 
 import { ROOT_DIRECTORY } from './paths';
 import { SetupError } from './setupError';
+
+export function assertCommandExists(command: string, remedy: string): void {
+  if (!which.sync(command, { nothrow: true }))
+    throw new SetupError(`\`${command}\` is not on PATH: ${remedy}.`);
+}
 
 export async function buildWorkspace(workspace: 'functions' | 'viewer'): Promise<void> {
   await execa('npm', ['run', 'build', '--workspace', workspace], { cwd: ROOT_DIRECTORY });

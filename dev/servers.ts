@@ -71,7 +71,7 @@ export async function assertPortsFree(ports: Record<string, number>): Promise<vo
 }
 
 /** Returns a request's HTTP status, or null if the connection fails. */
-export function fetchStatus(url: string, request?: RequestInit): Promise<number | null> {
+export function fetchStatus(url: string | Request, request?: RequestInit): Promise<number | null> {
   return fetch(url, request).then(
     (response) => response.status,
     () => null,
