@@ -3,13 +3,13 @@ import { mkdir } from 'node:fs/promises';
 
 import { addOfflineSupport } from './offlineSupport';
 
-/** Runs the Expo CLI with its network requests and telemetry off. */
+/** Runs the Expo CLI with its telemetry, downloads and network discovery off. */
 export async function runExpo(args: string[], options: Options): Promise<void> {
   await execa('expo', args, {
     preferLocal: true,
     stdio: 'inherit',
     ...options,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...options.env },
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', ...options.env },
   });
 }
 
@@ -30,7 +30,6 @@ export async function exportApp(options: ExportOptions): Promise<void> {
     cwd: projectDirectory,
     env: {
       ...env,
-      EXPO_UNSTABLE_HEADLESS: '1',
       NODE_ENV: 'production',
       TMPDIR: cacheDirectory,
       TEMP: cacheDirectory,

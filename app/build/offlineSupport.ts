@@ -16,14 +16,7 @@ const PRECACHE_PATTERNS = [
 ];
 const MAX_PRECACHED_FILE_BYTES = 20 * 1024 * 1024;
 
-/** Adds the web manifest and the service worker to an Expo web export. */
-export async function addOfflineSupport(outputDirectory: string): Promise<void> {
-  // Expo copies only the exported project's own public directory, and other entries share this one.
-  await cp(PUBLIC_DIRECTORY, outputDirectory, { recursive: true });
-  const indexPath = path.join(outputDirectory, 'index.html');
-  const html = await readFile(indexPath, 'utf8');
-  await writeFile(indexPath, html.replace('</head>', `${HEAD_ELEMENTS.join('\n')}\n</head>`));
-
+export async function generateServiceWorker(outputDirectory: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(outputDirectory, 'service-worker.js'),
     globDirectory: outputDirectory,
@@ -40,4 +33,14 @@ export async function addOfflineSupport(outputDirectory: string): Promise<void> 
     mode: 'production',
   });
   if (warnings.length > 0) throw new Error(`The precache is incomplete: ${warnings.join(' ')}`);
+}
+
+/** Adds the web manifest and the service worker to an Expo web export. */
+export async function addOfflineSupport(outputDirectory: string): Promise<void> {
+  // Expo copies only the exported project's own public directory, and other entries share this one.
+  await cp(PUBLIC_DIRECTORY, outputDirectory, { recursive: true });
+  const indexPath = path.join(outputDirectory, 'index.html');
+  const html = await readFile(indexPath, 'utf8');
+  await writeFile(indexPath, html.replace('</head>', `${HEAD_ELEMENTS.join('\n')}\n</head>`));
+  await generateServiceWorker(outputDirectory);
 }
