@@ -1,7 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
-import { getAdminEnvironment, TEST_STACK } from './dev/stack/config';
-
 export default defineConfig({
   test: {
     projects: [
@@ -16,7 +14,6 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: ['test/{rules,functions,storage}/**/*.test.ts'],
-          env: getAdminEnvironment(TEST_STACK),
           globalSetup: 'test/support/stackSetup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -52,7 +52,8 @@ function createStackConfig(portOffset: number, dataDirectory: string | null): St
 }
 
 export const DEV_APP_PORT = 8081;
-export const DEV_STACK = createStackConfig(0, resolveFromRoot('dev/.data'));
+export const DEV_DATA_DIRECTORY = resolveFromRoot('dev/.data');
+export const DEV_STACK = createStackConfig(0, DEV_DATA_DIRECTORY);
 export const TEST_PORT_OFFSET = Number(process.env.TEST_PORT_OFFSET ?? 10_000);
 export const TEST_STACK = createStackConfig(TEST_PORT_OFFSET, null);
 

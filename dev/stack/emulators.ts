@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -34,9 +35,17 @@ async function writeCliConfiguration(configHome: string): Promise<void> {
   await writeFile(path.join(storeDirectory, 'firebase-tools.json'), JSON.stringify(configuration));
 }
 
+function getExportDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, 'emulators');
+}
+
+export function hasExportedData(dataDirectory: string): boolean {
+  return existsSync(path.join(getExportDirectory(dataDirectory), 'firebase-export-metadata.json'));
+}
+
 async function createPersistenceArguments({ dataDirectory }: StackConfig): Promise<string[]> {
   if (dataDirectory === null) return [];
-  const exportDirectory = path.join(dataDirectory, 'emulators');
+  const exportDirectory = getExportDirectory(dataDirectory);
   await mkdir(exportDirectory, { recursive: true });
   return ['--import', exportDirectory, '--export-on-exit'];
 }

@@ -1,8 +1,7 @@
 import { execa } from 'execa';
 import path from 'node:path';
-import which from 'which';
 
-import { buildWorkspace } from '../commands';
+import { assertCommandExists, buildWorkspace } from '../commands';
 import { startFileHost } from '../fileHost/server';
 import { assertPortsFree, isPortInUse, startServices, type Service } from '../servers';
 import { SetupError } from '../setupError';
@@ -13,16 +12,14 @@ import { printMail, startMailCatcher } from './mailCatcher';
 import { startPasswordResetPrinter } from './passwordResets';
 
 interface StackOptions {
-  /** Prints each sign-in code and password-reset link. */
-  printsMail?: boolean;
+  /** Prints progress, sign-in codes and password-reset links. */
+  verbose?: boolean;
   /** Abandons the start. */
   signal?: AbortSignal;
 }
 
 async function assertPrerequisites(): Promise<void> {
-  if (!(await which('firebase', { nothrow: true }))) {
-    throw new SetupError('The Firebase CLI is not on PATH: install it with `npm install -g firebase-tools`.');
-  }
+  assertCommandExists('firebase', 'install the Firebase CLI with `npm install -g firebase-tools`');
   // macOS has a `java` on PATH even without a runtime, so this runs it.
   const { failed } = await execa('java', ['-version'], { reject: false });
   if (failed) throw new SetupError('Java is not on PATH: install a JDK for the Firestore emulator.');
@@ -32,6 +29,7 @@ async function assertPrerequisites(): Promise<void> {
 export async function startStack(stack: StackConfig, options: StackOptions = {}): Promise<Service> {
   await assertPrerequisites();
   await assertPortsFree(stack.ports);
+  if (options.verbose) console.log('Starting the emulators…');
   await buildWorkspace('functions');
   writeFirebaseProject(stack);
   return startServices([
@@ -41,14 +39,14 @@ export async function startStack(stack: StackConfig, options: StackOptions = {})
         address: { host: stack.listenHost, port: stack.ports.files },
         directory: path.join(stack.dataDirectory ?? stack.projectDirectory, 'files'),
       }),
-    () => startMailCatcher(stack, options.printsMail ? printMail : undefined),
+    () => startMailCatcher(stack, options.verbose ? printMail : undefined),
     () => watchFunctionsBuild(stack),
     () => startEmulators(stack, options.signal),
-    ...(options.printsMail ? [() => startPasswordResetPrinter(stack)] : []),
+    ...(options.verbose ? [() => startPasswordResetPrinter(stack)] : []),
   ]);
 }
 
 /** Starts the stack unless it is running. Stopping the result leaves a reused stack running. */
-export async function ensureStack(stack: StackConfig, options?: StackOptions): Promise<Service> {
-  return (await isPortInUse(stack.ports.inbox)) ? { stop: async () => {} } : startStack(stack, options);
+export async function ensureStack(stack: StackConfig): Promise<Service> {
+  return (await isPortInUse(stack.ports.inbox)) ? { stop: async () => {} } : startStack(stack);
 }

@@ -6,7 +6,7 @@ import { startStack } from '../../dev/stack/stack';
 // `npm run test:stack`: keeps the test stack running, so that test runs skip its start.
 runScript(async () => {
   const signal = createShutdownSignal();
-  const stack = await startStack(TEST_STACK, { printsMail: true, signal });
+  const stack = await startStack(TEST_STACK, { verbose: true, signal });
   console.log(`The test stack is ready. Emulator log: ${getEmulatorLogPath(TEST_STACK)}`);
   await waitForAbort(signal);
   await stack.stop();
