@@ -1,4 +1,4 @@
-import { UserFacingError, type CallableRequest, type LiveSession } from '@tactus/core';
+import { clamp, UserFacingError, type CallableRequest, type LiveSession } from '@tactus/core';
 
 import { ConnectionError } from '../data/errors';
 
@@ -9,6 +9,9 @@ const ATTEMPT_TIMEOUT_MS = 4000;
 const RETRY_DELAY_MS = 300;
 
 type CommandName = 'sessionPlay' | 'sessionSeek' | 'sessionStepTempo' | 'sessionSelectPiece' | 'sessionStop';
+
+/** Any later command makes one of these obsolete. */
+const REPLACEABLE_COMMANDS: CommandName[] = ['sessionPlay', 'sessionSeek', 'sessionStepTempo'];
 
 export interface CommandEnvelope {
   sessionId: string;
@@ -45,33 +48,33 @@ function hasTakenEffect(command: Command, session: LiveSession): boolean {
 export function createCommandSender(channel: CommandChannel) {
   let lastSequence = 0;
 
-  async function sendCommand(command: Command, session: LiveSession): Promise<void> {
+  /** Returns null if the command failed after a later command had replaced it. */
+  async function callWithRetry(command: Command, envelope: CommandEnvelope): Promise<LiveSession | null> {
+    const deadlineMs = performance.now() + COMMAND_LIFETIME_MS;
+    do {
+      const timeoutMs = clamp(deadlineMs - performance.now(), RETRY_DELAY_MS, ATTEMPT_TIMEOUT_MS);
+      try {
+        return await channel.call(command, envelope, timeoutMs);
+      } catch (error) {
+        if (!(error instanceof ConnectionError) || !channel.isOnline()) throw error;
+      }
+      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+    } while (envelope.sequence === lastSequence && performance.now() < deadlineMs);
+
+    if (envelope.sequence !== lastSequence && REPLACEABLE_COMMANDS.includes(command.name)) return null;
+    throw new ConnectionError();
+  }
+
+  return async function sendCommand(command: Command, session: LiveSession): Promise<void> {
     const sequence = Math.max(lastSequence, session.sequence) + 1;
     lastSequence = sequence;
     const isStop = command.name === 'sessionStop';
     const deadlineServerMs = isStop
       ? null
-      : (await channel.getServerTime(ATTEMPT_TIMEOUT_MS)) + COMMAND_LIFETIME_MS;
+      : (await channel.getServerTime(COMMAND_LIFETIME_MS)) + COMMAND_LIFETIME_MS;
     const result = await callWithRetry(command, { sessionId: session.id, sequence, deadlineServerMs });
-    if (sequence !== lastSequence || hasTakenEffect(command, result)) return;
+    if (!result || sequence !== lastSequence || hasTakenEffect(command, result)) return;
     if (isStop) return sendCommand(command, result);
     throw new UserFacingError('The session changed just before that. Try again.');
-  }
-
-  async function callWithRetry(command: Command, envelope: CommandEnvelope): Promise<LiveSession> {
-    const deadlineMs = performance.now() + COMMAND_LIFETIME_MS;
-    let timeoutMs = ATTEMPT_TIMEOUT_MS;
-    for (;;) {
-      try {
-        return await channel.call(command, envelope, timeoutMs);
-      } catch (error) {
-        if (!(error instanceof ConnectionError) || !channel.isOnline()) throw error;
-        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
-        timeoutMs = Math.min(ATTEMPT_TIMEOUT_MS, deadlineMs - performance.now());
-        if (timeoutMs <= 0 || envelope.sequence !== lastSequence) throw error;
-      }
-    }
-  }
-
-  return sendCommand;
+  };
 }

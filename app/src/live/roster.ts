@@ -1,5 +1,6 @@
 import { getInstrumentKey, type Membership, type Presence } from '@tactus/core';
 
+import { compareNames } from '../data/sorting';
 import { ECHO_TIMEOUT_MS, HEARTBEAT_INTERVAL_MS } from './connectionMonitor';
 
 /** Allows for one late heartbeat and the reconnection that follows it. */
@@ -28,12 +29,10 @@ export interface Roster {
   sections: RosterSection[];
 }
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
 function compareSections(left: RosterSection, right: RosterSection): number {
   if (left.instrument === null) return 1;
   if (right.instrument === null) return -1;
-  return nameCollator.compare(left.instrument, right.instrument);
+  return compareNames(left.instrument, right.instrument);
 }
 
 export function buildRoster(members: Membership[], devices: Presence[], serverMs: number): Roster {

@@ -2,6 +2,7 @@ import { startServerClock, type ClockDevice } from '@tactus/core';
 import { useEffect } from 'react';
 
 import { useServices } from '../config/services';
+import { ConnectionError } from '../data/errors';
 import { fetchServerTime } from '../data/serverTime';
 import { subscribeToInterruptions } from './interruptions';
 import { useLiveStore } from './liveStore';
@@ -33,7 +34,13 @@ function publishOffset(offsetMs: number | null): void {
 export function useClockSync(): void {
   const { functions } = useServices();
   useEffect(() => {
-    const clock = startServerClock(createClockDevice(() => fetchServerTime(functions)));
+    async function sendPing(): Promise<number> {
+      // A callable cannot be aborted, so pings sent during an outage would occupy the HTTP connection pool.
+      if (useLiveStore.getState().isReconnecting) throw new ConnectionError();
+      return fetchServerTime(functions);
+    }
+
+    const clock = startServerClock(createClockDevice(sendPing));
     const timer = setInterval(() => publishOffset(clock.getOffsetMs()), PUBLISH_INTERVAL_MS);
     const unsubscribe = subscribeToInterruptions(({ clockStepMs }) => {
       clock.restart(clockStepMs);

@@ -29,13 +29,17 @@ function useCommandSender() {
   return sendCommand;
 }
 
-/** Returns the console's commands. `isPending` and `error` describe the most recent one. */
+/** Returns the console's commands. `error` holds the last failure until the next command. */
 export function useSessionCommands(session: LiveSession) {
   const sendCommand = useCommandSender();
   const endSession = useCallable('sessionEnd');
   const cacheSession = useCacheSession();
-  const { mutate, mutateAsync, isPending, error } = useMutation({
+  // The mutation's own `error` would omit the failure of a command that a later one overlaps.
+  const [error, setError] = useState<Error | null>(null);
+  const { mutate, mutateAsync, isPending } = useMutation({
     mutationFn: (request: () => Promise<void>) => request(),
+    onMutate: () => setError(null),
+    onError: (failure) => setError(failure),
   });
   const lastPressRef = useRef({ commandKey: '', atMs: 0, isPending: false });
 

@@ -1,15 +1,10 @@
-import {
-  areContradictory,
-  estimateClock,
-  PINGS_PER_ROUND,
-  type ClockEstimate,
-  type OffsetBound,
-} from './estimate';
+import { PINGS_PER_ROUND } from './estimate';
+import { createOffsetTracker } from './offsetTracker';
+import { getRoundDelayMs } from './pingSchedule';
 
 const PING_TIMEOUT_MS = 10_000;
-const ROUND_DELAYS_MS = [1, 1, 2, 4, 8, 15, 20, 30, 60].map((seconds) => seconds * 1000);
-const STEADY_ROUND_DELAY_MS = 128_000;
-const RETRY_DELAY_MS = 1000;
+const MIN_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 2000;
 
 export interface ClockDevice {
   /** Local time in milliseconds. */
@@ -22,9 +17,9 @@ export interface ClockDevice {
 }
 
 export interface ServerClock {
-  /** Estimated server time, or null until five pings have succeeded. */
+  /** Estimated server time, or null until five pings have succeeded since the last restart. */
   serverNow(): number | null;
-  /** Estimated server time minus local time. After a restart, the previous value until there is a new one. */
+  /** Server time minus local time. Unlike `serverNow`, it keeps a value across restarts. */
   getOffsetMs(): number | null;
   /** Discards all measurements and starts again. `localStepMs` is a known jump of the local clock. */
   restart(localStepMs?: number): void;
@@ -32,32 +27,28 @@ export interface ServerClock {
 }
 
 export function startServerClock(device: ClockDevice): ServerClock {
-  let bounds: OffsetBound[] = [];
-  let estimate: ClockEstimate | null = null;
-  let previousOffsetMs: number | null = null;
-  let pingCount = 0;
+  const tracker = createOffsetTracker();
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
   /** Cancels the pending delay, or abandons the ping in flight. */
   let cancelPending = () => {};
 
-  function recordBound(bound: OffsetBound): void {
-    if (bounds.some((earlier) => areContradictory(earlier, bound))) {
-      bounds = [];
-      pingCount = 0;
-    }
-    bounds.push(bound);
-    estimate = estimateClock(bounds, device.now());
+  function handleResponse(sentMs: number, serverMs: number): void {
+    const receivedMs = device.now();
+    if (receivedMs < sentMs) return handleFailure();
+    tracker.addBound({
+      atMs: (sentMs + receivedMs) / 2,
+      lowerMs: serverMs - receivedMs,
+      upperMs: serverMs - sentMs,
+    });
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+    const roundCount = tracker.getBoundCount() / PINGS_PER_ROUND;
+    if (!Number.isInteger(roundCount)) return sendPing();
+    cancelPending = device.after(getRoundDelayMs(roundCount, device.random()), sendPing);
   }
 
-  function scheduleNextPing(): void {
-    pingCount += 1;
-    if (pingCount % PINGS_PER_ROUND !== 0) return sendPing();
-    // The schedule advances only with successful pings, so an outage does not use up its short delays.
-    const completedRounds = Math.floor(bounds.length / PINGS_PER_ROUND);
-    const delayMs =
-      completedRounds === 0
-        ? RETRY_DELAY_MS
-        : (ROUND_DELAYS_MS[completedRounds - 1] ?? STEADY_ROUND_DELAY_MS);
-    cancelPending = device.after(delayMs * (0.9 + 0.2 * device.random()), sendPing);
+  function handleFailure(): void {
+    cancelPending = device.after(retryDelayMs, sendPing);
+    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   function sendPing(): void {
@@ -72,38 +63,25 @@ export function startServerClock(device: ClockDevice): ServerClock {
     function settlePing(serverMs: number | null): void {
       if (!isPending) return;
       cancelPending();
-      const receivedMs = device.now();
-      if (serverMs !== null && receivedMs >= sentMs) {
-        recordBound({
-          atMs: (sentMs + receivedMs) / 2,
-          lowerMs: serverMs - receivedMs,
-          upperMs: serverMs - sentMs,
-        });
-      }
-      scheduleNextPing();
+      if (serverMs === null) handleFailure();
+      else handleResponse(sentMs, serverMs);
     }
 
     device.ping().then(settlePing, () => settlePing(null));
   }
 
-  function getOffsetMs(): number | null {
-    return estimate ? estimate.offsetMs + estimate.drift * (device.now() - estimate.atMs) : previousOffsetMs;
-  }
-
   sendPing();
   return {
-    getOffsetMs,
     serverNow() {
       const localMs = device.now();
-      return estimate && localMs + estimate.offsetMs + estimate.drift * (localMs - estimate.atMs);
+      const offsetMs = tracker.getEstimatedOffsetMs(localMs);
+      return offsetMs === null ? null : localMs + offsetMs;
     },
+    getOffsetMs: () => tracker.getContinuousOffsetMs(device.now()),
     restart(localStepMs = 0) {
-      const offsetMs = getOffsetMs();
-      previousOffsetMs = offsetMs === null ? null : offsetMs - localStepMs;
       cancelPending();
-      bounds = [];
-      estimate = null;
-      pingCount = 0;
+      const offsetMs = tracker.getContinuousOffsetMs(device.now() - localStepMs);
+      tracker.reset(offsetMs === null ? null : offsetMs - localStepMs);
       sendPing();
     },
     stop: () => cancelPending(),
