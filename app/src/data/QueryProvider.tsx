@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { UserFacingError } from '@tactus/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, useIsRestoring } from '@tanstack/react-query';
@@ -8,6 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 
+import { createUserStorage } from '../offline/deviceData';
 import { DEVICE_FORMAT_VERSION, getStorageKey } from '../offline/deviceStorage';
 import { isStoredKey } from './queryKeys';
 
@@ -31,7 +31,11 @@ function createPersistOptions(userId: string | null): Omit<PersistQueryClientOpt
   return {
     persister: createAsyncStoragePersister(
       userId
-        ? { storage: AsyncStorage, key: getStorageKey(userId, 'records'), throttleTime: PERSIST_THROTTLE_MS }
+        ? {
+            storage: createUserStorage(userId),
+            key: getStorageKey(userId, 'records'),
+            throttleTime: PERSIST_THROTTLE_MS,
+          }
         : { storage: null },
     ),
     maxAge: Infinity,

@@ -7,6 +7,20 @@ import { ALL_TABLES, unsyncedMarkings } from './tables';
 
 const runInOrder = pLimit(1);
 
+/** The argument of the latest `switchDeviceUser` call. */
+let deviceUserId: string | null | undefined;
+
+/** Returns an AsyncStorage that drops writes once `userId` has signed out, such as a throttled last write. */
+export function createUserStorage(userId: string) {
+  return {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    async setItem(key: string, value: string): Promise<void> {
+      if (deviceUserId === userId) await AsyncStorage.setItem(key, value);
+    },
+  };
+}
+
 /** Unsynced markings stay under their author's ID, unread by anyone else, so that a revoked sign-in loses none. */
 async function removeOtherUsersData(userId: string | null): Promise<void> {
   const foreignKeys = (await AsyncStorage.getAllKeys()).filter(
@@ -22,8 +36,12 @@ async function removeOtherUsersData(userId: string | null): Promise<void> {
 
 /** Loads the data of `userId`, or of nobody, and removes what any other user left on the device. */
 export function switchDeviceUser(userId: string | null): Promise<void> {
+  const isOrWasSignedOut = userId === null || deviceUserId === null;
+  deviceUserId = userId;
   return runInOrder(async () => {
     await Promise.all(ALL_TABLES.map((table) => table.load(userId)));
     await removeOtherUsersData(userId);
+    // A download that finishes after a sign-out leaves a file that no stored key accounts for.
+    if (isOrWasSignedOut) await deviceFiles.removeAll();
   });
 }
