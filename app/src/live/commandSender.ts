@@ -1,11 +1,11 @@
-import { clamp, UserFacingError, type CallableRequest, type LiveSession } from '@tactus/core';
+import { UserFacingError, type CallableRequest, type LiveSession } from '@tactus/core';
 
 import { ConnectionError } from '../data/errors';
 
-/** The server refuses a command after this time, so one that was reported as failed cannot apply later. */
-export const COMMAND_LIFETIME_MS = 8000;
+/** How long a command is retried. It allows for a cold start of the function. */
+export const COMMAND_LIFETIME_MS = 15_000;
 export const DOUBLE_TAP_MS = 400;
-const ATTEMPT_TIMEOUT_MS = 4000;
+const FIRST_ATTEMPT_TIMEOUT_MS = 4000;
 const RETRY_DELAY_MS = 300;
 
 type CommandName = 'sessionPlay' | 'sessionSeek' | 'sessionStepTempo' | 'sessionSelectPiece' | 'sessionStop';
@@ -51,15 +51,16 @@ export function createCommandSender(channel: CommandChannel) {
   /** Returns null if the command failed after a later command had replaced it. */
   async function callWithRetry(command: Command, envelope: CommandEnvelope): Promise<LiveSession | null> {
     const deadlineMs = performance.now() + COMMAND_LIFETIME_MS;
+    let timeoutMs = FIRST_ATTEMPT_TIMEOUT_MS;
     do {
-      const timeoutMs = clamp(deadlineMs - performance.now(), RETRY_DELAY_MS, ATTEMPT_TIMEOUT_MS);
       try {
         return await channel.call(command, envelope, timeoutMs);
       } catch (error) {
         if (!(error instanceof ConnectionError) || !channel.isOnline()) throw error;
       }
       await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
-    } while (envelope.sequence === lastSequence && performance.now() < deadlineMs);
+      timeoutMs = deadlineMs - performance.now();
+    } while (envelope.sequence === lastSequence && timeoutMs > 0);
 
     if (envelope.sequence !== lastSequence && REPLACEABLE_COMMANDS.includes(command.name)) return null;
     throw new ConnectionError();
@@ -68,13 +69,14 @@ export function createCommandSender(channel: CommandChannel) {
   return async function sendCommand(command: Command, session: LiveSession): Promise<void> {
     const sequence = Math.max(lastSequence, session.sequence) + 1;
     lastSequence = sequence;
-    const isStop = command.name === 'sessionStop';
-    const deadlineServerMs = isStop
-      ? null
-      : (await channel.getServerTime(COMMAND_LIFETIME_MS)) + COMMAND_LIFETIME_MS;
+    // A request cannot be aborted, so the server must refuse a Play that arrives after its reported failure.
+    const deadlineServerMs =
+      command.name === 'sessionPlay'
+        ? (await channel.getServerTime(COMMAND_LIFETIME_MS)) + COMMAND_LIFETIME_MS
+        : null;
     const result = await callWithRetry(command, { sessionId: session.id, sequence, deadlineServerMs });
     if (!result || sequence !== lastSequence || hasTakenEffect(command, result)) return;
-    if (isStop) return sendCommand(command, result);
+    if (command.name === 'sessionStop') return sendCommand(command, result);
     throw new UserFacingError('The session changed just before that. Try again.');
   };
 }
