@@ -168,6 +168,7 @@ service cloud.firestore {
         && changesOnlyFields(['partId', 'instrument'])
         && (request.resource.data.partId == null || getChosenPart().classId == getClassId())
         && (request.resource.data.instrument == null || isName(request.resource.data.instrument));
+      allow delete: if isOwnMembership() && resource.data.role == 'student';
 
       match /picks/{pieceId} {
         allow read: if isOwnMembership() || isClassOwner(getClassId());

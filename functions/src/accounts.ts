@@ -1,4 +1,4 @@
-import { classSchema, membershipSchema } from '@tactus/core';
+import { classSchema } from '@tactus/core';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { markClassDeleted, purgeDeletedClasses } from './classDeletion';
@@ -9,7 +9,6 @@ import {
   deleteDocuments,
   listReferences,
   parseDocument,
-  parseDocuments,
   runTransaction,
 } from './common/database';
 import { auth } from './common/firebase';
@@ -42,10 +41,9 @@ async function deleteOwnedClasses(userId: string): Promise<void> {
 }
 
 async function leaveClasses(userId: string): Promise<void> {
-  const snapshot = await collections.memberships.where('userId', '==', userId).get();
-  for (const { classId } of parseDocuments(membershipSchema, snapshot)) {
-    await deleteMembership(classId, userId, userId);
-  }
+  const enrollments = await collections.enrollments.where('userId', '==', userId).get();
+  for (const enrollment of enrollments.docs)
+    await deleteMembership(enrollment.get('classId'), userId, userId);
 }
 
 /** Deletes the Auth account last, so that its user can repeat an interrupted call. */

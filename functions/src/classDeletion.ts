@@ -1,17 +1,16 @@
 import { classNameSchema, type ClassRecord } from '@tactus/core';
-import type { DocumentReference, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import pMap from 'p-map';
-import * as z from 'zod';
-
-import { assertOwner, findClass } from './common/access';
-import { defineCallable } from './common/callable';
 import {
-  collections,
-  deleteDocuments,
-  listReferences,
-  parseDocuments,
-  runTransaction,
-} from './common/database';
+  FieldPath,
+  type DocumentReference,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import pMap from 'p-map';
+
+import { assertOwner, findClass, getMembershipReference } from './common/access';
+import { defineCallable } from './common/callable';
+import { collections, deleteDocuments, listReferences, runTransaction } from './common/database';
+import { firestore } from './common/firebase';
 import { Refusal } from './common/refusal';
 import { purgeDetachedFiles } from './files/detachedFiles';
 import { deleteFile, FILE_JOB_OPTIONS } from './files/fileServer';
@@ -20,18 +19,13 @@ import { deleteUploads } from './uploads';
 
 const DELETE_CONCURRENCY = 16;
 
-const tombstoneSchema = z.object({ id: z.string(), membershipIds: z.array(z.string()) });
-
 /** Ends all access to a class at once, and leaves a tombstone until `purgeDeletedClasses` has finished. */
 export async function markClassDeleted(transaction: Transaction, classRecord: ClassRecord): Promise<void> {
   const memberships = await transaction.get(collections.memberships.where('classId', '==', classRecord.id));
   memberships.forEach((membership) => transaction.delete(membership.ref));
   transaction.delete(collections.joinCodes.doc(classRecord.joinCode));
   transaction.delete(collections.classes.doc(classRecord.id));
-  transaction.set(collections.deletedClasses.doc(classRecord.id), {
-    ownerId: classRecord.ownerId,
-    membershipIds: memberships.docs.map(({ id }) => id),
-  });
+  transaction.set(collections.deletedClasses.doc(classRecord.id), { ownerId: classRecord.ownerId });
 }
 
 /** `recursiveDelete` removes its root even if a descendant fails, after which a retry could not find it. */
@@ -48,16 +42,21 @@ async function purgeSheet(sheet: QueryDocumentSnapshot): Promise<void> {
   await deleteAfterSubcollections(sheet.ref, LAYOUT_COLLECTIONS);
 }
 
+/** Selects by path prefix, because the picks' parent memberships no longer exist. */
+function queryClassPicks(classId: string) {
+  return firestore
+    .collectionGroup('picks')
+    .where(FieldPath.documentId(), '>', getMembershipReference(classId, ''))
+    .where(FieldPath.documentId(), '<', getMembershipReference(classId, '\uf8ff'));
+}
+
 /** Deletes personal data first, so that a file server outage does not delay it. */
-async function purgeClass({ id: classId, membershipIds }: z.infer<typeof tombstoneSchema>): Promise<void> {
+async function purgeClass(classId: string): Promise<void> {
   const options = { concurrency: DELETE_CONCURRENCY };
   const sessions = await listReferences(collections.liveSessions.where('classId', '==', classId));
   await pMap(sessions, (session) => deleteAfterSubcollections(session, ['presence']), options);
-  await pMap(
-    membershipIds,
-    (id) => deleteDocuments(collections.memberships.doc(id).collection('picks')),
-    options,
-  );
+  await deleteDocuments(queryClassPicks(classId));
+  await deleteDocuments(collections.enrollments.where('classId', '==', classId));
   await deleteDocuments(collections.markings.where('classId', '==', classId));
   await deleteDocuments(collections.pieces.where('classId', '==', classId));
 
@@ -75,7 +74,7 @@ export async function purgeDeletedClasses(ownerId?: string): Promise<void> {
   const query = ownerId
     ? collections.deletedClasses.where('ownerId', '==', ownerId)
     : collections.deletedClasses;
-  for (const tombstone of parseDocuments(tombstoneSchema, await query.get())) await purgeClass(tombstone);
+  for (const tombstone of await listReferences(query)) await purgeClass(tombstone.id);
 }
 
 export const deleteClass = defineCallable('deleteClass', FILE_JOB_OPTIONS, async (request, caller) => {

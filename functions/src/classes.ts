@@ -42,7 +42,6 @@ export const createClass = defineCallable('createClass', {}, async ({ requestId,
       userId: caller.uid,
       role: 'instructor',
       displayName,
-      requestId,
     });
     createEmptyPiece(transaction, { id: randomUUID(), classId, title: 'First piece', order: 0 });
   });

@@ -1,4 +1,4 @@
-import { displayNameSchema, LIMITS, userSchema, type Membership } from '@tactus/core';
+import { displayNameSchema, getMembershipId, LIMITS, userSchema, type Membership } from '@tactus/core';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { assertOwner, findClass, getMembershipReference } from './common/access';
@@ -15,7 +15,7 @@ import { Refusal } from './common/refusal';
 import { findClassByCode } from './joinCodes';
 import { getPresenceCollection } from './sessions';
 
-type NewMembership = Pick<Membership, 'classId' | 'userId' | 'role' | 'displayName'> & { requestId: string };
+type NewMembership = Pick<Membership, 'classId' | 'userId' | 'role' | 'displayName'>;
 
 export function getPickReference(membershipId: string, pieceId: string) {
   return collections.memberships.doc(membershipId).collection('picks').doc(pieceId);
@@ -53,13 +53,18 @@ export const joinClass = defineCallable('joinClass', {}, async ({ requestId, cod
     if (!classRecord) return null;
     const classId = classRecord.id;
     const membership = await transaction.get(getMembershipReference(classId, caller.uid));
-    if (membership.get('requestId') === requestId) return classId;
+    const enrollment = await transaction.get(collections.enrollments.doc(membership.id));
+    if (membership.exists && enrollment.get('requestId') === requestId) return classId;
     if (membership.exists) throw new Refusal('already-exists', "You're already in this class.");
     if (classRecord.archived) throw new Refusal('failed-precondition', 'This class has been archived.');
     const displayName = await readDisplayName(transaction, caller);
+    const orphanedPicks = await transaction.get(membership.ref.collection('picks'));
     await assertBelowMemberLimit(transaction, classId);
 
-    createMembership(transaction, { classId, userId: caller.uid, role: 'student', displayName, requestId });
+    orphanedPicks.forEach((pick) => transaction.delete(pick.ref));
+    createMembership(transaction, { classId, userId: caller.uid, role: 'student', displayName });
+    // Outlives a membership that its student deletes directly, so that `deleteAccount` finds what is left.
+    transaction.set(enrollment.ref, { classId, userId: caller.uid, requestId });
     return classId;
   });
   if (joinedClassId === null) throw new Refusal('not-found', 'No class with that code');
@@ -89,6 +94,7 @@ export async function deleteMembership(classId: string, userId: string, callerId
     transaction.delete(reference);
   });
   await deleteDocuments(collections.markings.where('classId', '==', classId).where('authorId', '==', userId));
+  await collections.enrollments.doc(getMembershipId(classId, userId)).delete();
 }
 
 export const removeMember = defineCallable('removeMember', {}, async ({ classId, userId }, caller) => {

@@ -74,7 +74,8 @@ const classRows: Row[] = [
 ];
 
 const membershipRows: Row[] = [
-  ...listServerManagedRows('memberships/band_student'),
+  ...listServerManagedRows('memberships/band_owner'),
+  ["delete a student's membership", STUDENT, deleteDocument('memberships/band_student')],
   [
     'create an own membership',
     NOBODY,

@@ -66,6 +66,7 @@ export function createMembership(classId: string, userId: string, role = 'studen
 
 export const SERVER_COLLECTIONS = [
   'joinCodes',
+  'enrollments',
   'joinAttempts',
   'emailCodes',
   'revocations',

@@ -22,6 +22,7 @@ export const collections = {
 
   // No client can read or write these.
   joinCodes: firestore.collection('joinCodes'),
+  enrollments: firestore.collection('enrollments'),
   joinAttempts: firestore.collection('joinAttempts'),
   emailCodes: firestore.collection('emailCodes'),
   revocations: firestore.collection('revocations'),

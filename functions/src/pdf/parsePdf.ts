@@ -3,10 +3,9 @@ import { fork } from 'node:child_process';
 import { UNREADABLE_PDF_MESSAGE } from '@tactus/core';
 
 import { Refusal } from '../common/refusal';
-import type { ParsedPdf, ParseRequest, ParseResponse } from './protocol';
+import { RESOURCE_LIMIT_MESSAGE, type ParsedPdf, type ParseRequest, type ParseResponse } from './protocol';
 
-const PARSE_TIMEOUT_MS = 45_000;
-const RESOURCE_LIMIT_MESSAGE = `${UNREADABLE_PDF_MESSAGE}: it takes too much time or memory to open. Export or scan it again.`;
+export const PARSE_TIMEOUT_MS = 45_000;
 
 /**
  * Checks a PDF and extracts its page ranges in a child process, which is killed at the time or memory

@@ -1,4 +1,6 @@
-import type { Orientation } from '@tactus/core';
+import { UNREADABLE_PDF_MESSAGE, type Orientation } from '@tactus/core';
+
+export const RESOURCE_LIMIT_MESSAGE = `${UNREADABLE_PDF_MESSAGE}: it takes too much time or memory to open. Export or scan it again.`;
 
 /** Page numbers, counted from 1 and inclusive. */
 export interface PageRange {
