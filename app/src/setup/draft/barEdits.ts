@@ -1,7 +1,7 @@
 // Edits to the bars of one line. Barline `n` is the left edge of bar `n`; x is a page-width fraction.
-import { clamp, getItem, getLineBars, LIMITS, sum, UserFacingError, type StaffLine } from '@tactus/core';
+import { getItem, getLineBars, LIMITS, sum, UserFacingError, type StaffLine } from '@tactus/core';
 
-export const MIN_BAR_WIDTH = 0.005;
+import { MIN_BAR_WIDTH, moveWithinBounds } from './lineGeometry';
 
 type Bars = Pick<StaffLine, 'barlines' | 'measuresPerBar'>;
 
@@ -77,7 +77,7 @@ export function moveBarline(line: StaffLine, barlineIndex: number, deltaX: numbe
   const { barlines, measuresPerBar } = getEditableBars(line);
   const minimum = (barlines[barlineIndex - 1] ?? -Infinity) + MIN_BAR_WIDTH;
   const maximum = (barlines[barlineIndex + 1] ?? Infinity) - MIN_BAR_WIDTH;
-  const x = clamp(clamp(getItem(barlines, barlineIndex) + deltaX, minimum, maximum), 0, 1);
+  const x = moveWithinBounds(getItem(barlines, barlineIndex), deltaX, minimum, maximum);
   return {
     ...replaceBars(line, { barlines: spliceCopy(barlines, barlineIndex, 1, x), measuresPerBar }),
     leftFraction: Math.min(line.leftFraction, x),

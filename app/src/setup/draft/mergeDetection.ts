@@ -21,7 +21,13 @@ export function listPendingPages({ pages }: Draft): PendingPage[] {
 function convertToDetectedPage({ rotation, lines }: DraftPage): DetectedPage {
   return {
     rotation,
-    lines: lines.map((line) => ({ ...line, printedNumber: null, alternatives: [], upbeatCount: 0 })),
+    lines: lines.map((line) => ({
+      ...line,
+      printedNumber: null,
+      alternatives: [],
+      upbeatCount: 0,
+      uncertainRests: [],
+    })),
   };
 }
 

@@ -22,6 +22,7 @@ export function DraftPageImage(request: ImageRequest) {
       aria-hidden
       source={{ uri }}
       resizeMode="contain"
+      resizeMethod="none"
       fadeDuration={0}
       style={StyleSheet.absoluteFill}
     />

@@ -52,7 +52,7 @@ export function PageCanvas({ editor }: { editor: LayoutEditor }) {
   const pageSize = { width, height: width / aspectRatio };
 
   return (
-    <View onLayout={handleLayout} style={styles.area}>
+    <View testID="page-area" onLayout={handleLayout} style={styles.area}>
       {image.isError && <PendingState queries={[image]} />}
       {!image.isError && width > 0 && (
         <View role="group" aria-label={`Lines of page ${pageIndex + 1}`} style={[styles.page, pageSize]}>

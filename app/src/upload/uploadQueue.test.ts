@@ -1,0 +1,63 @@
+import { viewer } from '../viewer/viewerClient';
+import { createUploadQueue } from './uploadQueue';
+
+jest.mock('../viewer/viewerClient', () => ({
+  viewer: { describeDocument: jest.fn(), readPageText: jest.fn() },
+}));
+
+const createFile = (name, byteSize = 1000) => ({ name, uri: `file:///cache/${name}`, byteSize });
+const listItems = (queue) => queue.store.getState().items;
+
+beforeEach(() => {
+  viewer.describeDocument.mockResolvedValue({ pageCount: 1 });
+  viewer.readPageText.mockResolvedValue({ width: 595, height: 842, items: [] });
+});
+
+test.each([
+  [0, { pageCount: 1 }, "Couldn't read this PDF"],
+  [50 * 1024 * 1024 + 1, { pageCount: 1 }, 'A PDF can be 50 MB at most.'],
+  [1000, { pageCount: 301 }, 'A PDF can have 300 pages at most.'],
+  [1000, { refusal: 'password' }, 'it needs a password'],
+])('a file of %i bytes described as %j is refused with "%s"', async (byteSize, description, expected) => {
+  viewer.describeDocument.mockResolvedValue(description);
+  const queue = createUploadQueue(jest.fn());
+
+  await queue.addFiles([createFile('flute.pdf', byteSize)], null);
+
+  expect(listItems(queue)).toMatchObject([
+    { status: 'refused', error: { message: expect.stringContaining(expected) } },
+  ]);
+});
+
+test('a failed upload does not stop the others', async () => {
+  const queue = createUploadQueue(jest.fn().mockRejectedValueOnce(new Error('connection reset')));
+  await queue.addFiles([createFile('flute.pdf'), createFile('oboe.pdf')], null);
+
+  await queue.uploadItems();
+
+  expect(listItems(queue).map((item) => item.status)).toEqual(['editing', 'uploaded']);
+});
+
+test('a retry sends only the failed file, with the same requestId', async () => {
+  const uploadFile = jest.fn().mockRejectedValueOnce(new Error('connection reset'));
+  const queue = createUploadQueue(uploadFile);
+  await queue.addFiles([createFile('flute.pdf'), createFile('oboe.pdf')], null);
+
+  await queue.uploadItems();
+  await queue.uploadItems();
+
+  const [fluteId, oboeId] = listItems(queue).map((item) => item.requestId);
+  expect(uploadFile.mock.calls.map(([request]) => request.requestId)).toEqual([fluteId, oboeId, fluteId]);
+});
+
+test('a file cancelled while it is queued is not sent', async () => {
+  const uploadFile = jest.fn();
+  const queue = createUploadQueue(uploadFile);
+  await queue.addFiles([createFile('flute.pdf')], null);
+
+  const completion = queue.uploadItems();
+  queue.cancelUpload(listItems(queue)[0]);
+  await completion;
+
+  expect(uploadFile).not.toHaveBeenCalled();
+});

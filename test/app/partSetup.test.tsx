@@ -1,0 +1,142 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createBlankPages, createEvenLines } from '@tactus/core';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+
+import { ServicesContext } from '../../app/src/config/services';
+import { saveLayout } from '../../app/src/data/layouts';
+import { SheetEditor } from '../../app/src/setup/editor/SheetEditor';
+import { viewer } from '../../app/src/viewer/viewerClient';
+import { PIECE, SAVED_SHEET, SHEET } from './support/records';
+import { listUiThreadFaults } from './support/workletCheck';
+
+jest.mock('../../app/src/data/layouts', () => ({ saveLayout: jest.fn() }));
+jest.mock('../../app/src/viewer/viewerClient', () => ({
+  viewer: { ...jest.requireActual('./support/webView').viewerMethods, detectPage: jest.fn() },
+}));
+
+const Stack = createNativeStackNavigator();
+const client = new QueryClient({
+  defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
+});
+const services = { mediaStore: { getLocal: async () => 'file:///flute.pdf' } };
+const PAGE_HEIGHT = 400;
+
+function renderEditor(savedSheet = SAVED_SHEET) {
+  const editorProps = { savedSheet, pieceSheets: { piece: PIECE, sheets: [SHEET] }, onSaved: jest.fn() };
+  render(
+    <GestureHandlerRootView>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={client}>
+          <NavigationContainer>
+            <Stack.Navigator>
+              <Stack.Screen name="PartSetup">
+                {() => <SheetEditor {...editorProps} saveLabel="Save" />}
+              </Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+        </QueryClientProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>,
+  );
+  fireEvent(screen.getByTestId('page-area'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: PAGE_HEIGHT } },
+  });
+}
+
+async function pressControl(label) {
+  await act(async () => fireEvent(screen.getByLabelText(label), 'pressIn'));
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+function findGesture(testId) {
+  return screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(({ props }) => props.children.props.testID === testId).props.gesture;
+}
+
+async function saveAndGetPages() {
+  await pressControl('Save');
+  await waitFor(() => expect(saveLayout).toHaveBeenCalled());
+  return saveLayout.mock.calls[0][3].pages;
+}
+
+afterEach(() => {
+  client.clear();
+  saveLayout.mockClear();
+});
+
+test('a count that was typed but not entered is saved', async () => {
+  renderEditor();
+  fireEvent.changeText(screen.getByLabelText('Lines per page'), '3');
+
+  expect((await saveAndGetPages()).map((page) => page.lines.length)).toEqual([3, 3, 3]);
+});
+
+test('a count outside its range names the range and blocks the save', async () => {
+  renderEditor();
+  fireEvent.changeText(screen.getByLabelText('Lines per page'), '21');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Lines per page must be a whole number from 1 to 20.')).toBeVisible();
+  expect(saveLayout).not.toHaveBeenCalled();
+});
+
+test('a drag moves the selected line', async () => {
+  renderEditor();
+  await pressControl('Line 1, 4 measures');
+
+  await act(async () =>
+    fireGestureHandler(findGesture('selected-line'), [
+      { translationY: 0 },
+      { translationY: PAGE_HEIGHT / 10 },
+    ]),
+  );
+
+  const [page] = await saveAndGetPages();
+  expect(page.lines[0].topFraction).toBeCloseTo(SAVED_SHEET.pages[0].lines[0].topFraction + 0.1, 5);
+});
+
+test('a drag runs only worklets on the UI thread', async () => {
+  renderEditor();
+  await pressControl('Line 1, 4 measures');
+
+  const { onUpdate, onEnd } = findGesture('selected-line').handlers;
+
+  expect([onUpdate, onEnd].flatMap((callback) => listUiThreadFaults(callback))).toEqual([]);
+});
+
+test('a barline can be added and moved without a gesture', async () => {
+  renderEditor();
+  for (const label of ['Line 1, 4 measures', 'Split bar 1', 'Fine-tune', 'Move bar end right'])
+    await pressControl(label);
+
+  const [page] = await saveAndGetPages();
+  expect(page.lines[0].barlines.slice(0, 3)).toEqual([0.07, 0.1825, 0.285].map((x) => expect.closeTo(x, 5)));
+});
+
+test('detection that finishes late leaves a correction alone', async () => {
+  let finishDetection;
+  viewer.detectPage.mockReturnValue(new Promise((resolve) => (finishDetection = resolve)));
+  renderEditor({ ...SAVED_SHEET, sheet: { ...SHEET, layoutVersion: null }, pages: createBlankPages(3) });
+  await pressControl('Add line');
+
+  const evidence = {
+    source: 'detected',
+    printedNumber: null,
+    alternatives: [],
+    upbeatCount: 0,
+    uncertainRests: [],
+  };
+  finishDetection({
+    rotation: 0,
+    lines: createEvenLines(5, 4, 'portrait').map((line) => ({ ...line, ...evidence })),
+  });
+  await screen.findByText('Found 11 lines. None to check.');
+
+  expect((await saveAndGetPages()).map((page) => page.lines.length)).toEqual([1, 5, 5]);
+});
