@@ -52,6 +52,11 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/ban-ts-comment': 'error', '@typescript-eslint/no-explicit-any': 'error' },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['core/**'], { forbidden: [FIREBASE, REACT_AND_IO] }),
   restrictImports(['viewer/**'], { allowed: ['core'], forbidden: [FIREBASE] }),
   restrictImports(['functions/**'], { allowed: ['core'] }),

@@ -5,7 +5,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { startHttpServer, type ListenAddress, type Service } from '../servers';
+import { startHttpServer, type HttpService, type ListenAddress } from '../servers';
 import { S3Error } from './S3Error';
 import { verifySignature, type Credentials } from './signature';
 
@@ -86,7 +86,7 @@ function sendError(response: ServerResponse, error: unknown): void {
 }
 
 /** Starts a one-bucket S3-protocol server with the operations that Tactus uses. */
-export async function startFileHost(options: FileHostOptions): Promise<Service> {
+export async function startFileHost(options: FileHostOptions): Promise<HttpService> {
   await mkdir(options.directory, { recursive: true });
   return startHttpServer(options.address, (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');

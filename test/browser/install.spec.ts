@@ -13,7 +13,6 @@ const UPDATE_MARKER = 'meta[name="release"][content="next"]';
 
 /** Adds `deployment`: a private copy of the web build, which a test can update. */
 const test = appTest.extend<{ deployment: { url: string; publishUpdate(): Promise<void> } }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   async deployment({}, provide, testInfo) {
     const directory = testInfo.outputPath('web');
     await cp(WEB_DIRECTORY, directory, { recursive: true });

@@ -28,7 +28,7 @@ async function runSuites(signal: AbortSignal): Promise<string[]> {
 runScript(async () => {
   // Reports a missing Chromium now rather than before the last suite.
   getChromiumLaunchOptions();
-  await buildWorkspace('viewer');
+  await Promise.all([buildWorkspace('viewer'), buildWorkspace('functions')]);
   const signal = createShutdownSignal();
   const stack = await ensureStack(TEST_STACK);
   const failedScripts = await runSuites(signal).finally(stack.stop);
