@@ -5,7 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { readOwnedClass } from './common/access';
 import { defineCallable } from './common/callable';
-import { collections, countDocuments, deriveDocumentId, runTransaction } from './common/database';
+import { collections, deriveDocumentId, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
 import { reserveJoinCode } from './joinCodes';
 import { createMembership, readDisplayName } from './memberships';
@@ -16,11 +16,10 @@ export const createClass = defineCallable('createClass', {}, async ({ requestId,
   await runTransaction(async (transaction) => {
     const reference = collections.classes.doc(classId);
     if ((await transaction.get(reference)).exists) return;
-    const classCount = await countDocuments(
-      transaction,
-      collections.classes.where('ownerId', '==', caller.uid),
+    const ownedClasses = await transaction.get(
+      collections.classes.where('ownerId', '==', caller.uid).count(),
     );
-    if (classCount >= LIMITS.classesPerOwner) {
+    if (ownedClasses.data().count >= LIMITS.classesPerOwner) {
       throw new Refusal(
         'resource-exhausted',
         `You can have ${LIMITS.classesPerOwner} classes at most. Delete one to make room.`,

@@ -5,7 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { readClassPiece, readOwnedClass } from './common/access';
 import { defineCallable } from './common/callable';
-import { collections, runReadOnlyTransaction, runTransaction } from './common/database';
+import { collections, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
 import {
   attachFile,
@@ -84,7 +84,7 @@ function commitSheets(request: FinalizeRequest, userId: string, newSheets: reado
 }
 
 async function createSheets(request: FinalizeRequest, upload: Upload) {
-  const { piece, replacedSheets } = await runReadOnlyTransaction((transaction) =>
+  const { piece, replacedSheets } = await runTransaction((transaction) =>
     readPlan(transaction, request, upload),
   );
   const bytes = await downloadFile(request.stagingKey);
@@ -105,7 +105,7 @@ async function createSheets(request: FinalizeRequest, upload: Upload) {
 
 export const finalizeUpload = defineCallable('finalizeUpload', PDF_JOB_OPTIONS, async (request, caller) => {
   const readUpload = () =>
-    runReadOnlyTransaction((transaction) => readOwnUpload(transaction, request.stagingKey, caller.uid));
+    runTransaction((transaction) => readOwnUpload(transaction, request.stagingKey, caller.uid));
 
   /** Returns the result of a concurrent duplicate call if it succeeded first; otherwise rethrows. */
   async function handleFailure(error: unknown) {

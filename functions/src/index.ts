@@ -4,7 +4,8 @@ export { createClass, renewJoinCode } from './classes';
 export { cleanUpExpiredData } from './cleanup';
 export { emailCode } from './emailCodes';
 export { finalizeUpload } from './finalizeUpload';
-export { joinClass, removeMember } from './memberships';
+export { joinClass } from './joinClass';
+export { removeMember } from './memberships';
 export { copyPiece } from './pieceCopy';
 export { createPiece, deletePiece, saveRoadmap } from './pieces';
 export {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readOwnedPiece } from './common/access';
 import { defineCallable } from './common/callable';
-import { collections, deriveDocumentId, runReadOnlyTransaction, runTransaction } from './common/database';
+import { collections, deriveDocumentId, runTransaction } from './common/database';
 import { firestore } from './common/firebase';
 import { Refusal } from './common/refusal';
 import { attachFile, runWithReservedFiles, transferFiles } from './files/detachedFiles';
@@ -44,7 +44,7 @@ async function copySheetContents({ source, target }: { source: Sheet; target: Sh
 export const copyPiece = defineCallable('copyPiece', PDF_JOB_OPTIONS, async (request, caller) => {
   const classId = request.targetClassId;
   const pieceId = deriveDocumentId(classId, request.requestId);
-  const { piece, sheets, isAlreadyCopied } = await runReadOnlyTransaction(async (transaction) => ({
+  const { piece, sheets, isAlreadyCopied } = await runTransaction(async (transaction) => ({
     piece: await readOwnedPiece(transaction, request.pieceId, caller.uid),
     sheets: await readPieceSheets(transaction, request.pieceId),
     isAlreadyCopied: (await readNewPieceOrder(transaction, { id: pieceId, classId }, caller.uid)) === null,

@@ -10,7 +10,6 @@ import {
   deriveDocumentId,
   listReferences,
   parseDocument,
-  runReadOnlyTransaction,
   runTransaction,
 } from './common/database';
 import { Refusal } from './common/refusal';
@@ -84,7 +83,7 @@ export const signUrl = defineCallable(
   { secrets: FILE_SERVER_SECRETS },
   async ({ storageKey, method }, caller) => {
     if (isStagingKey(storageKey)) {
-      const upload = await runReadOnlyTransaction((transaction) =>
+      const upload = await runTransaction((transaction) =>
         readOwnUpload(transaction, storageKey, caller.uid),
       );
       return { url: await createSignedUrl(method, storageKey, upload.byteSize) };

@@ -67,10 +67,11 @@ describe('joinClass', () => {
     expect(await raceCalls(30, () => addStudent(band))).toEqual({ ok: 30 });
   });
 
-  test('only one of two students becomes the last member', async () => {
+  test('only one of five students becomes the last member', async () => {
     const band = await createClass();
     await seedDocuments('memberships', LIMITS.membersPerClass - 2, () => ({ classId: band.classId }));
-    expect(await raceCalls(2, () => addStudent(band))).toEqual({ ok: 1, 'resource-exhausted': 1 });
+    expect(await raceCalls(5, () => addStudent(band))).toEqual({ ok: 1, 'resource-exhausted': 4 });
+    expect(await queryDocuments('memberships', 'classId', band.classId)).toHaveLength(LIMITS.membersPerClass);
   });
 
   test('ten wrong codes block even a valid code until the window ends', async () => {

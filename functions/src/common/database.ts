@@ -1,9 +1,10 @@
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-  QuerySnapshot,
-  Transaction,
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type * as z from 'zod';
@@ -31,16 +32,21 @@ export const collections = {
   deletedClasses: firestore.collection('deletedClasses'),
 };
 
-/** Twice the SDK's default, because a whole class joins at the same moment. */
-const MAX_TRANSACTION_ATTEMPTS = 10;
-
-export function runTransaction<Result>(update: (transaction: Transaction) => Promise<Result>) {
-  return firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+/**
+ * The SDK resends a query that was aborted by a lock timeout, and then gets INVALID_ARGUMENT because the
+ * transaction is closed. It retries only one wording of that error; this makes it retry any.
+ */
+function rethrowAsRetryable(error: unknown): never {
+  const isInvalidArgument =
+    error instanceof Error && 'code' in error && error.code === GrpcStatus.INVALID_ARGUMENT;
+  if (isInvalidArgument && /transaction/i.test(error.message)) error.code = GrpcStatus.ABORTED;
+  throw error;
 }
 
-/** Runs `read` on a consistent snapshot, without locks. */
-export function runReadOnlyTransaction<Result>(read: (transaction: Transaction) => Promise<Result>) {
-  return firestore.runTransaction(read, { readOnly: true });
+export function runTransaction<Result>(
+  update: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction((transaction) => update(transaction).catch(rethrowAsRetryable));
 }
 
 /** Returns null if the document does not exist. */
@@ -50,10 +56,6 @@ export function parseDocument<Value>(schema: z.ZodType<Value>, snapshot: Documen
 
 export function parseDocuments<Value>(schema: z.ZodType<Value>, snapshot: QuerySnapshot): Value[] {
   return snapshot.docs.map((document) => schema.parse({ ...document.data(), id: document.id }));
-}
-
-export async function countDocuments(transaction: Transaction, query: Query): Promise<number> {
-  return (await transaction.get(query.count())).data().count;
 }
 
 /** Returns the same UUID for each retry of a request, without letting the caller choose a document ID. */
