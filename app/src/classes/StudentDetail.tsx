@@ -10,10 +10,11 @@ import { ListCard } from '../components/Card';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { HeroScreen } from '../components/HeroScreen';
 import { ListRow } from '../components/ListRow';
-import { OfflineNotice } from '../components/Notice';
+import { Notice, OfflineNotice } from '../components/Notice';
 import { useCallable } from '../data/callables';
 import type { ClassMusic } from '../data/classMusic';
 import { useIsOnline } from '../data/connection';
+import { useOpenSession } from '../data/liveSessions';
 import { useBackgroundSave } from '../offline/savedSheets';
 import type { ClassDetailProps } from './classDetail';
 import { ClassHero } from './ClassHero';
@@ -29,8 +30,18 @@ const ARCHIVED_STATUS = { title: 'This class is archived', icon: Archive };
 function SessionStatus({ music: { classRecord, pieces }, session }: ClassDetailProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { error, refetch } = useOpenSession(classRecord);
   const openReader = () => navigation.navigate('LiveReader', { classId: classRecord.id });
   if (!isOnline) return <OfflineNotice />;
+  if (error) {
+    return (
+      <Notice
+        tone="danger"
+        message="Couldn't check for a rehearsal."
+        action={<Button label="Try again" variant="link" onPress={refetch} />}
+      />
+    );
+  }
   if (session) return <LiveBanner label="Join live" session={session} pieces={pieces} onPress={openReader} />;
   const activeStatus = session === undefined ? LOADING_STATUS : IDLE_STATUS;
   return (

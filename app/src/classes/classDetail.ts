@@ -6,7 +6,7 @@ export interface ClassDetailProps {
   music: ClassMusic;
   /** The selected piece. */
   piece: Piece;
-  /** Null when no session is open or the device is offline, and undefined while loading. */
+  /** Null when no session is open or it cannot be reached, and undefined while loading. */
   session: LiveSession | null | undefined;
   onSelectPiece: (pieceId: string) => void;
 }

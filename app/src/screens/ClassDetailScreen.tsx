@@ -15,7 +15,7 @@ type RoleDetailProps = Pick<ClassDetailProps, 'music' | 'onSelectPiece'> & { pie
 function RoleDetail({ music, pieceId, onSelectPiece }: RoleDetailProps) {
   const isOnline = useIsOnline();
   const openSession = useOpenSession(music.classRecord);
-  const session = isOnline ? openSession.data : null;
+  const session = isOnline && !openSession.error ? openSession.data : null;
   const piece = music.pieces.find(({ id }) => id === (pieceId ?? session?.pieceId)) ?? music.pieces[0];
   // A class has no piece only while it is being deleted.
   if (!piece) {
