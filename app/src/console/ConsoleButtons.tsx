@@ -16,7 +16,7 @@ interface ConsoleButtonsProps {
 
 export function ConsoleButtons({ session, controls, onStop }: ConsoleButtonsProps) {
   const { state, lastStart, lastStop } = session;
-  const { isRunning, isAtFermata, playFrom } = controls;
+  const { isRunning, isStarting, isAtFermata, playFrom } = controls;
   const mainProps = { isDisabled: controls.isToggleLocked, onPress: controls.togglePlay, style: styles.main };
   return (
     <Row>
@@ -38,8 +38,8 @@ export function ConsoleButtons({ session, controls, onStop }: ConsoleButtonsProp
         />
       )}
       {state === 'playing' && !isRunning && <Button label="Stop" variant="secondary" onPress={onStop} />}
-      {isRunning ? (
-        <Button label="Stop" variant="danger" icon={Square} {...mainProps} />
+      {isRunning || isStarting ? (
+        <Button label={isStarting ? 'Cancel' : 'Stop'} variant="danger" icon={Square} {...mainProps} />
       ) : (
         <Button label={isAtFermata ? 'Play on' : 'Play'} icon={Play} requiresValidFields {...mainProps} />
       )}

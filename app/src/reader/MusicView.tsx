@@ -37,7 +37,7 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
   }
 
   return (
-    <View style={styles.paper} onLayout={handleLayout}>
+    <View testID="paper" style={styles.paper} onLayout={handleLayout}>
       {scene && (
         <SceneView
           // The camera's values mean nothing in a scene with other spreads.

@@ -18,7 +18,7 @@ interface ReadLineProps {
 function useFollowingCamera(
   camera: CameraValues,
   { row, rowOffset }: ReadHead,
-  { playback }: Playhead,
+  { playback, position }: Playhead,
 ): void {
   const { bounds, zoom } = camera;
   const { startAtServerMs } = playback.cue;
@@ -26,17 +26,17 @@ function useFollowingCamera(
     () => ({
       startAtServerMs,
       row: row.get(),
-      rowOffset: rowOffset.get(),
+      progress: position.get().index + position.get().fraction,
       target: getFollowingCamera(bounds, row.get(), rowOffset.get(), zoom.get()),
     }),
     (current, previous) => {
-      const hasJumped = current.row !== previous?.row || current.startAtServerMs !== previous.startAtServerMs;
-      if (!hasJumped && current.rowOffset === previous.rowOffset) return;
+      const isNewCue = current.startAtServerMs !== previous?.startAtServerMs;
+      if (!isNewCue && current.progress === previous.progress) return;
       camera.x.set(current.target.x);
       if (camera.spreadIndex.get() !== current.row.spreadIndex) {
         camera.spreadIndex.set(current.row.spreadIndex);
         camera.y.set(current.target.y);
-      } else if (hasJumped) {
+      } else if (isNewCue || current.row !== previous.row) {
         scrollCamera(camera, current.target.y);
       } else if (current.target.y !== previous.target.y) {
         camera.y.set(current.target.y);

@@ -41,6 +41,7 @@ interface SentSettings {
   transport: Transport;
   settings: CueSettings;
   measure: number;
+  isPlay?: boolean;
 }
 
 export type CueControls = ReturnType<typeof useCueControls>;
@@ -69,6 +70,8 @@ export function useCueControls({
   );
   const isPlaying = transport.state === 'playing';
   const [sent, setSent] = useState<SentSettings>();
+  const isStarting =
+    !isPlaying && commands.isPending && sent?.transport === transport && sent.isPlay === true;
   const base =
     sent && (commands.isPending || sent.transport === transport)
       ? sent
@@ -103,7 +106,7 @@ export function useCueControls({
       ...getSettingsAt(target.measure),
       loop: loop && isInsideLoop(order, loop, target) ? loop : null,
     };
-    setSent({ transport, settings, measure: target.measure });
+    setSent({ transport, settings, measure: target.measure, isPlay: command === 'play' });
     onStartChange?.(target);
     commands[command](settings, target);
   }
@@ -131,7 +134,7 @@ export function useCueControls({
   /** The action of the main button and the space bar. */
   function togglePlay(): void {
     if (isAtFermata) commands.play(getSettingsAt(readPosition(playhead).measure), null);
-    else if (isPlaying && !isAtEnd) commands.stop();
+    else if (isStarting || (isPlaying && !isAtEnd)) commands.stop();
     else sendCue('play', start);
   }
 
@@ -141,6 +144,8 @@ export function useCueControls({
     start,
     settings: { ...base.settings, tempoBpm },
     isAtFermata,
+    /** True while a Play is on its way. The main button then cancels it. */
+    isStarting,
     /** True while the main button stops the music. */
     isRunning: isPlaying && !isAtFermata && !isAtEnd,
     convertTempo,
