@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { sum } from '../numbers';
 import type { BarReading, DetectedLine } from './detectedPage';
 
@@ -14,11 +15,26 @@ export function sumMeasures(checks: readonly LineCheck[]): number {
   return sum(checks.map((check) => check.reading.measures));
 }
 
-/** Lists the alternative readings that alone would bring the total of `checks` up by `difference`. */
+function listMatchingAlternatives({ line }: LineCheck, measures: number): BarReading[] {
+  return line.alternatives.filter((reading) => reading.measures === measures);
+}
+
+function listRestAdjustments({ line }: LineCheck, measures: number): BarReading[] {
+  return line.uncertainRests.flatMap((restIndex) => {
+    const measuresPerBar = line.measuresPerBar.map((count, index) =>
+      index === restIndex ? count + measures - line.measures : count,
+    );
+    const isValid = measures <= LIMITS.measuresPerPiece && measuresPerBar.every((count) => count >= 1);
+    return isValid ? [{ ...line, measures, measuresPerBar }] : [];
+  });
+}
+
+/** Lists the changes to one line that would raise the total of `checks` by `difference`. */
 export function listCorrections(checks: readonly LineCheck[], difference: number) {
-  return checks.flatMap((check) =>
-    check.line.alternatives
-      .filter((reading) => reading.measures - check.reading.measures === difference)
-      .map((reading) => ({ check, reading })),
-  );
+  const collectCorrections = (listReadings: typeof listMatchingAlternatives) =>
+    checks.flatMap((check) =>
+      listReadings(check, check.reading.measures + difference).map((reading) => ({ check, reading })),
+    );
+  const alternatives = collectCorrections(listMatchingAlternatives);
+  return alternatives.length > 0 ? alternatives : collectCorrections(listRestAdjustments);
 }

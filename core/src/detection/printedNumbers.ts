@@ -14,16 +14,18 @@ interface Span {
   difference: number;
   /** How many more measures than the printed numbers give may be read without any error. */
   allowedExcess: number;
+  /** True where the numbers start again, as they do in a new movement. */
+  isRestart: boolean;
 }
 
 /** How many consecutive printed numbers may be discarded as misread. */
 const MAX_MISREAD_ANCHORS = 3;
 
 function listAnchors(checks: readonly LineCheck[]): Anchor[] {
-  return checks.flatMap(({ line }, lineIndex) => {
-    const measureNumber = lineIndex === 0 ? 1 : line.printedNumber;
-    return measureNumber === null ? [] : [{ lineIndex, measureNumber }];
-  });
+  const printedAnchors = checks.flatMap(({ line }, lineIndex) =>
+    line.printedNumber === null ? [] : [{ lineIndex, measureNumber: line.printedNumber }],
+  );
+  return [{ lineIndex: 0, measureNumber: 1 }, ...printedAnchors];
 }
 
 function createSpan(allChecks: readonly LineCheck[], start: Anchor, end: Anchor): Span {
@@ -32,6 +34,7 @@ function createSpan(allChecks: readonly LineCheck[], start: Anchor, end: Anchor)
     checks,
     difference: end.measureNumber - start.measureNumber - sumMeasures(checks),
     allowedExcess: sum(checks.map(({ line }) => line.upbeatCount)) + (start.lineIndex === 0 ? 1 : 0),
+    isRestart: end.measureNumber <= start.measureNumber,
   };
 }
 
@@ -48,7 +51,7 @@ function markVerified(checks: readonly LineCheck[]): void {
 
 function resolveSpan(span: Span): void {
   if (span.difference === 0) return markVerified(span.checks);
-  if (isConsistent(span)) return;
+  if (span.isRestart || isConsistent(span)) return;
 
   const [correction, ...otherCorrections] = listCorrections(span.checks, span.difference);
   if (correction) correction.check.reading = correction.reading;

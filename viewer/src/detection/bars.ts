@@ -1,8 +1,9 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import { ACCEPTED_CONFIDENCE, findBarlines, type Barline } from './symbols/barlines';
+import { findGlyphs } from './symbols/glyphs';
 import { findHeaderEnd, skipSignatures } from './symbols/signatures';
-import { getColumn, getPageX, type Strip } from './symbols/strip';
+import { BARLINE_CLEARANCE, getColumn, getPageX, type Strip } from './symbols/strip';
 
 // In staff spaces.
 const MIN_BAR_WIDTH = 2.5;
@@ -27,26 +28,46 @@ function createBoundary(x: number, confidence: number): Barline {
   return { start: x, end: x, confidence, isDouble: false, opensRepeat: false, closesRepeat: false };
 }
 
+function isAccepted(barline: Barline): boolean {
+  return barline.confidence >= ACCEPTED_CONFIDENCE;
+}
+
+/** Returns the page column after the key and time signatures that follow `barline`. */
+function findSignaturesEnd(strips: Strip[], barline: Barline): number {
+  const ends = strips.map((strip) => {
+    const columns = { start: getColumn(strip, barline.end) + BARLINE_CLEARANCE, end: strip.columns.end };
+    return getPageX(strip, skipSignatures(strip, columns));
+  });
+  return getMedian(ends);
+}
+
 export function findBarBoundaries(strips: Strip[]): BarBoundaries {
   const { space } = getItem(strips, 0).staff;
   const left = getMedian(strips.map(({ staff }) => staff.left));
   const right = getMedian(strips.map(({ staff }) => staff.right));
-  const headerEnd = getMedian(strips.map((strip) => getPageX(strip, findHeaderEnd(strip))));
-  const firstBarEnd = Math.max(headerEnd + MIN_BAR_WIDTH * space, left + MIN_CLEF_WIDTH * space);
+  const opening = createBoundary(getMedian(strips.map((strip) => getPageX(strip, findHeaderEnd(strip)))), 1);
+  const firstBarEnd = Math.max(opening.end + space, left + MIN_CLEF_WIDTH * space);
 
-  const barlines = findBarlines(strips);
-  const candidates = barlines.filter((barline) => barline.start >= firstBarEnd);
-  const openingRepeat = barlines.find(
-    (barline) => barline.opensRepeat && barline.start < firstBarEnd && barline.end > headerEnd - space,
-  );
-  const opening = openingRepeat ?? createBoundary(headerEnd, 1);
+  const candidates: Barline[] = [];
+  const getLastAccepted = () => candidates.findLast(isAccepted) ?? opening;
+  const findMusicStart = () =>
+    getLastAccepted() === opening ? opening.end : findSignaturesEnd(strips, getLastAccepted());
+  for (const barline of findBarlines(strips)) {
+    const onlyOpensRepeat = barline.opensRepeat && !barline.closesRepeat && barline.end > opening.end - space;
+    if (onlyOpensRepeat && barline.start - findMusicStart() < MIN_BAR_WIDTH * space) {
+      // Only signatures precede this repeat sign, so it closes no bar.
+      getLastAccepted().opensRepeat = true;
+      if (candidates.length === 0) opening.end = barline.end;
+    } else if (barline.start >= firstBarEnd) candidates.push(barline);
+  }
 
-  const last = candidates.findLast((barline) => barline.confidence >= ACCEPTED_CONFIDENCE) ?? opening;
-  const signatureEnds = strips.map((strip) =>
-    getPageX(strip, skipSignatures(strip, { start: getColumn(strip, last.end) + 2, end: strip.columns.end })),
-  );
-  if (right - Math.max(...signatureEnds) <= MAX_TRAILING_WIDTH * space)
-    return { left, right, opening, candidates };
+  const musicStart = findMusicStart();
+  const hasOpenBar =
+    right - musicStart > MAX_TRAILING_WIDTH * space &&
+    strips.some(
+      (strip) => findGlyphs(strip, { ...strip.columns, start: getColumn(strip, musicStart) }).length > 0,
+    );
+  if (!hasOpenBar) return { left, right, opening, candidates };
   const innerCandidates = candidates.filter((barline) => barline.end < right - MIN_BAR_WIDTH * space);
   return {
     left,

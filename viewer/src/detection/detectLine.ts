@@ -4,6 +4,7 @@ import { findBarBoundaries } from './bars';
 import type { Bitmap } from './image/bitmap';
 import { applySkew, type Point } from './image/transforms';
 import { countBarMeasures, type MeasureCount } from './multiBarRests';
+import { readMeasureNumber } from './numbers/readNumber';
 import { listReadings } from './readings';
 import type { Run } from './series';
 import { getBottomY, getTopY } from './staves/staff';
@@ -60,8 +61,9 @@ export function detectLine(page: Bitmap, skewAngle: number, strips: Strip[]): De
     skew: roundFraction((rightEnd.y - leftEnd.y) / (rightEnd.x - leftEnd.x), -1),
     source: 'detected',
     doubtful: readings.isDoubtful,
-    printedNumber: null,
+    printedNumber: readMeasureNumber(page, topStaff),
     alternatives: readings.alternatives.map(convertReading),
+    uncertainRests: readings.uncertainRests,
     upbeatCount: readings.upbeatCount,
   };
 }

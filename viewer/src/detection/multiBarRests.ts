@@ -1,17 +1,67 @@
-import type { Bitmap } from './image/bitmap';
-import type { Run } from './series';
-import { findRestSymbol } from './symbols/restSymbols';
-import { getColumn, type Strip } from './symbols/strip';
+import { getHeight, type Bitmap, type Box } from './image/bitmap';
+import { CERTAIN_PROBABILITY, readNumber } from './numbers/readNumber';
+import type { NumberGuess } from './numbers/readWord';
+import { findBest, getCentre, getLength, type Run } from './series';
+import { findRestSymbol, type RestSymbol } from './symbols/restSymbols';
+import { BARLINE_CLEARANCE, getColumn, getStaffOffset, SPACE, type Strip } from './symbols/strip';
 
+// In staff spaces.
+const NUMBER_REGION_RADIUS = 4.5;
+const NUMBER_REGION_HEIGHT = 5.5;
+const MAX_NUMBER_MISALIGNMENT = 1.3;
+const MAX_NUMBER_ELEVATION = 3.2;
+const MIN_NUMBER_HEIGHT = 1.1;
+
+/** The lowest that a number reaches, from the middle line: above the top line, or above the rest itself. */
+const NUMBER_BASE_BY_LINE_COUNT = { 1: -0.6, 5: -2.2 };
+
+/** The number of measures that a printed bar stands for. */
 export interface MeasureCount {
   value: number;
   isDoubtful: boolean;
   alternatives: number[];
 }
 
-export function countBarMeasures(_page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
-  const isRest = strips.every((strip) =>
-    findRestSymbol(strip, { start: getColumn(strip, bar.start) + 3, end: getColumn(strip, bar.end) - 3 }),
-  );
-  return { value: isRest ? 2 : 1, isDoubtful: isRest, alternatives: [] };
+const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives: [] };
+
+function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
+  const centre = getStaffOffset(getCentre(rest));
+  const bottom = NUMBER_BASE_BY_LINE_COUNT[staff.lineCount];
+  // On a one-line staff the number stands between the rest's serifs, which must not be read with it.
+  const radius =
+    staff.lineCount === 1 && rest.style === 'horizontalBar'
+      ? Math.min(NUMBER_REGION_RADIUS, (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE)
+      : NUMBER_REGION_RADIUS;
+  const region = {
+    left: centre - radius,
+    right: centre + radius,
+    top: bottom - NUMBER_REGION_HEIGHT,
+    bottom,
+  };
+  const isExpected = (bounds: Box) =>
+    Math.abs((bounds.left + bounds.right) / 2 - centre) <= MAX_NUMBER_MISALIGNMENT &&
+    bottom - bounds.bottom <= MAX_NUMBER_ELEVATION &&
+    getHeight(bounds) >= MIN_NUMBER_HEIGHT;
+  return readNumber(page, staff, region, isExpected);
+}
+
+/** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
+export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
+  const numbers: NumberGuess[][] = [];
+  for (const strip of strips) {
+    const columns = {
+      start: getColumn(strip, bar.start) + BARLINE_CLEARANCE,
+      end: getColumn(strip, bar.end) - BARLINE_CLEARANCE,
+    };
+    const rest = findRestSymbol(strip, columns);
+    if (!rest) return SINGLE_MEASURE;
+    numbers.push(readRestNumber(page, strip, rest));
+  }
+  const [best, ...others] = findBest(numbers, (guesses) => guesses[0]?.probability ?? 0) ?? [];
+  if (!best) return { ...SINGLE_MEASURE, isDoubtful: true };
+  return {
+    value: best.value,
+    isDoubtful: best.probability < CERTAIN_PROBABILITY,
+    alternatives: [...new Set(others.map((guess) => guess.value))].filter((value) => value !== best.value),
+  };
 }

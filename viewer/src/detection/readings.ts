@@ -6,7 +6,10 @@ import { getLength, type Run } from './series';
 import { ACCEPTED_CONFIDENCE, type Barline } from './symbols/barlines';
 
 /** A candidate whose confidence is this close to `ACCEPTED_CONFIDENCE` makes its line doubtful. */
-const DOUBT_MARGIN = 0.2;
+const DOUBT_MARGIN = 0.3;
+
+/** No alternative reading leaves out a barline with this confidence. */
+const CERTAIN_CONFIDENCE = 0.995;
 
 /** A line's first bar may be an upbeat if it is narrower than this share of the median bar. */
 const MAX_UPBEAT_WIDTH_SHARE = 0.6;
@@ -22,6 +25,7 @@ export interface SystemReadings {
   best: BarReading;
   alternatives: BarReading[];
   isDoubtful: boolean;
+  uncertainRests: number[];
   upbeatCount: number;
 }
 
@@ -64,7 +68,7 @@ export function listReadings(
   const bars = createBars();
   if (bars.length === 0) return null;
   const barlineAlternatives = candidates
-    .filter((barline) => barline.confidence < 1)
+    .filter((barline) => barline.confidence < CERTAIN_CONFIDENCE)
     .sort((first, second) => getMargin(first) - getMargin(second))
     .map(createBars)
     .filter((alternative) => alternative.length > 0);
@@ -77,6 +81,7 @@ export function listReadings(
     isDoubtful:
       bars.some((bar) => bar.count.isDoubtful) ||
       candidates.some((barline) => getMargin(barline) < DOUBT_MARGIN),
+    uncertainRests: bars.flatMap((bar, index) => (bar.count.isDoubtful ? [index] : [])),
     upbeatCount: countUpbeats(bars),
   };
 }

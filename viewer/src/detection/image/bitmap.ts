@@ -25,6 +25,10 @@ export function createBitmap(width: number, height: number): Bitmap {
   return { width, height, data: new Uint8ClampedArray(width * height) };
 }
 
+export function getHeight(box: Box): number {
+  return box.bottom - box.top;
+}
+
 /** Returns the ink at integer coordinates; 0 outside the bitmap. */
 export function getInk({ width, height, data }: Bitmap, x: number, y: number): number {
   return x >= 0 && x < width && y >= 0 && y < height ? (data[y * width + x] ?? 0) : 0;
@@ -33,25 +37,27 @@ export function getInk({ width, height, data }: Bitmap, x: number, y: number): n
 /** Returns the bilinearly interpolated ink at fractional coordinates; 0 outside the bitmap. */
 export function sampleInk({ width, height, data }: Bitmap, x: number, y: number): number {
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return 0;
-  const column = x | 0;
-  const row = y | 0;
-  const index = row * width + column;
+  const index = (y | 0) * width + (x | 0);
   const topLeft = data[index] ?? 0;
+  const topRight = data[index + 1] ?? 0;
   const bottomLeft = data[index + width] ?? 0;
-  const top = topLeft + ((data[index + 1] ?? 0) - topLeft) * (x - column);
-  const bottom = bottomLeft + ((data[index + width + 1] ?? 0) - bottomLeft) * (x - column);
-  return top + (bottom - top) * (y - row);
+  const bottomRight = data[index + width + 1] ?? 0;
+  if ((topLeft | topRight | bottomLeft | bottomRight) === 0) return 0;
+  const fractionX = x - (x | 0);
+  const top = topLeft + (topRight - topLeft) * fractionX;
+  const bottom = bottomLeft + (bottomRight - bottomLeft) * fractionX;
+  return (top + (bottom - top) * (y - (y | 0))) | 0;
 }
 
-/** Returns the mean ink in `box`, from 0 to 1. The box is rounded to whole pixels. */
-export function getDensity(bitmap: Bitmap, box: Box): number {
+/** Returns the mean ink in `box`, from 0 to 1. The box is rounded and clipped to the bitmap. */
+export function getDensity({ width, height, data }: Bitmap, box: Box): number {
+  const left = Math.max(0, Math.round(box.left));
+  const right = Math.min(width, Math.round(box.right));
+  const top = Math.max(0, Math.round(box.top));
+  const bottom = Math.min(height, Math.round(box.bottom));
   let total = 0;
-  let pixelCount = 0;
-  for (let y = Math.round(box.top); y < Math.round(box.bottom); y++) {
-    for (let x = Math.round(box.left); x < Math.round(box.right); x++) {
-      total += getInk(bitmap, x, y);
-      pixelCount++;
-    }
+  for (let y = top; y < bottom; y++) {
+    for (let x = left; x < right; x++) total += data[y * width + x] ?? 0;
   }
-  return pixelCount === 0 ? 0 : total / pixelCount / MAX_INK;
+  return total === 0 ? 0 : total / ((right - left) * (bottom - top) * MAX_INK);
 }

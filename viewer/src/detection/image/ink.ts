@@ -10,6 +10,9 @@ const SAMPLE_STEP_PX = 3;
 /** Darker "paper" is the scanner's lid or a solid illustration. */
 const MIN_PAPER_BRIGHTNESS = 48;
 
+/** Pixels that are at least this bright, relative to their paper, are its grain. */
+const PAPER_GRAIN_RATIO = 0.92;
+
 /** The share of a page of music that is certain to be solid print. */
 const SOLID_SHARE = 0.002;
 const MAX_CONTRAST_GAIN = 2.5;
@@ -87,10 +90,11 @@ export function extractInk({ width, height, data }: RgbaImage): Bitmap {
     for (let column = 0; column < paper.width; column++) {
       const brightness = Math.max(MIN_PAPER_BRIGHTNESS, getInk(paper, column, Math.floor(y / BLOCK_SIZE_PX)));
       const scale = MAX_INK / brightness;
+      const grainBrightness = Math.floor(brightness * PAPER_GRAIN_RATIO);
       const end = y * width + Math.min(width, (column + 1) * BLOCK_SIZE_PX);
       for (let index = y * width + column * BLOCK_SIZE_PX; index < end; index++) {
-        const darkness = brightness - (data[index * CHANNEL_COUNT + GREEN_CHANNEL] ?? 0);
-        if (darkness > 0) output[index] = darkness * scale;
+        const pixel = data[index * CHANNEL_COUNT + GREEN_CHANNEL] ?? 0;
+        if (pixel < grainBrightness) output[index] = ((brightness - pixel) * scale) | 0;
       }
     }
   }

@@ -46,7 +46,7 @@ export function deskewBitmap(bitmap: Bitmap, angle: number): Bitmap {
   for (let y = 0; y < height; y++) {
     const { x: startX, y: startY } = applySkew(bitmap, angle, { x: 0, y });
     for (let x = 0; x < width; x++) {
-      output[y * width + x] = sampleInk(bitmap, startX + x * stepX, startY + x * stepY) | 0;
+      output[y * width + x] = sampleInk(bitmap, startX + x * stepX, startY + x * stepY);
     }
   }
   return deskewed;

@@ -12,6 +12,10 @@ const MAX_COVERED_END_LENGTH = 4;
 
 /** The share of a staff's columns that show nothing but its lines. Text has almost none. */
 const MIN_BARE_SHARE = 0.1;
+const MIN_COVERED_SHARE = 0.6;
+
+/** How much darker a staff's lines are than its spaces, at least. Noise and text have no such contrast. */
+const MIN_CONTRAST = 30;
 
 const HAIRLINE_INK = FAINT_INK * 0.7;
 
@@ -38,6 +42,18 @@ function countColumnInk(page: Bitmap, path: number[], space: number) {
   return { lineCounts, spaceCounts };
 }
 
+function measureContrast(page: Bitmap, path: number[], space: number, columns: Run): number {
+  let contrast = 0;
+  for (let x = columns.start; x < columns.end; x++) {
+    const y = getPathY(path, x);
+    for (const offset of FIVE_LINE_OFFSETS)
+      contrast += getInk(page, x, Math.round(y + offset * space)) / FIVE_LINE_OFFSETS.length;
+    for (const offset of SPACE_OFFSETS)
+      contrast -= getInk(page, x, Math.round(y + offset * space)) / SPACE_OFFSETS.length;
+  }
+  return contrast / getLength(columns);
+}
+
 /** Returns the columns that a five-line staff along `path` occupies, or null if the path follows no staff. */
 export function findStaffExtent(page: Bitmap, path: number[], space: number): Run | null {
   const { lineCounts, spaceCounts } = countColumnInk(page, path, space);
@@ -45,7 +61,10 @@ export function findStaffExtent(page: Bitmap, path: number[], space: number): Ru
   const isCovered = (x: number) => (lineCounts[x] ?? 0) >= 4 || isBare(x);
 
   const segments = findRuns({ start: 0, end: page.width }, isCovered, MAX_DROPOUT_LENGTH * space).filter(
-    (run) => getLength(run) >= MIN_SEGMENT_LENGTH * space && getShare(run, isBare) >= MIN_BARE_SHARE,
+    (run) =>
+      getLength(run) >= MIN_SEGMENT_LENGTH * space &&
+      getShare(run, isBare) >= MIN_BARE_SHARE &&
+      measureContrast(page, path, space, run) >= MIN_CONTRAST,
   );
   const bareRuns = segments
     .flatMap((segment) => findRuns(segment, isBare))
@@ -59,5 +78,7 @@ export function findStaffExtent(page: Bitmap, path: number[], space: number): Ru
   while (isCovered(start - 1) && first.start - start < MAX_COVERED_END_LENGTH * space) start--;
   while (isCovered(end) && end - last.end < MAX_COVERED_END_LENGTH * space) end++;
   const extent = { start, end };
-  return getLength(extent) >= MIN_STAFF_LENGTH * space && getShare(extent, isCovered) > 0.6 ? extent : null;
+  return getLength(extent) >= MIN_STAFF_LENGTH * space && getShare(extent, isCovered) >= MIN_COVERED_SHARE
+    ? extent
+    : null;
 }

@@ -1,13 +1,30 @@
 import type { Bitmap } from '../image/bitmap';
+import { findBest } from '../series';
 import { findFiveLineStaves } from './fiveLineStaves';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
 import { getCentreY, PATH_STEP_PX, type Staff } from './staff';
 
+// Relative to the longest staff of the page.
+const MAX_OSSIA_SIZE = 0.87;
+const MAX_OSSIA_LENGTH = 0.7;
+
+/** Removes small, short staves: ossias, cues and footnotes, whose bars are not part of the piece. */
+function removeOssias(staves: Staff[]): Staff[] {
+  const getStaffLength = (staff: Staff) => staff.right - staff.left;
+  const longest = findBest(staves, getStaffLength);
+  if (!longest) return [];
+  return staves.filter(
+    (staff) =>
+      staff.space > MAX_OSSIA_SIZE * longest.space ||
+      getStaffLength(staff) > MAX_OSSIA_LENGTH * getStaffLength(longest),
+  );
+}
+
 /** Returns the staves of a deskewed page, from the top. */
 export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, PATH_STEP_PX);
-  const fiveLineStaves = findFiveLineStaves(page, profiles);
+  const fiveLineStaves = removeOssias(findFiveLineStaves(page, profiles));
   return [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)].sort(
     (first, second) => getCentreY(first) - getCentreY(second),
   );

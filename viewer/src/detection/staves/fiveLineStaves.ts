@@ -2,9 +2,9 @@ import { getItem, getMedian, sum } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
 import { findStaffExtent } from './extent';
-import { findPeaks, sampleProfile, type RidgeProfile } from './profiles';
+import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 import { FIVE_LINE_OFFSETS, getCentreY, getPathY, type Staff } from './staff';
-import { MIN_LINE_STRENGTH, trackPath, type Seed } from './tracking';
+import { trackPath, type Seed } from './tracking';
 
 const MIN_SPACE_PX = 4.5;
 const MAX_SPACE_PX = 60;
@@ -12,6 +12,9 @@ const MAX_SPACE_PX = 60;
 /** How far a line may be from its evenly spaced position, in staff spaces. */
 const SPACING_TOLERANCE = 0.14;
 const MIN_SEED_COUNT = 3;
+
+/** Between middle lines, in staff spaces. A closer candidate consists of ledger lines. */
+const MIN_STAFF_DISTANCE = 5.8;
 
 /** Bounds the work on a page of hatching or noise. */
 const MAX_TRACK_COUNT = 400;
@@ -84,7 +87,7 @@ export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staf
     const isOverlapping = staves.some(
       (staff) =>
         Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff)) <
-        2.5 * (space + staff.space),
+        (MIN_STAFF_DISTANCE * (space + staff.space)) / 2,
     );
     const extent = isOverlapping ? null : findStaffExtent(page, path, space);
     if (extent) staves.push({ lineCount: 5, space, path, left: extent.start, right: extent.end });

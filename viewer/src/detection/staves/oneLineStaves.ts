@@ -1,11 +1,11 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findBest, findRuns, getLength, getShare, type Run } from '../series';
+import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasLineInk } from './extent';
-import { findPeaks, type RidgeProfile } from './profiles';
+import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
 import { getPathY, PATH_STEP_PX, type Staff } from './staff';
-import { MIN_LINE_STRENGTH, trackPath, type Seed } from './tracking';
+import { trackPath, type Seed } from './tracking';
 
 const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
 const MAX_DROPOUT_PX = 12;
@@ -18,9 +18,10 @@ const MIN_BARE_SHARE = 0.25;
 
 /** The least distance from the middle line of another staff, in its staff spaces. */
 const MIN_STAFF_DISTANCE = 4.5;
+const MAX_MISALIGNMENT = 2.5;
 
 /** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
-const MAX_SPACE_SHARE = 0.0105;
+const MAX_SPACE_SHARE = 0.0085;
 
 /** Returns how many pixels of ink continue vertically from the line. */
 function measureReach(page: Bitmap, x: number, y: number, direction: number): number {
@@ -49,9 +50,8 @@ function measureBarlineReach(page: Bitmap, path: number[], extent: Run): number 
   const crossings = findRuns(extent, isCrossed);
   const last = crossings.at(-1);
   if (!last || crossings.length < 2) return null;
-  const reach = getMedian(
-    crossings.map((run) => Math.min(...getReaches(Math.floor((run.start + run.end) / 2)))),
-  );
+  // The serifs of multi-bar rests and the clef also cross the line, but barlines are taller.
+  const reach = Math.max(...crossings.map((run) => Math.min(...getReaches(Math.floor(getCentre(run))))));
   return extent.end - last.end < MIN_STAFF_DISTANCE * reach ? reach : null;
 }
 
@@ -68,6 +68,14 @@ function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined
 function startsLongLine(page: Bitmap, { band, y }: Seed): boolean {
   const start = band * PATH_STEP_PX;
   return getShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y)) >= 0.97;
+}
+
+/** Ledger lines and beams also cross stems, but unlike a staff they do not start at the page's margin. */
+function isAligned({ left, space }: Staff, fiveLineStaves: Staff[]): boolean {
+  return (
+    fiveLineStaves.length === 0 ||
+    fiveLineStaves.some((other) => Math.abs(other.left - left) < MAX_MISALIGNMENT * space)
+  );
 }
 
 /** Finds percussion staves in the space that `fiveLineStaves` leave free. */
@@ -90,7 +98,11 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
       path.map(() => y),
       fiveLineStaves[0]?.space,
     );
-    if (staff) staves.push(staff);
+    if (staff && isAligned(staff, fiveLineStaves)) staves.push(staff);
   }
-  return staves.slice(fiveLineStaves.length);
+  const oneLineStaves = staves.slice(fiveLineStaves.length);
+  return oneLineStaves.map((staff) => ({
+    ...staff,
+    space: getMedian(oneLineStaves.map(({ space }) => space)),
+  }));
 }

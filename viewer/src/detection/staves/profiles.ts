@@ -3,6 +3,9 @@ import type { Bitmap } from '../image/bitmap';
 /** A staff line is thinner than twice this, and the next line is farther away. */
 const RIDGE_RADIUS_PX = 3;
 
+/** The ridge strength below which a row holds no line. */
+export const MIN_LINE_STRENGTH = 20;
+
 /** For each row of a vertical band of the page, how strongly a thin horizontal line shows there (0 to 255). */
 export type RidgeProfile = Float32Array;
 

@@ -1,7 +1,13 @@
 import { getItem } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
-import { computeRidgeProfiles, type RidgeProfile } from './profiles';
+import {
+  computeRidgeProfiles,
+  findPeaks,
+  MIN_LINE_STRENGTH,
+  sampleProfile,
+  type RidgeProfile,
+} from './profiles';
 
 const BAND_WIDTH_PX = 16;
 
@@ -21,20 +27,28 @@ export interface SkewEstimate {
   strength: number;
 }
 
-function correlateProfiles(profiles: RidgeProfile[], bandDistance: number, shift: number): number {
+interface Band {
+  profile: RidgeProfile;
+  lineRows: number[];
+}
+
+function correlateBands(bands: Band[], bandDistance: number, shift: number): number {
   let total = 0;
-  for (let band = 0; band + bandDistance < profiles.length; band += 2) {
-    const left = getItem(profiles, band);
-    const right = getItem(profiles, band + bandDistance);
-    const end = Math.min(left.length, left.length - shift);
-    for (let y = Math.max(0, -shift); y < end; y++) total += (left[y] ?? 0) * (right[y + shift] ?? 0);
+  for (let index = 0; index + bandDistance < bands.length; index++) {
+    const left = getItem(bands, index);
+    const right = getItem(bands, index + bandDistance);
+    for (const y of left.lineRows)
+      total += sampleProfile(left.profile, y) * sampleProfile(right.profile, y + shift);
   }
   return total;
 }
 
 /** Finds the slope at which thin horizontal lines continue from one band of the page to another. */
 export function estimateSkew(bitmap: Bitmap): SkewEstimate {
-  const profiles = computeRidgeProfiles(bitmap, BAND_WIDTH_PX);
+  const bands = computeRidgeProfiles(bitmap, BAND_WIDTH_PX).map((profile) => ({
+    profile,
+    lineRows: findPeaks(profile, MIN_LINE_STRENGTH),
+  }));
   let slope = 0;
   let tolerance = MAX_SLOPE;
   let strength = 0;
@@ -44,7 +58,7 @@ export function estimateSkew(bitmap: Bitmap): SkewEstimate {
     // A staff shorter than the distance leaves only noise to correlate, which must not move the estimate.
     let bestCorrelation = strength / 20;
     for (let shift = Math.round((slope - tolerance) * distancePx); shift <= lastShift; shift++) {
-      const correlation = correlateProfiles(profiles, bandDistance, shift);
+      const correlation = correlateBands(bands, bandDistance, shift);
       if (correlation <= bestCorrelation) continue;
       bestCorrelation = correlation;
       slope = shift / distancePx;

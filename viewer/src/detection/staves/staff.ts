@@ -48,11 +48,13 @@ export function sampleStaffRegion(page: Bitmap, staff: Staff, region: Box, resol
   const height = Math.round((region.bottom - region.top) * resolution);
   const patch = createBitmap(width, height);
   const step = staff.space / resolution;
-  for (let column = 0; column < width; column++) {
-    const x = staff.left + region.left * staff.space + column * step;
-    const top = getPathY(staff.path, x) + region.top * staff.space;
-    for (let row = 0; row < height; row++) {
-      patch.data[row * width + column] = sampleInk(page, x, top + row * step) | 0;
+  const left = staff.left + region.left * staff.space;
+  const pathYs = new Float64Array(width).map((_, column) => getPathY(staff.path, left + column * step));
+  const output = patch.data;
+  for (let row = 0; row < height; row++) {
+    const offsetY = region.top * staff.space + row * step;
+    for (let column = 0; column < width; column++) {
+      output[row * width + column] = sampleInk(page, left + column * step, (pathYs[column] ?? 0) + offsetY);
     }
   }
   return patch;

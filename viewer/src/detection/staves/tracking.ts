@@ -1,10 +1,7 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import { findBest } from '../series';
-import { sampleProfile, type RidgeProfile } from './profiles';
-
-/** The ridge strength below which a row holds no line. */
-export const MIN_LINE_STRENGTH = 20;
+import { MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 
 const STEP_OFFSETS_PX = [0, -0.5, 0.5, -1, 1];
 const SMOOTHING_RADIUS_BANDS = 2;

@@ -1,7 +1,8 @@
-import { getItem } from '@tactus/core';
+import { clamp, getItem } from '@tactus/core';
 
-import { findRuns, getCentre, getLength, getMean, groupAdjacent, type Run } from '../series';
-import { getColumn, getPageX, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
+import { getCentre, groupAdjacent } from '../series';
+import { hasRepeatSign } from './repeatSigns';
+import type { Strip } from './strip';
 import { findStrokes, type Stroke } from './strokes';
 
 /** A single, double or repeat barline of a system. `start` and `end` are page columns. */
@@ -15,34 +16,24 @@ export interface Barline extends Stroke {
 export const ACCEPTED_CONFIDENCE = 0.5;
 
 /** A candidate with less confidence is not even an alternative. */
-const MIN_CONFIDENCE = 0.1;
+const MIN_CONFIDENCE = 0.02;
+
+const MIN_VOTE = 0.01;
+const MAX_VOTE = 0.98;
 
 // In staff spaces.
 const MAX_MISALIGNMENT = 0.6;
 const MAX_DOUBLE_BARLINE_GAP = 1.4;
 
-/** Tells whether two dots lie on either side of the middle line, within `columns`. */
-function hasRepeatDots(strip: Strip, columns: Run): boolean {
-  const getDensityAt = (x: number, offset: number) =>
-    getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset - 0.1, offset + 0.1));
-  const isDotColumn = (x: number) =>
-    Math.min(getDensityAt(x, -0.5), getDensityAt(x, 0.5)) > 0.45 &&
-    Math.max(getDensityAt(x, -1.5), getDensityAt(x, 1.5)) < 0.25;
-  return findRuns(columns, isDotColumn).some(
-    (run) => getLength(run) >= SPACE / 4 && getLength(run) < 0.75 * SPACE,
-  );
+/** Multiplies the odds of each staff's vote, limited so that no staff decides alone. */
+function combineVotes(votes: number[]): number {
+  const odds = votes
+    .map((vote) => clamp(vote, MIN_VOTE, MAX_VOTE))
+    .reduce((product, vote) => (product * vote) / (1 - vote), 1);
+  return odds / (1 + odds);
 }
 
-function hasRepeatSign(strips: Strip[], pageX: number, direction: number): boolean {
-  const dottedStrips = strips.filter((strip) => {
-    const edge = getColumn(strip, pageX);
-    const limit = edge + direction * SPACE;
-    return hasRepeatDots(strip, { start: Math.min(edge, limit), end: Math.max(edge, limit) });
-  });
-  return dottedStrips.length > strips.length / 2;
-}
-
-/** Replaces each stroke's confidence with the mean over all staves, since a barline crosses every one. */
+/** Replaces each stroke's confidence with that of all staves together, since a barline crosses every one. */
 function voteOnStrokes(strokesByStaff: Stroke[][], space: number): Stroke[] {
   const getVote = (strokes: Stroke[], x: number) =>
     Math.max(
@@ -53,7 +44,7 @@ function voteOnStrokes(strokesByStaff: Stroke[][], space: number): Stroke[] {
     );
   return strokesByStaff.flat().map((stroke) => {
     const votes = strokesByStaff.map((strokes) => getVote(strokes, getCentre(stroke)));
-    return { ...stroke, confidence: votes.length === 1 ? stroke.confidence : getMean(votes) ** 1.5 };
+    return { ...stroke, confidence: votes.length === 1 ? stroke.confidence : combineVotes(votes) };
   });
 }
 
@@ -76,16 +67,7 @@ function mergeStrokes(strips: Strip[], group: Stroke[]): Barline {
 /** Returns the barline candidates of the system whose staves are `strips`, from the left. */
 export function findBarlines(strips: Strip[]): Barline[] {
   const { space } = getItem(strips, 0).staff;
-  const strokesByStaff = strips.map((strip, index) =>
-    findStrokes(strip, { hasStaffAbove: index > 0, hasStaffBelow: index < strips.length - 1 }).map(
-      (stroke) => ({
-        ...stroke,
-        start: getPageX(strip, stroke.start),
-        end: getPageX(strip, stroke.end),
-      }),
-    ),
-  );
-  const strokes = voteOnStrokes(strokesByStaff, space)
+  const strokes = voteOnStrokes(strips.map(findStrokes), space)
     .filter((stroke) => stroke.confidence >= MIN_CONFIDENCE)
     .sort((first, second) => first.start - second.start);
   return groupAdjacent(

@@ -12,13 +12,13 @@ const GLYPH_INK = SOLID_INK * 0.7;
 const MIN_COLUMN_INK_PX = 2;
 const MIN_SIZE_PX = SPACE / 4;
 
-/** Splits `columns` into the symbols on the staff, from the left. */
-export function findGlyphs({ symbols }: Strip, columns: Run): Glyph[] {
+/** Splits `columns` into the symbols on the staff, from the left. A symbol may have gaps of `maxGap` pixels. */
+export function findGlyphs({ symbols }: Strip, columns: Run, maxGap = 1): Glyph[] {
   const staffRows = getRows(-2.7, 2.7);
   const hasSymbol = (x: number) =>
     getShare(staffRows, (y) => getInk(symbols, x, y) >= GLYPH_INK) * getLength(staffRows) >=
     MIN_COLUMN_INK_PX;
-  return findRuns(columns, hasSymbol, 1).flatMap((run) => {
+  return findRuns(columns, hasSymbol, maxGap).flatMap((run) => {
     const hasInk = (y: number) => getShare(run, (x) => getInk(symbols, x, y) >= GLYPH_INK) > 0;
     const rows = findBest(
       findRuns({ start: 0, end: symbols.height }, hasInk, SPACE / 2),

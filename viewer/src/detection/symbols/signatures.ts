@@ -1,76 +1,106 @@
-import { getInk, FAINT_INK } from '../image/bitmap';
-import { findRuns, getLength, getShare, type Run } from '../series';
+import { FAINT_INK, getInk } from '../image/bitmap';
+import { findBest, findRuns, getLength, getShare, type Run } from '../series';
 import { findGlyphs, type Glyph } from './glyphs';
-import { getRows, getSymbolDensity, SPACE, type Strip } from './strip';
+import { getRow, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 
 // In staff spaces.
-const CLEF_WIDTH = 3.2;
-const MAX_HEADER_WIDTH = 22;
-const MAX_ACCIDENTAL_WIDTH = 1.25;
-const MAX_FIRST_ACCIDENTAL_GAP = 1.7;
-const MAX_ACCIDENTAL_GAP = 0.8;
+const MAX_CLEF_BODY_START = 2.7;
+const MAX_CLEF_DOTS_START = 4.2;
+const MAX_SIGNATURES_WIDTH = 18;
+const MIN_ACCIDENTAL_HEIGHT = 1.5;
+const MAX_ACCIDENTAL_HEIGHT = 3.3;
+const MIN_STEM_LENGTH = 2.2;
+const ACCIDENTAL_WIDTH = 0.9;
+const MAX_FIRST_ACCIDENTAL_GAP = 2;
+const MAX_ACCIDENTAL_GAP = 1.35;
+const MAX_TIME_SIGNATURE_WIDTH = 4;
+const MAX_TIME_SIGNATURE_GAP = 3;
 
-/** Returns the runs of columns in which the glyph has an unbroken vertical stroke of `minLength` staff spaces. */
-function findUprights({ symbols }: Strip, glyph: Glyph, minLength: number): Run[] {
-  const rows = getRows(glyph.top, glyph.bottom);
-  return findRuns(glyph, (x) =>
-    findRuns(rows, (y) => getInk(symbols, x, y) >= FAINT_INK).some(
-      (run) => getLength(run) >= minLength * SPACE,
-    ),
-  );
+/** Removing the staff lines leaves gaps this wide in a flat or a C. */
+const MAX_GLYPH_GAP_PX = 5;
+
+/** Returns the rows of the longest vertical stroke within `columns`. */
+function findUprightRows({ symbols }: Strip, columns: Run): Run {
+  const hasInk = (y: number) => getShare(columns, (x) => getInk(symbols, x, y) >= FAINT_INK) > 0;
+  return findBest(findRuns(getRows(-4.2, 3.5), hasInk), getLength) ?? { start: 0, end: 0 };
 }
 
-/** Tells whether the glyph is a sharp, flat or natural, or several that touch. */
-function isAccidentals(strip: Strip, glyph: Glyph): boolean {
-  const width = getLength(glyph) / SPACE;
-  const uprights = findUprights(strip, glyph, 1.6);
-  const startsWithUpright = uprights.some((upright) => upright.start - glyph.start <= 0.35 * SPACE);
-  if (width <= MAX_ACCIDENTAL_WIDTH) return startsWithUpright && glyph.bottom - glyph.top <= 3.4;
+/** Tells an accidental's stroke from a stem, which has a notehead, and from a time signature's numbers. */
+function isAccidental(strip: Strip, upright: Run): boolean {
+  const rows = findUprightRows(strip, upright);
+  const isSolid = (left: number, top: number) =>
+    getSymbolDensity(strip, { start: left, end: left + 0.8 * SPACE }, { start: top, end: top + SPACE / 2 }) >
+    0.8;
+  const isStemShaped = getLength(upright) < SPACE / 2 && getLength(rows) > MIN_STEM_LENGTH * SPACE;
+  if (
+    isStemShaped &&
+    (isSolid(upright.end, rows.start) || isSolid(upright.start - 0.8 * SPACE, rows.end - SPACE / 2))
+  )
+    return false;
+  if (getLength(rows) <= MAX_ACCIDENTAL_HEIGHT * SPACE) return true;
+
+  // Handwritten fonts have accidentals as tall as a half note, but with a bowl or crossbars on the right.
+  const rightSide = { start: upright.end + 1, end: upright.end + SPACE / 2 };
   return (
-    startsWithUpright &&
-    uprights.length >= width / MAX_ACCIDENTAL_WIDTH &&
-    findUprights(strip, glyph, 3.4).length === 0
+    rows.end < getRow(1.6) &&
+    getSymbolDensity(strip, rightSide, { ...rows, start: rows.start + 1.2 * SPACE }) > 0.15
   );
 }
 
-/** Tells whether the glyph is two stacked numbers or a C: centred on the staff, and wide in both halves. */
+/** Tells whether the glyph is two stacked numbers or a C: centred on the staff, and wide in every space. */
 function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
   const height = glyph.bottom - glyph.top;
-  if (getLength(glyph) < 1.2 * SPACE || getLength(glyph) > 4 * SPACE || height < 1.6) return false;
-  const reach = height < 3.4 ? 1 : 2;
-  const bandOffsets = Array.from({ length: 2 * reach }, (_, index) => index - reach);
+  const width = getLength(glyph) / SPACE;
+  if (width < 1.25 || width > MAX_TIME_SIGNATURE_WIDTH || height < 1.5) return false;
+  const isStacked = height >= 3.4;
   const getInkWidth = (offset: number) =>
-    getLength(glyph) *
+    width *
     getShare(
       glyph,
-      (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset, offset + 1)) > 0.12,
+      (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset, offset + 1)) > 0.1,
     );
-  const isCentred = reach === 2 || Math.abs(glyph.top + glyph.bottom) < 0.6;
-  return isCentred && bandOffsets.every((offset) => getInkWidth(offset) >= 0.65 * SPACE);
+  const isCentred = isStacked || Math.abs(glyph.top + glyph.bottom) < 0.6;
+  return isCentred && (isStacked ? [-2, -1, 0, 1] : [-1, 0]).every((offset) => getInkWidth(offset) >= 0.55);
+}
+
+/** Returns the column after the time signature that follows column `start`, if there is one. */
+function findTimeSignatureEnd(strip: Strip, { start, end }: Run): number | undefined {
+  const limit = start + (MAX_TIME_SIGNATURE_GAP + MAX_TIME_SIGNATURE_WIDTH) * SPACE + 1;
+  const [glyph] = findGlyphs(strip, { start, end: Math.min(end, limit) }, MAX_GLYPH_GAP_PX);
+  return glyph && glyph.start - start <= MAX_TIME_SIGNATURE_GAP * SPACE && isTimeSignature(strip, glyph)
+    ? glyph.end
+    : undefined;
 }
 
 /** Returns the column after the key and time signatures that start `columns`; its start if there are none. */
 export function skipSignatures(strip: Strip, columns: Run): number {
-  let end = columns.start;
-  for (const glyph of findGlyphs(strip, columns)) {
-    const maxGap = end === columns.start ? MAX_FIRST_ACCIDENTAL_GAP : MAX_ACCIDENTAL_GAP;
-    if (glyph.start - end > maxGap * SPACE || !isAccidentals(strip, glyph)) {
-      return isTimeSignature(strip, glyph) ? glyph.end : end;
-    }
-    end = glyph.end;
+  const limit = Math.min(columns.end, columns.start + MAX_SIGNATURES_WIDTH * SPACE);
+  const isUpright = (x: number) =>
+    getLength(findUprightRows(strip, { start: x, end: x + 1 })) >= MIN_ACCIDENTAL_HEIGHT * SPACE;
+  let keyEnd = columns.start;
+  let searched = { start: keyEnd, end: keyEnd + MAX_FIRST_ACCIDENTAL_GAP * SPACE };
+  for (;;) {
+    const [upright] = findRuns({ ...searched, end: Math.min(limit, searched.end + SPACE) }, isUpright);
+    if (!upright || upright.start > searched.end || !isAccidental(strip, upright)) break;
+    const [accidental] = findGlyphs(
+      strip,
+      { start: upright.start, end: upright.end + ACCIDENTAL_WIDTH * SPACE },
+      MAX_GLYPH_GAP_PX,
+    );
+    keyEnd = accidental?.end ?? upright.end;
+    searched = { start: upright.end, end: upright.end + MAX_ACCIDENTAL_GAP * SPACE };
   }
-  return end;
+  return findTimeSignatureEnd(strip, { start: keyEnd, end: limit }) ?? keyEnd;
 }
 
 /** Returns the column after the clef, key signature and time signature that open a staff. */
 export function findHeaderEnd(strip: Strip): number {
-  const { start } = strip.columns;
-  const end = Math.min(strip.columns.end, start + MAX_HEADER_WIDTH * SPACE);
+  const { start, end } = strip.columns;
   const isClefPart = (glyph: Glyph) => {
     const isDots = getLength(glyph) < 0.7 * SPACE && glyph.bottom - glyph.top < 1.8;
-    return glyph.start - start < (isDots ? CLEF_WIDTH + 1 : CLEF_WIDTH - 0.5) * SPACE;
+    return glyph.start - start < (isDots ? MAX_CLEF_DOTS_START : MAX_CLEF_BODY_START) * SPACE;
   };
-  const clefColumns = { start, end: Math.min(end, start + (CLEF_WIDTH + 1.5) * SPACE) };
+  const clefColumns = { start, end: start + (MAX_CLEF_DOTS_START + 0.5) * SPACE };
   const clefEnd = findGlyphs(strip, clefColumns).findLast(isClefPart)?.end ?? start;
   return skipSignatures(strip, { start: clefEnd, end });
 }

@@ -7,6 +7,9 @@ import { FIVE_LINE_OFFSETS, sampleStaffRegion, type Staff } from '../staves/staf
 /** Pixels per staff space in a strip. */
 export const SPACE = 12;
 
+/** The columns beside a barline that its blurred edge can reach. */
+export const BARLINE_CLEARANCE = SPACE / 4;
+
 // In staff spaces.
 const HALF_HEIGHT = 4.5;
 const SIDE_MARGIN = 2;
@@ -17,6 +20,7 @@ const MEDIAN_SAMPLE_STEP_PX = 7;
 /** A staff straightened and scaled to `SPACE` pixels per staff space. */
 export interface Strip {
   staff: Staff;
+  image: Bitmap;
   /** The image without its staff lines. */
   symbols: Bitmap;
   /** The columns between the staff's ends. */
@@ -82,10 +86,12 @@ function removeStaffLines(image: Bitmap, lineRows: number[]): void {
 export function createStrip(page: Bitmap, staff: Staff): Strip {
   const length = (staff.right - staff.left) / staff.space;
   const region = { left: -SIDE_MARGIN, right: length + SIDE_MARGIN, top: -HALF_HEIGHT, bottom: HALF_HEIGHT };
-  const symbols = sampleStaffRegion(page, staff, region, SPACE);
+  const image = sampleStaffRegion(page, staff, region, SPACE);
+  const symbols = { ...image, data: image.data.slice() };
   removeStaffLines(symbols, (staff.lineCount === 1 ? [0] : FIVE_LINE_OFFSETS).map(getRow));
   return {
     staff,
+    image,
     symbols,
     columns: { start: SIDE_MARGIN * SPACE, end: symbols.width - SIDE_MARGIN * SPACE },
     barlineReach: staff.lineCount === 1 ? 1 : 2,

@@ -1,0 +1,62 @@
+import { LIMITS } from '@tactus/core';
+
+import type { Bitmap, Box } from '../image/bitmap';
+import { findBest } from '../series';
+import { sampleStaffRegion, type Staff } from '../staves/staff';
+import { readWord, type NumberGuess } from './readWord';
+import { eraseRules, findWords, NUMBER_RESOLUTION } from './words';
+
+/** A number read with less probability is doubtful. */
+export const CERTAIN_PROBABILITY = 0.85;
+
+const JOIN_RADII_PX = [1, 3];
+
+/** Where engravers print a line's measure number, in staff spaces from the left end of the top line. */
+const MEASURE_NUMBER_REGION = { left: -5, right: 5, top: -5, bottom: -0.2 };
+const MAX_MEASURE_NUMBER_LEFT = 1.8;
+const MIN_MEASURE_NUMBER_PROBABILITY = 0.5;
+
+function getTopProbability(guesses: NumberGuess[]): number {
+  return guesses[0]?.probability ?? 0;
+}
+
+/**
+ * Reads the most legible number in `region` whose bounds satisfy `isExpected`, and returns its guesses, most
+ * probable first. Both boxes are in staff spaces from the left end of the staff's middle line.
+ */
+export function readNumber(
+  page: Bitmap,
+  staff: Staff,
+  region: Box,
+  isExpected: (bounds: Box) => boolean,
+): NumberGuess[] {
+  const image = sampleStaffRegion(page, staff, region, NUMBER_RESOLUTION);
+  eraseRules(image);
+  const getBounds = (word: Box): Box => ({
+    left: region.left + word.left / NUMBER_RESOLUTION,
+    right: region.left + word.right / NUMBER_RESOLUTION,
+    top: region.top + word.top / NUMBER_RESOLUTION,
+    bottom: region.top + word.bottom / NUMBER_RESOLUTION,
+  });
+  const readings: NumberGuess[][] = [];
+  for (const joinRadius of JOIN_RADII_PX) {
+    const words = findWords(image, joinRadius).filter((word) => isExpected(getBounds(word)));
+    readings.push(...words.map((word) => readWord(image, word)));
+    if (readings.some((guesses) => getTopProbability(guesses) >= CERTAIN_PROBABILITY)) break;
+  }
+  return (findBest(readings, getTopProbability) ?? []).filter(
+    ({ value }) => value <= LIMITS.measuresPerPiece,
+  );
+}
+
+/** Reads the measure number printed at the start of a system's top staff. */
+export function readMeasureNumber(page: Bitmap, staff: Staff): number | null {
+  const topLine = -(staff.lineCount - 1) / 2;
+  const { top, bottom, ...sides } = MEASURE_NUMBER_REGION;
+  const region = { ...sides, top: topLine + top, bottom: topLine + bottom };
+  // The top of a G clef reaches down to the staff, and a number stands clear of it.
+  const isExpected = (bounds: Box) =>
+    bounds.left < MAX_MEASURE_NUMBER_LEFT && (bounds.bottom < region.bottom - 0.05 || bounds.right < 0);
+  const [guess] = readNumber(page, staff, region, isExpected);
+  return guess && guess.probability >= MIN_MEASURE_NUMBER_PROBABILITY ? guess.value : null;
+}

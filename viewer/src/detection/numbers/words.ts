@@ -1,0 +1,62 @@
+import { getHeight, getInk, type Bitmap, type Box } from '../image/bitmap';
+import { findComponents, mergeBoxes } from '../image/components';
+import { findRuns, getLength } from '../series';
+import { CHARACTER_INK } from './segments';
+
+/** Pixels per staff space in an image from which numbers are read. */
+export const NUMBER_RESOLUTION = 16;
+
+// In staff spaces.
+const MIN_CHARACTER_HEIGHT = 0.75;
+const MAX_CHARACTER_HEIGHT = 3.6;
+const MIN_RULE_LENGTH = 4.2;
+
+// As shares of a character's height.
+const MAX_CHARACTER_GAP = 0.6;
+const MAX_MISALIGNMENT = 0.3;
+
+/** Erases long horizontal lines, such as an ending's bracket, except where they cross a character. Mutates `image`. */
+export function eraseRules(image: Bitmap): void {
+  const original = { ...image, data: image.data.slice() };
+  const clearance = NUMBER_RESOLUTION / 4;
+  for (let y = 0; y < image.height; y++) {
+    const runs = findRuns(
+      { start: 0, end: image.width },
+      (x) => getInk(original, x, y) >= CHARACTER_INK / 2,
+      1,
+    );
+    for (const { start, end } of runs.filter(
+      (run) => getLength(run) >= MIN_RULE_LENGTH * NUMBER_RESOLUTION,
+    )) {
+      for (let x = start; x < end; x++) {
+        image.data[y * image.width + x] = Math.min(
+          getInk(original, x, y - clearance),
+          getInk(original, x, y + clearance),
+        );
+      }
+    }
+  }
+}
+
+function isNextCharacter(word: Box, character: Box): boolean {
+  const height = Math.max(getHeight(word), getHeight(character));
+  const misalignment = Math.max(Math.abs(word.top - character.top), Math.abs(word.bottom - character.bottom));
+  return (
+    character.left - word.right <= MAX_CHARACTER_GAP * height && misalignment <= MAX_MISALIGNMENT * height
+  );
+}
+
+/** Finds rows of characters of one height. A `joinRadius` above 1 reunites the pieces of worn characters. */
+export function findWords(image: Bitmap, joinRadius: number): Box[] {
+  const characters = findComponents(image, CHARACTER_INK, joinRadius).filter((box) => {
+    const height = getHeight(box) / NUMBER_RESOLUTION;
+    return height >= MIN_CHARACTER_HEIGHT && height <= MAX_CHARACTER_HEIGHT && box.top > 0;
+  });
+  const words: Box[] = [];
+  for (const character of characters.sort((first, second) => first.left - second.left)) {
+    const word = words.find((candidate) => isNextCharacter(candidate, character));
+    if (word) Object.assign(word, mergeBoxes([word, character]));
+    else words.push(character);
+  }
+  return words;
+}
