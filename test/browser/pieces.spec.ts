@@ -57,6 +57,7 @@ test('a student picks a part for the one piece that lacks their instrument', asy
   const { instructor, students, classId } = await createEnsemble({ instruments: ['Flute'] });
   await addPiece(instructor, classId, selectParts(CHORALE, ['Tuba']));
   const page = await openApp(students[0], `/classes/${classId}`);
+  await expect(getButton(page, /^Pick your part in Chorale/)).toBeVisible();
   await page.getByRole('radio', { name: 'Chorale' }).click();
 
   await getButton(page, 'Pick a part for this piece').click();
@@ -66,4 +67,16 @@ test('a student picks a part for the one piece that lacks their instrument', asy
   await expect(getButton(page, 'Tuba, Saved for offline, Your part')).toBeVisible();
   await page.getByRole('radio', { name: 'Morning March' }).click();
   await expect(getButton(page, 'Flute, Saved for offline, Your part')).toBeVisible();
+});
+
+test('a renamed part keeps its setup', async ({ openApp }) => {
+  const { instructor, classId } = await createEnsemble();
+  const page = await openApp(instructor, `/classes/${classId}`);
+
+  await getButton(page, 'Options for Flute').click();
+  await getButton(page, 'Rename').click();
+  await getField(page, 'Instrument').fill('Piccolo');
+  await submitDialog(page, 'Save');
+
+  await expect(getButton(page, 'Piccolo, 1 page · 40 measures, Ready')).toBeVisible();
 });

@@ -34,8 +34,9 @@ export function PickInstrumentForm({ music, piece, onDone }: PickInstrumentFormP
     async onSubmit({ partId }) {
       const part = parts.find(({ id }) => id === partId);
       if (!part) throw new UserFacingError('That part was just deleted. Choose another.');
+      const isSameInstrument = findOwnPart([part], membership, []) !== undefined;
       if (isForOnePiece) await savePartPick(firestore, membership, part);
-      else await saveInstrument(firestore, membership, partId === membership.partId ? [] : picks, part);
+      else await saveInstrument(firestore, membership, isSameInstrument ? [] : picks, part);
       onDone();
     },
   });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Music from 'lucide-react-native/icons/music';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 
@@ -20,6 +19,7 @@ import type { ClassDetailProps } from './classDetail';
 import { ClassHero } from './ClassHero';
 import { listOwnSheets } from './instrumentChoices';
 import { LiveBanner } from './LiveBanner';
+import { PickPrompt } from './PickPrompt';
 import { StudentMusic } from './StudentMusic';
 import { useClassExit } from './useClassExit';
 
@@ -93,17 +93,7 @@ export function StudentDetail(props: ClassDetailProps) {
   return (
     <HeroScreen hero={hero}>
       <SessionStatus {...props} />
-      {hasParts && instrument === null && (
-        <ListCard>
-          <ListRow
-            title="Pick your instrument"
-            subtitle="You need a part to follow rehearsals."
-            icon={Music}
-            iconTone="warning"
-            onPress={openPicker}
-          />
-        </ListCard>
-      )}
+      <PickPrompt {...props} />
       <StudentMusic {...props} />
       {hasParts && instrument !== null && (
         <Button label="Change instrument" variant="secondary" onPress={openPicker} />

@@ -15,7 +15,7 @@ import type { Sheet } from '../data/sheets';
 import { savedSheets } from '../offline/tables';
 import { ActionRow } from './ActionRow';
 import type { ClassDetailProps } from './classDetail';
-import { listPieceParts } from './instrumentChoices';
+import { isPickNeeded, listPieceParts } from './instrumentChoices';
 import { PieceChips } from './PieceChips';
 
 const OWN_APPEARANCE = { icon: Music, badge: { label: 'Your part', tone: 'info' } } as const;
@@ -40,7 +40,7 @@ export function StudentMusic({ music, piece, onSelectPiece }: ClassDetailProps) 
   const sheets = listPieceSheets(music, piece.id);
   const ownSheet = findOwnSheet(music, piece.id);
   const partCount = listPieceParts(music, piece.id).length;
-  const isInstrumentMissing = instrument !== null && !ownSheet && partCount > 0;
+  const isInstrumentMissing = instrument !== null && isPickNeeded(music, piece.id);
   const canPickOtherPart = ownSheet !== undefined && partCount > 1 && music.pieces.length > 1;
   const openPicker = () =>
     navigation.navigate('PickInstrument', { classId: piece.classId, pieceId: piece.id });

@@ -23,3 +23,8 @@ export function listOwnSheets(music: ClassMusic, firstPieceId: string): Sheet[] 
   const pieceIds = new Set([firstPieceId, ...music.pieces.map((piece) => piece.id)]);
   return [...pieceIds].flatMap((pieceId) => findOwnSheet(music, pieceId) ?? []);
 }
+
+/** Returns whether a piece has parts and none of them is the student's. */
+export function isPickNeeded(music: ClassMusic, pieceId: string): boolean {
+  return listPieceParts(music, pieceId).length > 0 && !findOwnSheet(music, pieceId);
+}
