@@ -1,5 +1,5 @@
 // `npm run test:rules-mutation`: replaces each condition of firestore.rules with `true` in turn, and fails
-// unless some case of the rules tests then fails.
+// unless some case of the rules tests then fails. Arguments limit it to those line numbers.
 
 import { runScript } from '../../dev/commands';
 import { getAdminEnvironment, TEST_STACK } from '../../dev/stack/config';
@@ -27,7 +27,10 @@ async function checkMutants(environment: RulesEnvironment): Promise<void> {
   const baselineFailure = await findFailingCase(environment, 0);
   if (baselineFailure) throw new Error(`The unmodified rules fail the case "${baselineFailure.name}"`);
 
-  const mutants = listMutants(RULES);
+  const lineNumbers = process.argv.slice(2).map(Number);
+  const mutants = listMutants(RULES).filter(
+    ({ lineNumber }) => lineNumbers.length === 0 || lineNumbers.includes(lineNumber),
+  );
   let killedCount = 0;
   let startIndex = 0;
   for (const { lineNumber, condition, rules } of mutants) {
