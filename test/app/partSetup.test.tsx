@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createBlankPages, createEvenLines } from '@tactus/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -18,6 +18,8 @@ jest.mock('../../app/src/viewer/viewerClient', () => ({
   viewer: { ...jest.requireActual('./support/webView').viewerMethods, detectPage: jest.fn() },
 }));
 
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 const Stack = createNativeStackNavigator();
 const client = new QueryClient({
   defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
@@ -25,9 +27,9 @@ const client = new QueryClient({
 const services = { mediaStore: { getLocal: async () => 'file:///flute.pdf' } };
 const PAGE_HEIGHT = 400;
 
-function renderEditor(savedSheet = SAVED_SHEET) {
+async function renderEditor(savedSheet = SAVED_SHEET) {
   const editorProps = { savedSheet, pieceSheets: { piece: PIECE, sheets: [SHEET] }, onSaved: jest.fn() };
-  render(
+  await renderAsync(
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <QueryClientProvider client={client}>
@@ -70,14 +72,14 @@ afterEach(() => {
 });
 
 test('a count that was typed but not entered is saved', async () => {
-  renderEditor();
+  await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Lines per page'), '3');
 
   expect((await saveAndGetPages()).map((page) => page.lines.length)).toEqual([3, 3, 3]);
 });
 
 test('a count outside its range names the range and blocks the save', async () => {
-  renderEditor();
+  await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Lines per page'), '21');
 
   await pressControl('Save');
@@ -87,7 +89,7 @@ test('a count outside its range names the range and blocks the save', async () =
 });
 
 test('a drag moves the selected line', async () => {
-  renderEditor();
+  await renderEditor();
   await pressControl('Line 1, 4 measures');
 
   await act(async () =>
@@ -102,7 +104,7 @@ test('a drag moves the selected line', async () => {
 });
 
 test('a drag runs only worklets on the UI thread', async () => {
-  renderEditor();
+  await renderEditor();
   await pressControl('Line 1, 4 measures');
 
   const { onUpdate, onEnd } = findGesture('selected-line').handlers;
@@ -111,7 +113,7 @@ test('a drag runs only worklets on the UI thread', async () => {
 });
 
 test('a barline can be added and moved without a gesture', async () => {
-  renderEditor();
+  await renderEditor();
   for (const label of ['Line 1, 4 measures', 'Split bar 1', 'Fine-tune', 'Move bar end right'])
     await pressControl(label);
 
@@ -122,7 +124,11 @@ test('a barline can be added and moved without a gesture', async () => {
 test('detection that finishes late leaves a correction alone', async () => {
   let finishDetection;
   viewer.detectPage.mockReturnValue(new Promise((resolve) => (finishDetection = resolve)));
-  renderEditor({ ...SAVED_SHEET, sheet: { ...SHEET, layoutVersion: null }, pages: createBlankPages(3) });
+  await renderEditor({
+    ...SAVED_SHEET,
+    sheet: { ...SHEET, layoutVersion: null },
+    pages: createBlankPages(3),
+  });
   await pressControl('Add line');
 
   const evidence = {

@@ -24,12 +24,16 @@ import {
   serverTimestamp,
   writeBatch,
   type Firestore,
+  type Transaction,
 } from 'firebase/firestore';
 import type * as z from 'zod';
 
 import { runOnline } from './connection';
 import { parseSnapshot } from './liveQueries';
 import { getSheetReference, type Sheet } from './sheets';
+
+const COMMIT_TIMEOUT_MS = 20_000;
+const TIMEOUT_PER_ROW_MS = 20;
 
 export interface Layout {
   settings: LayoutSettings;
@@ -99,6 +103,18 @@ function createLayoutWrites(firestore: Firestore, piece: Piece, sheet: Sheet, { 
   };
 }
 
+/**
+ * Commits a layout's writes atomically. A `WriteBatch` would first be applied to the SDK's local cache, which
+ * blocks the JavaScript thread for a time that is quadratic in `rowCount`.
+ */
+function commitLayout(
+  firestore: Firestore,
+  rowCount: number,
+  write: (transaction: Transaction) => Promise<void>,
+) {
+  return runOnline(() => runTransaction(firestore, write), COMMIT_TIMEOUT_MS + rowCount * TIMEOUT_PER_ROW_MS);
+}
+
 /** Returns the piece's last measure once `changedSheets` have replaced their earlier versions. */
 function computeLastMeasure({ piece, sheets }: PieceSheets, changedSheets: Sheet[]): number {
   const measureCounts = sheets
@@ -125,12 +141,12 @@ export async function saveLayout(
   const rowPaths = new Set(rows.map(({ reference }) => reference.path));
   const staleLines = storedLines.docs.filter(({ ref }) => !rowPaths.has(ref.path));
 
-  const batch = writeBatch(firestore);
-  batch.update(sheetReference, { ...sheetFields, setupComplete });
-  for (const { reference, row } of rows) batch.set(reference, row);
-  for (const { ref } of staleLines) batch.delete(ref);
-  batch.update(doc(firestore, 'pieces', piece.id), { lastMeasure });
-  await runOnline(() => batch.commit());
+  await commitLayout(firestore, rows.length, async (transaction) => {
+    transaction.update(sheetReference, { ...sheetFields, setupComplete });
+    for (const { reference, row } of rows) transaction.set(reference, row);
+    for (const { ref } of staleLines) transaction.delete(ref);
+    transaction.update(doc(firestore, 'pieces', piece.id), { lastMeasure });
+  });
 }
 
 /** Saves an unconfirmed layout, unless the sheet has received a layout or another file since it was read. */
@@ -141,15 +157,13 @@ export async function saveDetectedLayout(
   layout: Layout,
 ): Promise<void> {
   const { sheetReference, sheetFields, rows } = createLayoutWrites(firestore, piece, sheet, layout);
-  await runOnline(() =>
-    runTransaction(firestore, async (transaction) => {
-      const storedSheet = await transaction.get(sheetReference);
-      if (storedSheet.get('layoutVersion') !== null || storedSheet.get('storageKey') !== sheet.storageKey)
-        return;
-      transaction.update(sheetReference, sheetFields);
-      for (const { reference, row } of rows) transaction.set(reference, row);
-    }),
-  );
+  await commitLayout(firestore, rows.length, async (transaction) => {
+    const storedSheet = await transaction.get(sheetReference);
+    if (storedSheet.get('layoutVersion') !== null || storedSheet.get('storageKey') !== sheet.storageKey)
+      return;
+    transaction.update(sheetReference, sheetFields);
+    for (const { reference, row } of rows) transaction.set(reference, row);
+  });
 }
 
 /** Marks the saved layouts of `sheets` as set up. */

@@ -11,6 +11,7 @@ import { listPieceSheets, type ClassMusic } from '../data/classMusic';
 import type { Sheet } from '../data/sheets';
 import type { RouteParams, ScreenProps } from '../navigation/routes';
 import type { PickedFile } from '../platform/pickedFiles';
+import { useDetectionPrefetch } from '../setup/detection/pieceDetection';
 import { PendingSetup } from '../setup/PendingSetup';
 import { FileChooser } from '../upload/FileChooser';
 import { listEditedOutputs } from '../upload/formValidation';
@@ -66,6 +67,7 @@ function AddMusicForm({ music, piece, target, title, introduction }: AddMusicFor
   const isUploading = items.some(({ status }) => status === 'uploading' || status === 'finalizing');
   const hasUnfinishedItems = items.some(({ status }) => status !== 'uploaded' && status !== 'refused');
   const isPieceReady = sheets.length > 0 && sheets.every((sheet) => sheet.setupComplete);
+  useDetectionPrefetch(sheets, isUploading);
 
   function addFiles(files: PickedFile[]): void {
     if (target) queue.removeAllItems();

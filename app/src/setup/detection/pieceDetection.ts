@@ -70,3 +70,24 @@ export function usePieceDetection(pieceSheets: PieceSheets) {
     staleTime: Infinity,
   });
 }
+
+async function prefetchDetection(context: DetectionContext, sheets: Sheet[]): Promise<null> {
+  for (const { storageKey, pageCount } of sheets) {
+    const pages = Array.from({ length: pageCount }, (_, pageIndex) => ({ pageIndex, rotation: null }));
+    await detectPages(context, storageKey, pages);
+  }
+  return null;
+}
+
+/** Detects uploaded sheets while others are still being transferred. `usePieceDetection` reuses the results. */
+export function useDetectionPrefetch(sheets: Sheet[], isEnabled: boolean): void {
+  const { mediaStore } = useServices();
+  const undetectedSheets = sheets.filter((sheet) => sheet.layoutVersion === null);
+  useQuery({
+    queryKey: ['detectionPrefetch', undetectedSheets.map((sheet) => sheet.storageKey)],
+    queryFn: ({ client, signal }) => prefetchDetection({ client, mediaStore, signal }, undetectedSheets),
+    enabled: isEnabled,
+    retry: false,
+    staleTime: Infinity,
+  });
+}

@@ -19,12 +19,19 @@ import { EditorPanes } from './EditorPanes';
 import { MeasureTotal } from './MeasureTotal';
 import { useLayoutEditor } from './useLayoutEditor';
 
-export interface SheetEditorProps {
+interface SheetEditorProps {
   /** The sheet as it was when the editor opened. */
   savedSheet: SavedSheet;
   pieceSheets: PieceSheets;
   saveLabel: string;
   onSaved: () => void;
+}
+
+/** A layout, with the draft's revision and the sheet's layout version at the time of the request. */
+interface SaveRequest {
+  layout: Layout;
+  revision: number;
+  layoutVersion: string | null | undefined;
 }
 
 export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: SheetEditorProps) {
@@ -37,18 +44,19 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: She
   const otherMeasureCounts = useMemo(() => otherTotals.map((other) => other.measureCount), [otherTotals]);
   const editor = useLayoutEditor(savedSheet, otherMeasureCounts);
   const { draft, revision, detection } = editor;
+  const layoutVersion = pieceSheets.sheets.find(({ id }) => id === sheet.id)?.layoutVersion;
   const save = useMutation({
-    mutationFn: ({ layout }: { layout: Layout; revision: number }) =>
-      saveLayout(firestore, pieceSheets, sheet, layout),
+    mutationFn: ({ layout }: SaveRequest) => saveLayout(firestore, pieceSheets, sheet, layout),
   });
   // An edit made while the save was in flight keeps the editor open.
   const isSaved = save.isSuccess && save.variables.revision === revision;
 
-  // Navigating from an effect lets the guard see `isSaved` first.
+  // The next screen reads the sheet from its listener, which reports the save after the commit has resolved.
+  const isPublished = isSaved && save.variables.layoutVersion !== layoutVersion;
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (isSaved) notifySaved();
-  }, [isSaved]);
+    if (isPublished) notifySaved();
+  }, [isPublished]);
 
   const footer = (
     <>
@@ -63,9 +71,9 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: She
         <Button
           label={saveLabel}
           requiresValidFields
-          isBusy={save.isPending}
+          isBusy={save.isPending || isSaved}
           isDisabled={detection.isRunning}
-          onPress={() => save.mutate({ layout: createLayout(draft), revision })}
+          onPress={() => save.mutate({ layout: createLayout(draft), revision, layoutVersion })}
           style={styles.saveButton}
         />
       </Row>
