@@ -1,0 +1,122 @@
+import { createEnsemble, MORNING_MARCH, selectParts } from '../support/classes';
+import { getButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { VIEWPORTS } from '../support/pages';
+import {
+  dragMouse,
+  enterNumber,
+  expectMeasure,
+  expectReadLineAt,
+  getPageImage,
+  getSwitch,
+  openPractice,
+  pinchOpen,
+  playWithFrozenClock,
+} from '../support/reader';
+
+// Clarinet 1 has four measures a line and turns to page 2 at measure 25. At 100 BPM a measure lasts 2.4 s.
+const { layout } = MORNING_MARCH.parts['Clarinet 1'];
+const MEASURE_SECONDS = 2.4;
+
+let ensemble;
+test.beforeAll(async () => {
+  ensemble = await createEnsemble({
+    piece: selectParts(MORNING_MARCH, ['Clarinet 1']),
+    instruments: ['Clarinet 1'],
+  });
+});
+
+test('the next line shows before a page turn, and the next page is already drawn', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble);
+  await enterNumber(page, 'From measure', 23);
+  await playWithFrozenClock(page);
+
+  const preview = page.getByTestId('next-line');
+  await expect(preview).toHaveText('Next: measure 25');
+  await expect(preview).toHaveCSS('opacity', '1');
+  const { y, height } = await preview.boundingBox();
+  expect(y + height).toBeLessThan((await page.getByTestId('current-line').boundingBox()).y);
+  await expect(page.getByTestId('tile').getByAltText('Page 2')).toHaveJSProperty('complete', true);
+});
+
+test('a wide screen shows two pages', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble, { viewport: VIEWPORTS.laptop });
+  await expect(getPageImage(page, 1)).toBeInViewport();
+  await expect(getPageImage(page, 2)).toBeInViewport();
+});
+
+test('line view follows the read line in both orientations and is remembered', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble);
+  await getSwitch(page, 'Line view').click();
+  await page.reload();
+  await expect(getSwitch(page, 'Line view')).toBeChecked();
+  const [{ topFraction, bottomFraction }] = layout[0].lines;
+  const { height: pageHeight } = await getPageImage(page, 1).first().boundingBox();
+  expect((bottomFraction - topFraction) * pageHeight).toBeGreaterThanOrEqual(28);
+
+  const setElapsedSeconds = await playWithFrozenClock(page);
+  await setElapsedSeconds(26.5 * MEASURE_SECONDS);
+  await expectMeasure(page, 27);
+  await expect(page.getByTestId('current-line')).toBeInViewport({ ratio: 0.99 });
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await expect(page.getByTestId('current-line')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a pinch zooms the page, which then follows the read line', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble, { hasTouch: true });
+  await pinchOpen(page);
+  await expect.poll(async () => (await getPageImage(page, 1).boundingBox()).width).toBeGreaterThan(700);
+
+  const setElapsedSeconds = await playWithFrozenClock(page);
+  await setElapsedSeconds(19.5 * MEASURE_SECONDS);
+  await expectReadLineAt(page, layout, 20, 0.5);
+  await expect(page.getByTestId('read-line')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('pedal keys, edge taps and swipes turn pages until the read line drives them', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble);
+  const turns = [
+    [2, () => page.keyboard.press('PageDown')],
+    [1, () => page.keyboard.press('ArrowLeft')],
+    [2, () => page.mouse.click(380, 300)],
+    [1, () => page.mouse.click(10, 300)],
+    [2, () => dragMouse(page, { x: 300, y: 300 }, -200)],
+    [1, () => dragMouse(page, { x: 100, y: 300 }, 200)],
+  ];
+  for (const [expectedPage, turnPage] of turns) {
+    await turnPage();
+    await expect(getPageImage(page, expectedPage)).toBeVisible();
+  }
+
+  await playWithFrozenClock(page);
+  await page.keyboard.press('PageDown');
+  await getButton(page, 'Practice options').click();
+  await expect(page.getByTestId('tile').filter({ has: page.getByAltText('Page 1') })).toHaveCSS(
+    'opacity',
+    '1',
+  );
+});
+
+test('the wake lock is held in the reader and released on leaving', async ({ openApp }) => {
+  const countWakeLocks = () => {
+    if (!isSecureContext) return;
+    window.wakeLockCount = 0;
+    navigator.wakeLock.request = async () => {
+      window.wakeLockCount += 1;
+      return { release: () => (window.wakeLockCount -= 1) };
+    };
+  };
+  const page = await openPractice(openApp, ensemble, {
+    prepareContext: (context) => context.addInitScript(countWakeLocks),
+  });
+  await expect.poll(() => page.evaluate('wakeLockCount')).toBe(1);
+  await getButton(page, 'Back').click();
+  await expect.poll(() => page.evaluate('wakeLockCount')).toBe(0);
+});
+
+test('a part that is not set up opens without a read line', async ({ openApp }) => {
+  const piece = { title: 'Draft', parts: { Flute: { pdf: MORNING_MARCH.parts.Flute.pdf } } };
+  const page = await openPractice(openApp, await createEnsemble({ piece, instruments: ['Flute'] }));
+  await expect(page.getByText("Instructor hasn't set up this part.")).toBeVisible();
+  await expect(page.getByTestId('read-line')).toHaveCount(0);
+});
