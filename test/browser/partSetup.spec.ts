@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { createEvenLines } from '@tactus/core';
 import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import { createEnsemble, MORNING_MARCH, saveLayout, selectParts } from '../support/classes';
@@ -114,4 +115,23 @@ test('a review visits only the doubtful lines, part after part', async ({ openAp
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /40 measures, Ready$/)).toHaveCount(2);
+});
+
+test('background detection leaves a layout that was saved while it ran', async ({ openApp }) => {
+  const { instructor, partIds } = await createEnsemble({
+    piece: { title: 'March', parts: { Flute: { pdf: FLUTE.pdf } } },
+  });
+  const manualPages = [{ rotation: 0, lines: createEvenLines(2, 4, 'portrait') }];
+  const page = await openApp(instructor, '/', { serviceWorkers: 'block' });
+  // The detected layout's transaction starts with this read.
+  await page.route(/documents:batchGet/, async (route) => {
+    await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, manualPages);
+    await route.continue();
+  });
+  const commit = page.waitForResponse(/documents:commit/, { timeout: 60_000 });
+
+  await getButton(page, /^Concert Band/).click();
+  await commit;
+
+  expect((await readPartLayout(instructor, partIds.Flute)).pages).toEqual(manualPages);
 });
