@@ -34,7 +34,9 @@ function createSpan(allChecks: readonly LineCheck[], start: Anchor, end: Anchor)
     checks,
     difference: end.measureNumber - start.measureNumber - sumMeasures(checks),
     allowedExcess: sum(checks.map(({ line }) => line.upbeatCount)) + (start.lineIndex === 0 ? 1 : 0),
-    isRestart: end.measureNumber <= start.measureNumber,
+    isRestart:
+      end.measureNumber <= start.measureNumber ||
+      checks.some((_, index) => index > 0 && sumMeasures(checks.slice(index)) === end.measureNumber - 1),
   };
 }
 
@@ -51,9 +53,15 @@ function markVerified(checks: readonly LineCheck[]): void {
 
 function resolveSpan(span: Span): void {
   if (span.difference === 0) return markVerified(span.checks);
-  if (span.isRestart || isConsistent(span)) return;
+  if (span.isRestart) return;
 
-  const [correction, ...otherCorrections] = listCorrections(span.checks, span.difference);
+  const corrections = listCorrections(span.checks, span.difference);
+  if (isConsistent(span)) {
+    // An unnumbered upbeat explains the difference, but so would each of these misreadings.
+    for (const { check } of corrections) check.isDoubtful = true;
+    return;
+  }
+  const [correction, ...otherCorrections] = corrections;
   if (correction) correction.check.reading = correction.reading;
   if (correction && otherCorrections.length === 0) return markVerified(span.checks);
   for (const check of span.checks) check.isDoubtful = true;

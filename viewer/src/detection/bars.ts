@@ -52,13 +52,15 @@ export function findBarBoundaries(strips: Strip[]): BarBoundaries {
   const getLastAccepted = () => candidates.findLast(isAccepted) ?? opening;
   const findMusicStart = () =>
     getLastAccepted() === opening ? opening.end : findSignaturesEnd(strips, getLastAccepted());
+  const isBeyondStaff = ({ start }: Barline) =>
+    start > right + space || right - getLastAccepted().end < MIN_BAR_WIDTH * space;
   for (const barline of findBarlines(strips)) {
     const onlyOpensRepeat = barline.opensRepeat && !barline.closesRepeat && barline.end > opening.end - space;
     if (onlyOpensRepeat && barline.start - findMusicStart() < MIN_BAR_WIDTH * space) {
       // Only signatures precede this repeat sign, so it closes no bar.
       getLastAccepted().opensRepeat = true;
       if (candidates.length === 0) opening.end = barline.end;
-    } else if (barline.start >= firstBarEnd) candidates.push(barline);
+    } else if (barline.start >= firstBarEnd && !isBeyondStaff(barline)) candidates.push(barline);
   }
 
   const musicStart = findMusicStart();

@@ -10,12 +10,12 @@ function createPage(barlineXs: number[]) {
   return new SyntheticPage().drawStaff(STAFF_Y, barlineXs).drawNote(20, STAFF_Y).drawNote(60, STAFF_Y);
 }
 
-function detectOnlyLine({ bitmap }: SyntheticPage) {
-  return getItem(detectPage(scanBitmap(bitmap), 0).lines, 0);
+async function detectOnlyLine({ bitmap }: SyntheticPage) {
+  return getItem((await detectPage(async () => scanBitmap(bitmap), 0)).lines, 0);
 }
 
-test('tells barlines from stems of the same length', () => {
-  const { barlines } = detectOnlyLine(createPage([30, 50]).drawNote(40, STAFF_Y));
+test('tells barlines from stems of the same length', async () => {
+  const { barlines } = await detectOnlyLine(createPage([30, 50]).drawNote(40, STAFF_Y));
   expect(barlines.slice(1).map((fraction) => Math.round(fraction * PAGE_WIDTH))).toEqual([
     30,
     50,
@@ -23,53 +23,58 @@ test('tells barlines from stems of the same length', () => {
   ]);
 });
 
-test('starts the first bar after the clef', () => {
-  expect(getItem(detectOnlyLine(createPage([30])).barlines, 0) * PAGE_WIDTH).toBeCloseTo(STAFF_LEFT + 3.3, 0);
+test('starts the first bar after the clef', async () => {
+  expect(getItem((await detectOnlyLine(createPage([30]))).barlines, 0) * PAGE_WIDTH).toBeCloseTo(
+    STAFF_LEFT + 3.3,
+    0,
+  );
 });
 
-test('counts a double barline once', () => {
-  expect(detectOnlyLine(createPage([40, 40.6])).measures).toBe(2);
+test('counts a double barline once', async () => {
+  expect((await detectOnlyLine(createPage([40, 40.6]))).measures).toBe(2);
 });
 
-test('finds repeat signs', () => {
+test('finds repeat signs', async () => {
   const page = createPage([])
     .drawRepeatSign(30, STAFF_Y, 1)
     .drawNote(40, STAFF_Y)
     .drawRepeatSign(50, STAFF_Y, -1);
-  expect(detectOnlyLine(page)).toMatchObject({ measures: 3, repeatStarts: [1], repeatEnds: [1] });
+  expect(await detectOnlyLine(page)).toMatchObject({ measures: 3, repeatStarts: [1], repeatEnds: [1] });
 });
 
-test('counts no bar before a repeat sign that follows the clef', () => {
+test('counts no bar before a repeat sign that follows the clef', async () => {
   const page = createPage([40]).drawRepeatSign(STAFF_LEFT + 5, STAFF_Y, 1);
-  expect(detectOnlyLine(page)).toMatchObject({ measures: 2, repeatStarts: [0] });
+  expect(await detectOnlyLine(page)).toMatchObject({ measures: 2, repeatStarts: [0] });
 });
 
-test('reads the number of a multi-bar rest', () => {
+test('reads the number of a multi-bar rest', async () => {
   const page = createPage([30, 50])
     .drawMultiBarRest(40, STAFF_Y)
     .drawNumber(27, 40, STAFF_Y - 4);
-  expect(detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 27, 1], doubtful: false });
+  expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 27, 1], doubtful: false });
 });
 
-test('reads the number of a church-style rest', () => {
+test('reads the number of a church-style rest', async () => {
   const page = createPage([30, 50])
     .fillRectangle(40, STAFF_Y, 0.6, 2)
     .drawNumber(4, 40, STAFF_Y - 4);
-  expect(detectOnlyLine(page).measuresPerBar).toEqual([1, 4, 1]);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 4, 1]);
 });
 
-test('ignores a number above notes', () => {
+test('ignores a number above notes', async () => {
   const page = createPage([30, 50])
     .drawNote(40, STAFF_Y)
     .drawNumber(4, 40, STAFF_Y - 4);
-  expect(detectOnlyLine(page).measuresPerBar).toEqual([1, 1, 1]);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 1, 1]);
 });
 
-test('doubts a multi-bar rest without a legible number', () => {
+test('doubts a multi-bar rest without a legible number', async () => {
   const page = createPage([30, 50]).drawMultiBarRest(40, STAFF_Y);
-  expect(detectOnlyLine(page)).toMatchObject({ doubtful: true, uncertainRests: [1] });
+  expect(await detectOnlyLine(page)).toMatchObject({ doubtful: true, uncertainRests: [1] });
 });
 
-test('reads the printed measure number', () => {
-  expect(detectOnlyLine(createPage([30]).drawNumber(42, STAFF_LEFT, STAFF_Y - 4)).printedNumber).toBe(42);
+test('reads the printed measure number', async () => {
+  expect((await detectOnlyLine(createPage([30]).drawNumber(42, STAFF_LEFT, STAFF_Y - 4))).printedNumber).toBe(
+    42,
+  );
 });

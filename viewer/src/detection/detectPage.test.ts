@@ -11,37 +11,42 @@ const { bitmap } = new SyntheticPage()
   .drawStaff(40, [45])
   .drawNote(20, 40);
 
-test.each([0, 90, 180, 270] as const)('reads a page that was scanned at %i degrees', (rotation) => {
-  expect(detectPage(scanBitmap(bitmap, { rotation, skewAngle: 0.03 }), null)).toMatchObject({
-    rotation: (360 - rotation) % 360,
-    lines: [{ measures: 3 }, { measures: 2 }],
-  });
+test.each([0, 90, 180, 270] as const)('reads a page that was scanned at %i degrees', async (rotation) => {
+  expect(await detectPage(async () => scanBitmap(bitmap, { rotation, skewAngle: 0.03 }), null)).toMatchObject(
+    {
+      rotation: (360 - rotation) % 360,
+      lines: [{ measures: 3 }, { measures: 2 }],
+    },
+  );
 });
 
-test('keeps the rotation that the caller chose', () => {
-  expect(detectPage(scanBitmap(bitmap), 180).rotation).toBe(180);
+test('keeps the rotation that the caller chose', async () => {
+  expect((await detectPage(async () => scanBitmap(bitmap), 180)).rotation).toBe(180);
 });
 
-test('gives the slope of a skewed staff in page fractions', () => {
-  const [line] = detectPage(scanBitmap(bitmap, { skewAngle: 0.03 }), null).lines;
+test('gives the slope of a skewed staff in page fractions', async () => {
+  const [line] = (await detectPage(async () => scanBitmap(bitmap, { skewAngle: 0.03 }), null)).lines;
   expect(line?.skew).toBeCloseTo((0.03 * PAGE_WIDTH) / PAGE_HEIGHT, 2);
 });
 
-test('returns lines that the layout schema accepts', () => {
-  const { lines } = detectPage(scanBitmap(bitmap), null);
+test('returns lines that the layout schema accepts', async () => {
+  const { lines } = await detectPage(async () => scanBitmap(bitmap), null);
   expect(lines.map((line) => staffLineSchema.safeParse(line).success)).toEqual([true, true]);
 });
 
-test('finds no line on empty manuscript paper', () => {
+test('finds no line on empty manuscript paper', async () => {
   const page = new SyntheticPage();
   for (const y of [18, 19, 20, 21, 22]) page.fillRectangle(40, y, 64, 0.12);
-  expect(detectPage(scanBitmap(page.bitmap), null).lines).toEqual([]);
+  expect((await detectPage(async () => scanBitmap(page.bitmap), null)).lines).toEqual([]);
 });
 
 test.each([
   [600, 800],
   [1, 1],
   [3000, 2],
-])('finds no line on a blank page of %i by %i pixels', (width, height) => {
-  expect(detectPage(scanBitmap(createBitmap(width, height)), null)).toEqual({ rotation: 0, lines: [] });
+])('finds no line on a blank page of %i by %i pixels', async (width, height) => {
+  expect(await detectPage(async () => scanBitmap(createBitmap(width, height)), null)).toEqual({
+    rotation: 0,
+    lines: [],
+  });
 });

@@ -1,12 +1,27 @@
-import { LIMITS, type DetectedPage, type Rotation } from '@tactus/core';
+import { getMedian, LIMITS, type DetectedPage, type Rotation } from '@tactus/core';
 
 import { detectLine } from './detectLine';
 import { extractInk, type RgbaImage } from './image/ink';
-import { findUprightPage } from './uprightPage';
+import { findUprightPage, type UprightPage } from './uprightPage';
 
-/** Finds the lines of music in the image of a page. A null `rotation` is detected too. */
-export function detectPage(image: RgbaImage, rotation: Rotation | null): DetectedPage {
-  const page = findUprightPage(extractInk(image), rotation);
+/** About 190 dots per inch on A4, which gives a part 13 pixels per staff space. */
+const PIXEL_COUNT = 3_500_000;
+
+/** A page with smaller staves, such as a full score, is drawn again with `FINE_PIXEL_COUNT` pixels. */
+const MIN_SPACE_PX = 8;
+const FINE_PIXEL_COUNT = 8_500_000;
+
+function hasSmallStaves({ systems }: UprightPage): boolean {
+  return systems.length > 0 && getMedian(systems.flat().map(({ staff }) => staff.space)) < MIN_SPACE_PX;
+}
+
+/** Finds the lines of music on the page that `drawImage` draws. A null `rotation` is detected too. */
+export async function detectPage(
+  drawImage: (pixelCount: number) => Promise<RgbaImage>,
+  rotation: Rotation | null,
+): Promise<DetectedPage> {
+  let page = findUprightPage(extractInk(await drawImage(PIXEL_COUNT)), rotation);
+  if (hasSmallStaves(page)) page = findUprightPage(extractInk(await drawImage(FINE_PIXEL_COUNT)), rotation);
   const lines = page.systems.flatMap((strips) => detectLine(page.bitmap, page.skewAngle, strips) ?? []);
   return {
     rotation: lines.length > 0 ? page.rotation : (rotation ?? 0),

@@ -1,5 +1,5 @@
 import { getHeight, type Bitmap, type Box } from './image/bitmap';
-import { CERTAIN_PROBABILITY, readNumber } from './numbers/readNumber';
+import { CERTAIN_PROBABILITY, getTopProbability, readNumber } from './numbers/readNumber';
 import type { NumberGuess } from './numbers/readWord';
 import { findBest, getCentre, getLength, type Run } from './series';
 import { findRestSymbol, type RestSymbol } from './symbols/restSymbols';
@@ -12,8 +12,11 @@ const MAX_NUMBER_MISALIGNMENT = 1.3;
 const MAX_NUMBER_ELEVATION = 3.2;
 const MIN_NUMBER_HEIGHT = 1.1;
 
+/** A less probable reading is taken as no number at all. */
+const MIN_PROBABILITY = 0.02;
+
 /** The lowest that a number reaches, from the middle line: above the top line, or above the rest itself. */
-const NUMBER_BASE_BY_LINE_COUNT = { 1: -0.6, 5: -2.2 };
+const NUMBER_BASES = { fiveLines: -2.2, churchRest: -1.15, horizontalBar: -0.6 };
 
 /** The number of measures that a printed bar stands for. */
 export interface MeasureCount {
@@ -26,12 +29,12 @@ const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives
 
 function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
   const centre = getStaffOffset(getCentre(rest));
-  const bottom = NUMBER_BASE_BY_LINE_COUNT[staff.lineCount];
-  // On a one-line staff the number stands between the rest's serifs, which must not be read with it.
-  const radius =
-    staff.lineCount === 1 && rest.style === 'horizontalBar'
-      ? Math.min(NUMBER_REGION_RADIUS, (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE)
-      : NUMBER_REGION_RADIUS;
+  const base =
+    staff.lineCount > 1 ? 'fiveLines' : rest.impliedCount === null ? 'horizontalBar' : 'churchRest';
+  const bottom = NUMBER_BASES[base];
+  // A number that stands on the bar is between its serifs, which must not be read with it.
+  const innerRadius = (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE;
+  const radius = Math.min(NUMBER_REGION_RADIUS, base === 'horizontalBar' ? innerRadius : Infinity);
   const region = {
     left: centre - radius,
     right: centre + radius,
@@ -45,6 +48,17 @@ function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): Numbe
   return readNumber(page, staff, region, isExpected);
 }
 
+/** A quarter rest can pass for a longa, so a church-style rest counts only if its number agrees with it. */
+function checkImpliedCount(guesses: NumberGuess[], { impliedCount }: RestSymbol): NumberGuess[] {
+  if (impliedCount === null) return guesses;
+  if (guesses.some(({ value }) => value === impliedCount)) return [{ value: impliedCount, probability: 1 }];
+  return [
+    { value: 1, probability: 1 - getTopProbability(guesses) / 2 },
+    ...guesses,
+    { value: impliedCount, probability: 0 },
+  ];
+}
+
 /** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
 export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
   const numbers: NumberGuess[][] = [];
@@ -55,10 +69,10 @@ export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): Measu
     };
     const rest = findRestSymbol(strip, columns);
     if (!rest) return SINGLE_MEASURE;
-    numbers.push(readRestNumber(page, strip, rest));
+    numbers.push(checkImpliedCount(readRestNumber(page, strip, rest), rest));
   }
-  const [best, ...others] = findBest(numbers, (guesses) => guesses[0]?.probability ?? 0) ?? [];
-  if (!best) return { ...SINGLE_MEASURE, isDoubtful: true };
+  const [best, ...others] = findBest(numbers, getTopProbability) ?? [];
+  if (!best || best.probability < MIN_PROBABILITY) return { ...SINGLE_MEASURE, isDoubtful: true };
   return {
     value: best.value,
     isDoubtful: best.probability < CERTAIN_PROBABILITY,

@@ -7,6 +7,8 @@ import { getRows, getSymbolDensity, SPACE, type Strip } from './symbols/strip';
 const CLEF_ZONE = { start: 1, end: 3.2 };
 const BARLINE_ZONE = { start: -0.3, end: 0.4 };
 
+const MIN_BARLINE_DENSITY = 0.25;
+
 /** The weight of a closing barline, relative to the ink density of a clef (about 0.3). */
 const BARLINE_WEIGHT = 0.2;
 
@@ -17,7 +19,8 @@ function rateAsStart(strip: Strip, side: 'left' | 'right', isSingleStaff: boolea
       ? { start: strip.columns.start + start * SPACE, end: strip.columns.start + end * SPACE }
       : { start: strip.columns.end - end * SPACE, end: strip.columns.end - start * SPACE };
   const rows = getRows(-strip.barlineReach, strip.barlineReach);
-  const isStroke = (x: number) => getSymbolDensity(strip, { start: x, end: x + 1 }, rows) > 0.35;
+  const isStroke = (x: number) =>
+    getSymbolDensity(strip, { start: x, end: x + 1 }, rows) > MIN_BARLINE_DENSITY;
   const hasBarline = isSingleStaff && getShare(getColumns(BARLINE_ZONE), isStroke) > 0;
   return getSymbolDensity(strip, getColumns(CLEF_ZONE), rows) - (hasBarline ? BARLINE_WEIGHT : 0);
 }

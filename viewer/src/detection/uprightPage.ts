@@ -22,22 +22,20 @@ function findSystems(bitmap: Bitmap): Strip[][] {
   );
 }
 
-function measureRotation(ink: Bitmap, rotation: Rotation) {
-  const bitmap = rotateBitmap(ink, rotation);
-  return { rotation, bitmap, skew: estimateSkew(bitmap) };
-}
-
-function deskewPage({ rotation, bitmap, skew }: ReturnType<typeof measureRotation>): UprightPage {
-  const deskewed = deskewBitmap(bitmap, skew.angle);
-  return { rotation, skewAngle: skew.angle, bitmap: deskewed, systems: findSystems(deskewed) };
+function straightenPage(ink: Bitmap, rotation: Rotation, skewAngle: number): UprightPage {
+  const bitmap = deskewBitmap(rotateBitmap(ink, rotation), skewAngle);
+  return { rotation, skewAngle, bitmap, systems: findSystems(bitmap) };
 }
 
 /** For a null `rotation`, the staff lines give it up to a half turn and the clefs decide the rest. */
 export function findUprightPage(ink: Bitmap, rotation: Rotation | null): UprightPage {
-  if (rotation !== null) return deskewPage(measureRotation(ink, rotation));
-  const unturned = measureRotation(ink, 0);
-  const turned = measureRotation(ink, 90);
-  const page = deskewPage(turned.skew.strength > unturned.skew.strength ? turned : unturned);
+  if (rotation !== null) return straightenPage(ink, rotation, estimateSkew(ink, rotation % 180 !== 0).angle);
+  const unturned = estimateSkew(ink);
+  const turned = estimateSkew(ink, true);
+  const page =
+    turned.strength > unturned.strength
+      ? straightenPage(ink, 90, turned.angle)
+      : straightenPage(ink, 0, unturned.angle);
   if (!isUpsideDown(page.systems)) return page;
   const bitmap = rotateBitmap(page.bitmap, 180);
   return { ...page, rotation: page.rotation === 0 ? 180 : 270, bitmap, systems: findSystems(bitmap) };

@@ -16,18 +16,22 @@ function removeNoise(density: number): number {
 }
 
 /** Describes the surroundings of the vertical stroke at column `x` of a strip's image. */
-export function extractStrokeFeatures(image: Bitmap, x: number): Float32Array {
+export function extractStrokeFeatures({ width, height, data }: Bitmap, x: number): Float32Array {
   const columnCount = STROKE_CELL_EDGES.length - 1;
-  const rowCount = Math.floor(image.height / STROKE_CELL_HEIGHT);
+  const rowCount = Math.floor(height / STROKE_CELL_HEIGHT);
   const features = new Float32Array(columnCount * rowCount);
   for (let column = 0; column < columnCount; column++) {
-    const left = x + getItem(STROKE_CELL_EDGES, column);
-    const right = x + getItem(STROKE_CELL_EDGES, column + 1);
+    const left = Math.max(0, x + getItem(STROKE_CELL_EDGES, column));
+    const right = Math.min(width, x + getItem(STROKE_CELL_EDGES, column + 1));
     for (let row = 0; row < rowCount; row++) {
-      const top = row * STROKE_CELL_HEIGHT;
-      features[column * rowCount + row] = removeNoise(
-        getDensity(image, { left, right, top, bottom: top + STROKE_CELL_HEIGHT }),
-      );
+      let total = 0;
+      for (let y = row * STROKE_CELL_HEIGHT; y < (row + 1) * STROKE_CELL_HEIGHT; y++) {
+        for (let index = y * width + left; index < y * width + right; index++) total += data[index] ?? 0;
+      }
+      if (total > 0)
+        features[column * rowCount + row] = removeNoise(
+          total / (STROKE_CELL_HEIGHT * (right - left) * MAX_INK),
+        );
     }
   }
   return features;

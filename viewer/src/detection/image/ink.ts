@@ -5,7 +5,7 @@ export type RgbaImage = Pick<ImageData, 'width' | 'height' | 'data'>;
 const CHANNEL_COUNT = 4;
 const GREEN_CHANNEL = 1;
 const BLOCK_SIZE_PX = 24;
-const SAMPLE_STEP_PX = 3;
+const SAMPLE_STEP_PX = 5;
 
 /** Darker "paper" is the scanner's lid or a solid illustration. */
 const MIN_PAPER_BRIGHTNESS = 48;
@@ -74,28 +74,39 @@ function stretchContrast({ data }: Bitmap): void {
   let solidLevel = MAX_INK;
   let darkerCount = histogram[solidLevel] ?? 0;
   while (darkerCount < data.length * SOLID_SHARE) darkerCount += histogram[--solidLevel] ?? 0;
-  if (solidLevel === MAX_INK) return;
+  if (solidLevel >= MAX_INK * PAPER_GRAIN_RATIO) return;
 
   const gain = Math.min(MAX_CONTRAST_GAIN, MAX_INK / solidLevel);
   const levels = Uint8ClampedArray.from(histogram, (_, level) => level * gain);
   for (let index = 0; index < data.length; index++) data[index] = levels[data[index] ?? 0] ?? 0;
 }
 
+/** Writes the ink of the packed RGBA `pixels` from `start` to `end`, judged by their green channel. */
+function convertPixels(
+  pixels: Int32Array,
+  output: Uint8ClampedArray,
+  start: number,
+  end: number,
+  paperBrightness: number,
+): void {
+  const grainBrightness = (paperBrightness * PAPER_GRAIN_RATIO) | 0;
+  const scale = MAX_INK / paperBrightness;
+  for (let index = start; index < end; index++) {
+    const brightness = ((pixels[index] ?? 0) >> 8) & 0xff;
+    if (brightness < grainBrightness) output[index] = ((paperBrightness - brightness) * scale) | 0;
+  }
+}
+
 /** Converts a drawn page to ink density, dividing out shadows and the colour of the paper. */
 export function extractInk({ width, height, data }: RgbaImage): Bitmap {
   const paper = estimatePaper({ width, height, data });
   const ink = createBitmap(width, height);
-  const output = ink.data;
+  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
   for (let y = 0; y < height; y++) {
     for (let column = 0; column < paper.width; column++) {
       const brightness = Math.max(MIN_PAPER_BRIGHTNESS, getInk(paper, column, Math.floor(y / BLOCK_SIZE_PX)));
-      const scale = MAX_INK / brightness;
-      const grainBrightness = Math.floor(brightness * PAPER_GRAIN_RATIO);
       const end = y * width + Math.min(width, (column + 1) * BLOCK_SIZE_PX);
-      for (let index = y * width + column * BLOCK_SIZE_PX; index < end; index++) {
-        const pixel = data[index * CHANNEL_COUNT + GREEN_CHANNEL] ?? 0;
-        if (pixel < grainBrightness) output[index] = ((brightness - pixel) * scale) | 0;
-      }
+      convertPixels(pixels, ink.data, y * width + column * BLOCK_SIZE_PX, end, brightness);
     }
   }
   stretchContrast(ink);

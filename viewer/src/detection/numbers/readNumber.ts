@@ -1,22 +1,28 @@
 import { LIMITS } from '@tactus/core';
 
-import type { Bitmap, Box } from '../image/bitmap';
+import { FAINT_INK, SOLID_INK, type Bitmap, type Box } from '../image/bitmap';
 import { findBest } from '../series';
 import { sampleStaffRegion, type Staff } from '../staves/staff';
 import { readWord, type NumberGuess } from './readWord';
-import { eraseRules, findWords, NUMBER_RESOLUTION } from './words';
+import { cropWord, eraseRules, findWords, NUMBER_RESOLUTION } from './words';
 
 /** A number read with less probability is doubtful. */
 export const CERTAIN_PROBABILITY = 0.85;
 
-const JOIN_RADII_PX = [1, 3];
+/** Tried in order until a number is certain: as printed, in italics, crowded by other ink, and worn. */
+const ATTEMPTS = [
+  { minInk: FAINT_INK, joinRadius: 1, slant: 0 },
+  { minInk: FAINT_INK, joinRadius: 2, slant: 0.2 },
+  { minInk: SOLID_INK, joinRadius: 1, slant: 0 },
+  { minInk: FAINT_INK, joinRadius: 3, slant: 0 },
+];
 
 /** Where engravers print a line's measure number, in staff spaces from the left end of the top line. */
 const MEASURE_NUMBER_REGION = { left: -5, right: 5, top: -5, bottom: -0.2 };
 const MAX_MEASURE_NUMBER_LEFT = 1.8;
 const MIN_MEASURE_NUMBER_PROBABILITY = 0.5;
 
-function getTopProbability(guesses: NumberGuess[]): number {
+export function getTopProbability(guesses: NumberGuess[]): number {
   return guesses[0]?.probability ?? 0;
 }
 
@@ -39,9 +45,11 @@ export function readNumber(
     bottom: region.top + word.bottom / NUMBER_RESOLUTION,
   });
   const readings: NumberGuess[][] = [];
-  for (const joinRadius of JOIN_RADII_PX) {
-    const words = findWords(image, joinRadius).filter((word) => isExpected(getBounds(word)));
-    readings.push(...words.map((word) => readWord(image, word)));
+  for (const { minInk, joinRadius, slant } of ATTEMPTS) {
+    const words = findWords(image, minInk, joinRadius).filter((word) => isExpected(getBounds(word)));
+    readings.push(
+      ...words.map((word) => cropWord(image, word, slant)).map((crop) => readWord(crop.image, crop.word)),
+    );
     if (readings.some((guesses) => getTopProbability(guesses) >= CERTAIN_PROBABILITY)) break;
   }
   return (findBest(readings, getTopProbability) ?? []).filter(

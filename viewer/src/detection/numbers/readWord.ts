@@ -33,5 +33,5 @@ export function readWord(image: Bitmap, word: Box): NumberGuess[] {
       .sort((first, second) => second.probability - first.probability);
     guessesByCut.set(endCut, guesses.slice(0, BEAM_WIDTH));
   }
-  return guessesByCut.get(word.right) ?? [];
+  return word.right > word.left ? (guessesByCut.get(word.right) ?? []) : [];
 }

@@ -31,7 +31,7 @@ function findCuts(image: Bitmap, word: Box): number[] {
   return [word.left, ...minima.map((run) => word.left + Math.floor(getCentre(run))), word.right];
 }
 
-function shrinkToInk(image: Bitmap, box: Box): Box {
+export function shrinkToInk(image: Bitmap, box: Box): Box {
   let { left, top, right, bottom } = box;
   const isBlankColumn = (x: number) =>
     getShare({ start: top, end: bottom }, (y) => getInk(image, x, y) >= CHARACTER_INK) === 0;

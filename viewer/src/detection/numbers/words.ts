@@ -1,7 +1,7 @@
-import { getHeight, getInk, type Bitmap, type Box } from '../image/bitmap';
+import { createBitmap, getHeight, getInk, MAX_INK, sampleInk, type Bitmap, type Box } from '../image/bitmap';
 import { findComponents, mergeBoxes } from '../image/components';
 import { findRuns, getLength } from '../series';
-import { CHARACTER_INK } from './segments';
+import { CHARACTER_INK, shrinkToInk } from './segments';
 
 /** Pixels per staff space in an image from which numbers are read. */
 export const NUMBER_RESOLUTION = 16;
@@ -46,9 +46,9 @@ function isNextCharacter(word: Box, character: Box): boolean {
   );
 }
 
-/** Finds rows of characters of one height. A `joinRadius` above 1 reunites the pieces of worn characters. */
-export function findWords(image: Bitmap, joinRadius: number): Box[] {
-  const characters = findComponents(image, CHARACTER_INK, joinRadius).filter((box) => {
+/** Finds rows of characters of one height. `minInk` and `joinRadius` decide which pixels are connected. */
+export function findWords(image: Bitmap, minInk: number, joinRadius: number): Box[] {
+  const characters = findComponents(image, minInk, joinRadius).filter((box) => {
     const height = getHeight(box) / NUMBER_RESOLUTION;
     return height >= MIN_CHARACTER_HEIGHT && height <= MAX_CHARACTER_HEIGHT && box.top > 0;
   });
@@ -59,4 +59,24 @@ export function findWords(image: Bitmap, joinRadius: number): Box[] {
     else words.push(character);
   }
   return words;
+}
+
+/** Copies a word out of `image` at full contrast, sheared by `slant`, and returns it with its new bounds. */
+export function cropWord(image: Bitmap, word: Box, slant: number): { image: Bitmap; word: Box } {
+  const margin = Math.ceil(slant * getHeight(word)) + 2;
+  const crop = createBitmap(word.right - word.left + 2 * margin, getHeight(word) + 2 * margin);
+  for (let y = word.top - 1; y <= word.bottom; y++) {
+    const shift = slant * ((word.top + word.bottom) / 2 - y);
+    for (let column = 0; column < crop.width; column++) {
+      const x = word.left + column - margin + shift;
+      if (x >= word.left - 1 && x <= word.right)
+        crop.data[(y - word.top + margin) * crop.width + column] = sampleInk(image, x, y);
+    }
+  }
+  const peakInk = crop.data.reduce((peak, ink) => Math.max(peak, ink));
+  const stretched = { ...crop, data: crop.data.map((ink) => (ink * MAX_INK) / peakInk) };
+  return {
+    image: stretched,
+    word: shrinkToInk(stretched, { left: 0, top: 0, right: crop.width, bottom: crop.height }),
+  };
 }

@@ -3,10 +3,9 @@ import { findRuns, getLength, getShare, type Run } from '../series';
 import { FIVE_LINE_OFFSETS, getPathY, SPACE_OFFSETS } from './staff';
 
 // Lengths are in staff spaces.
-const MAX_DROPOUT_LENGTH = 1;
 const MIN_SEGMENT_LENGTH = 4;
 const MIN_STAFF_LENGTH = 9;
-const MIN_BARE_LENGTH = 0.2;
+const MIN_BARE_LENGTH = 0.28;
 /** The widest stack of symbols that can hide a staff's end: a clef, or a repeat sign. */
 const MAX_COVERED_END_LENGTH = 4;
 
@@ -14,59 +13,89 @@ const MAX_COVERED_END_LENGTH = 4;
 const MIN_BARE_SHARE = 0.1;
 const MIN_COVERED_SHARE = 0.6;
 
-/** How much darker a staff's lines are than its spaces, at least. Noise and text have no such contrast. */
-const MIN_CONTRAST = 30;
+/** A staff is worn if a smaller share of its bare columns shows four lines or more. */
+const MIN_INTACT_SHARE = 0.6;
+/** If a smaller share shows two lines or more, it is a one-line staff with ledger lines. */
+const MIN_WORN_SHARE = 0.4;
 
 const HAIRLINE_INK = FAINT_INK * 0.7;
 
-export function hasLineInk(page: Bitmap, x: number, y: number): boolean {
-  const row = Math.round(y);
-  return Math.max(getInk(page, x, row - 1), getInk(page, x, row), getInk(page, x, row + 1)) >= HAIRLINE_INK;
+/** `contrast` is how much darker the lines are than the spaces; `strokeCount` counts barlines and stems. */
+const INTACT_STAFF_LIMITS = { lineCount: 3, dropoutLength: 1, contrast: 30, strokeCount: 0 };
+const WORN_STAFF_LIMITS = { lineCount: 1, dropoutLength: 2.5, contrast: 5, strokeCount: 2 };
+
+/** What each page column shows along a staff's path. */
+interface ColumnInk {
+  lineCounts: Uint8Array;
+  spaceCounts: Uint8Array;
+  contrasts: Float32Array;
 }
 
-/** Counts, for each column along the path, the lines and the spaces that hold ink. */
-function countColumnInk(page: Bitmap, path: number[], space: number) {
+export function hasLineInk(page: Bitmap, x: number, y: number): boolean {
+  const row = Math.round(y);
+  return (
+    getInk(page, x, row) >= HAIRLINE_INK ||
+    Math.max(getInk(page, x, row - 1), getInk(page, x, row + 1)) >= HAIRLINE_INK
+  );
+}
+
+function measureColumns(page: Bitmap, path: number[], space: number): ColumnInk {
   const lineCounts = new Uint8Array(page.width);
   const spaceCounts = new Uint8Array(page.width);
+  const contrasts = new Float32Array(page.width);
   for (let x = 0; x < page.width; x++) {
     const y = getPathY(path, x);
     let lineCount = 0;
     let spaceCount = 0;
-    for (const offset of FIVE_LINE_OFFSETS) if (hasLineInk(page, x, y + offset * space)) lineCount++;
+    let contrast = 0;
+    for (const offset of FIVE_LINE_OFFSETS) {
+      if (hasLineInk(page, x, y + offset * space)) lineCount++;
+      contrast += getInk(page, x, Math.round(y + offset * space)) / FIVE_LINE_OFFSETS.length;
+    }
     for (const offset of SPACE_OFFSETS) {
-      if (getInk(page, x, Math.round(y + offset * space)) >= SOLID_INK) spaceCount++;
+      const ink = getInk(page, x, Math.round(y + offset * space));
+      if (ink >= SOLID_INK) spaceCount++;
+      contrast -= ink / SPACE_OFFSETS.length;
     }
     lineCounts[x] = lineCount;
     spaceCounts[x] = spaceCount;
+    contrasts[x] = contrast;
   }
-  return { lineCounts, spaceCounts };
+  return { lineCounts, spaceCounts, contrasts };
 }
 
-function measureContrast(page: Bitmap, path: number[], space: number, columns: Run): number {
-  let contrast = 0;
-  for (let x = columns.start; x < columns.end; x++) {
-    const y = getPathY(path, x);
-    for (const offset of FIVE_LINE_OFFSETS)
-      contrast += getInk(page, x, Math.round(y + offset * space)) / FIVE_LINE_OFFSETS.length;
-    for (const offset of SPACE_OFFSETS)
-      contrast -= getInk(page, x, Math.round(y + offset * space)) / SPACE_OFFSETS.length;
-  }
-  return contrast / getLength(columns);
+function isWorn({ lineCounts, spaceCounts }: ColumnInk): boolean {
+  const getBareShare = (lineCount: number) =>
+    getShare(
+      { start: 0, end: lineCounts.length },
+      (x) => (lineCounts[x] ?? 0) >= lineCount && spaceCounts[x] === 0,
+    );
+  return (
+    getBareShare(4) < MIN_INTACT_SHARE * getBareShare(1) && getBareShare(2) > MIN_WORN_SHARE * getBareShare(1)
+  );
 }
 
 /** Returns the columns that a five-line staff along `path` occupies, or null if the path follows no staff. */
 export function findStaffExtent(page: Bitmap, path: number[], space: number): Run | null {
-  const { lineCounts, spaceCounts } = countColumnInk(page, path, space);
-  const isBare = (x: number) => (lineCounts[x] ?? 0) >= 3 && spaceCounts[x] === 0;
-  const isCovered = (x: number) => (lineCounts[x] ?? 0) >= 4 || isBare(x);
+  const columns = measureColumns(page, path, space);
+  const { lineCounts, spaceCounts, contrasts } = columns;
+  const limits = isWorn(columns) ? WORN_STAFF_LIMITS : INTACT_STAFF_LIMITS;
+  const isBare = (x: number) => (lineCounts[x] ?? 0) >= limits.lineCount && spaceCounts[x] === 0;
+  const isCovered = (x: number) => (lineCounts[x] ?? 0) > limits.lineCount || isBare(x);
+  const isStroke = (x: number) =>
+    (spaceCounts[x] ?? 0) >= 3 &&
+    getShare({ start: -2 * space, end: 2 * space }, (offset) =>
+      hasLineInk(page, x, getPathY(path, x) + offset),
+    ) > 0.95;
+  const isStaffSegment = (run: Run) =>
+    getLength(run) >= MIN_SEGMENT_LENGTH * space &&
+    getShare(run, isBare) >= MIN_BARE_SHARE &&
+    contrasts.subarray(run.start, run.end).reduce((total, contrast) => total + contrast) >=
+      limits.contrast * getLength(run) &&
+    findRuns(run, isStroke, MIN_SEGMENT_LENGTH * space).length >= limits.strokeCount;
 
-  const segments = findRuns({ start: 0, end: page.width }, isCovered, MAX_DROPOUT_LENGTH * space).filter(
-    (run) =>
-      getLength(run) >= MIN_SEGMENT_LENGTH * space &&
-      getShare(run, isBare) >= MIN_BARE_SHARE &&
-      measureContrast(page, path, space, run) >= MIN_CONTRAST,
-  );
-  const bareRuns = segments
+  const bareRuns = findRuns({ start: 0, end: page.width }, isCovered, limits.dropoutLength * space)
+    .filter(isStaffSegment)
     .flatMap((segment) => findRuns(segment, isBare))
     .filter((run) => getLength(run) >= MIN_BARE_LENGTH * space);
   const first = bareRuns[0];

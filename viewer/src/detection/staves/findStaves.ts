@@ -3,7 +3,7 @@ import { findBest } from '../series';
 import { findFiveLineStaves } from './fiveLineStaves';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
-import { getCentreY, PATH_STEP_PX, type Staff } from './staff';
+import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 
 // Relative to the longest staff of the page.
 const MAX_OSSIA_SIZE = 0.87;
@@ -11,7 +11,6 @@ const MAX_OSSIA_LENGTH = 0.7;
 
 /** Removes small, short staves: ossias, cues and footnotes, whose bars are not part of the piece. */
 function removeOssias(staves: Staff[]): Staff[] {
-  const getStaffLength = (staff: Staff) => staff.right - staff.left;
   const longest = findBest(staves, getStaffLength);
   if (!longest) return [];
   return staves.filter(
@@ -23,7 +22,7 @@ function removeOssias(staves: Staff[]): Staff[] {
 
 /** Returns the staves of a deskewed page, from the top. */
 export function findStaves(page: Bitmap): Staff[] {
-  const profiles = computeRidgeProfiles(page, PATH_STEP_PX);
+  const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
   const fiveLineStaves = removeOssias(findFiveLineStaves(page, profiles));
   return [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)].sort(
     (first, second) => getCentreY(first) - getCentreY(second),

@@ -9,6 +9,10 @@ import { trackPath, type Seed } from './tracking';
 const MIN_SPACE_PX = 4.5;
 const MAX_SPACE_PX = 60;
 
+/** Rows of text are as faint as a worn staff, but farther apart. */
+const MAX_WORN_SPACE_PX = 22;
+const MIN_WORN_LINE_STRENGTH = 5;
+
 /** How far a line may be from its evenly spaced position, in staff spaces. */
 const SPACING_TOLERANCE = 0.14;
 const MIN_SEED_COUNT = 3;
@@ -29,8 +33,8 @@ interface Track {
 }
 
 /** Finds each set of five evenly spaced lines in one band. */
-function findSeeds(profile: RidgeProfile, band: number): StaffSeed[] {
-  const peaks = findPeaks(profile, MIN_LINE_STRENGTH);
+function findSeeds(profile: RidgeProfile, band: number, minStrength: number): StaffSeed[] {
+  const peaks = findPeaks(profile, minStrength);
   const seeds: StaffSeed[] = [];
   peaks.forEach((top, index) => {
     // A slur or a beam can add up to two peaks between the lines.
@@ -59,7 +63,9 @@ function trackSeeds(profiles: RidgeProfile[]): Track[] {
     Math.min(
       ...FIVE_LINE_OFFSETS.map((offset) => sampleProfile(getItem(profiles, band), y + offset * space)),
     );
-  const seeds = profiles.flatMap(findSeeds).map((seed) => ({ ...seed, strength: getStrength(seed) }));
+  const seeds = profiles
+    .flatMap((profile, band) => findSeeds(profile, band, MIN_LINE_STRENGTH))
+    .map((seed) => ({ ...seed, strength: getStrength(seed) }));
   for (const seed of seeds.sort((first, second) => second.strength - first.strength)) {
     const track = tracks.find((candidate) => isOnTrack(candidate, seed));
     if (track) track.spaces.push(seed.space);
@@ -69,6 +75,18 @@ function trackSeeds(profiles: RidgeProfile[]): Track[] {
     }
   }
   return tracks.filter((track) => track.spaces.length >= MIN_SEED_COUNT);
+}
+
+/** Finds level staves whose lines are too worn to show in any one band, from the mean of all bands. */
+function findLevelTracks(profiles: RidgeProfile[], pageHeight: number): Track[] {
+  const meanProfile = new Float32Array(pageHeight);
+  for (const profile of profiles) {
+    for (let y = 0; y < pageHeight; y++)
+      meanProfile[y] = (meanProfile[y] ?? 0) + (profile[y] ?? 0) / profiles.length;
+  }
+  return findSeeds(meanProfile, 0, MIN_WORN_LINE_STRENGTH)
+    .filter(({ space }) => space <= MAX_WORN_SPACE_PX)
+    .map(({ y, space }) => ({ path: profiles.map(() => y), spaces: [space] }));
 }
 
 /** Scores a track by its weakest line, so that four lines and a row of ledger lines lose to the real five. */
@@ -81,7 +99,9 @@ function scoreTrack(profiles: RidgeProfile[], { path, spaces }: Track) {
 }
 
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
-  const candidates = trackSeeds(profiles).map((track) => scoreTrack(profiles, track));
+  const candidates = [...trackSeeds(profiles), ...findLevelTracks(profiles, page.height)].map((track) =>
+    scoreTrack(profiles, track),
+  );
   const staves: Staff[] = [];
   for (const { path, space } of candidates.sort((first, second) => second.score - first.score)) {
     const isOverlapping = staves.some(

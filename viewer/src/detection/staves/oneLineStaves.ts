@@ -4,14 +4,14 @@ import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasLineInk } from './extent';
 import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
-import { getPathY, PATH_STEP_PX, type Staff } from './staff';
+import { getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
 
 const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
-const MAX_DROPOUT_PX = 12;
+const MAX_DROPOUT_PX = 24;
 const MIN_BARLINE_REACH_PX = 6;
 const MAX_BARLINE_REACH_PX = 60;
-const MIN_LINE_COVERAGE = 0.9;
+const MIN_LINE_COVERAGE = 0.8;
 
 /** The share of a staff's columns that show nothing but the line. */
 const MIN_BARE_SHARE = 0.25;
@@ -19,6 +19,7 @@ const MIN_BARE_SHARE = 0.25;
 /** The least distance from the middle line of another staff, in its staff spaces. */
 const MIN_STAFF_DISTANCE = 4.5;
 const MAX_MISALIGNMENT = 2.5;
+const MAX_CLEF_WIDTH = 3.5;
 
 /** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
 const MAX_SPACE_SHARE = 0.0085;
@@ -31,10 +32,10 @@ function measureReach(page: Bitmap, x: number, y: number, direction: number): nu
 }
 
 /**
- * Returns how far barlines reach to each side of a line, or null if it has none. Only a staff is crossed by
+ * Returns the staff space that the strokes across a line imply, or null if it is no staff. Only a staff is crossed by
  * strokes that are centred on it; brackets, frames and underlines have strokes on one side.
  */
-function measureBarlineReach(page: Bitmap, path: number[], extent: Run): number | null {
+function measureSpace(page: Bitmap, path: number[], extent: Run): number | null {
   const getReaches = (x: number) =>
     [-1, 1].map((direction) => measureReach(page, x, Math.round(getPathY(path, x)), direction));
   const isCrossed = (x: number) => {
@@ -50,24 +51,29 @@ function measureBarlineReach(page: Bitmap, path: number[], extent: Run): number 
   const crossings = findRuns(extent, isCrossed);
   const last = crossings.at(-1);
   if (!last || crossings.length < 2) return null;
-  // The serifs of multi-bar rests and the clef also cross the line, but barlines are taller.
-  const reach = Math.max(...crossings.map((run) => Math.min(...getReaches(Math.floor(getCentre(run))))));
-  return extent.end - last.end < MIN_STAFF_DISTANCE * reach ? reach : null;
+  const getReach = (run: Run) => Math.min(...getReaches(Math.floor(getCentre(run))));
+  const barlineReach = Math.max(...crossings.map(getReach));
+  if (extent.end - last.end > MIN_STAFF_DISTANCE * barlineReach) return null;
+
+  // The two strokes of a percussion clef reach one space to each side, whereas barlines reach one or two.
+  const secondCrossing = getItem(crossings, 1);
+  if (secondCrossing.start - extent.start < MAX_CLEF_WIDTH * getReach(secondCrossing))
+    return getReach(secondCrossing);
+  return barlineReach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? barlineReach / 2 : barlineReach;
 }
 
 function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined): Staff | null {
   const isOnLine = (x: number) => hasLineInk(page, x, getPathY(path, x));
   const extent = findBest(findRuns({ start: 0, end: page.width }, isOnLine, MAX_DROPOUT_PX), getLength);
   if (!extent || getShare(extent, isOnLine) < MIN_LINE_COVERAGE) return null;
-  const reach = measureBarlineReach(page, path, extent);
-  if (reach === null) return null;
-  const space = reach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? reach / 2 : reach;
+  const space = measureSpace(page, path, extent);
+  if (space === null) return null;
   return { lineCount: 1, space: knownSpace ?? space, path, left: extent.start, right: extent.end };
 }
 
 function startsLongLine(page: Bitmap, { band, y }: Seed): boolean {
   const start = band * PATH_STEP_PX;
-  return getShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y)) >= 0.97;
+  return getShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y)) >= MIN_LINE_COVERAGE;
 }
 
 /** Ledger lines and beams also cross stems, but unlike a staff they do not start at the page's margin. */
@@ -83,7 +89,7 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
   const staves = [...fiveLineStaves];
   const visitedPaths: number[][] = [];
   const seeds = profiles.flatMap((profile, band) =>
-    findPeaks(profile, 2 * MIN_LINE_STRENGTH).map((y) => ({ band, y })),
+    findPeaks(profile, MIN_LINE_STRENGTH).map((y) => ({ band, y })),
   );
   for (const seed of seeds) {
     const getDistance = (path: number[]) => Math.abs(getItem(path, seed.band) - seed.y);
@@ -91,13 +97,12 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
     if (visitedPaths.some((path) => getDistance(path) < 2) || !startsLongLine(page, seed)) continue;
     const path = trackPath(profiles, seed, [0]);
     visitedPaths.push(path);
-    // Beams and rests pull the path of a single line aside, so the deskewed line is taken as level.
-    const y = getMedian(path.slice(seed.band));
-    const staff = traceStaff(
-      page,
-      path.map(() => y),
-      fiveLineStaves[0]?.space,
+    // Rests can pull the path off a single line, so a level path is tried too; the longer staff wins.
+    const levelY = getMedian(path.slice(seed.band));
+    const traces = [path.map(() => levelY), path].flatMap(
+      (candidate) => traceStaff(page, candidate, fiveLineStaves[0]?.space) ?? [],
     );
+    const staff = findBest(traces, getStaffLength);
     if (staff && isAligned(staff, fiveLineStaves)) staves.push(staff);
   }
   const oneLineStaves = staves.slice(fiveLineStaves.length);

@@ -9,27 +9,48 @@ export const MIN_LINE_STRENGTH = 20;
 /** For each row of a vertical band of the page, how strongly a thin horizontal line shows there (0 to 255). */
 export type RidgeProfile = Float32Array;
 
-/** Splits the bitmap into vertical bands `bandWidth` pixels wide and returns the profile of each. */
-export function computeRidgeProfiles({ width, height, data }: Bitmap, bandWidth: number): RidgeProfile[] {
-  const bandCount = Math.floor(width / bandWidth);
-  const means = new Float32Array(bandCount * height);
-  for (let y = 0; y < height; y++) {
-    for (let band = 0; band < bandCount; band++) {
-      const start = y * width + band * bandWidth;
-      let total = 0;
-      for (let index = start; index < start + bandWidth; index += 2) total += data[index] ?? 0;
-      means[band * height + y] = (2 * total) / bandWidth;
-    }
+/** Converts the mean ink of each row to its excess over the rows `RIDGE_RADIUS_PX` above and below. */
+function filterRidges(means: Float32Array): RidgeProfile {
+  const profile = new Float32Array(means.length);
+  for (let y = RIDGE_RADIUS_PX; y < means.length - RIDGE_RADIUS_PX; y++) {
+    const mean = means[y] ?? 0;
+    if (mean === 0) continue;
+    profile[y] = Math.max(
+      0,
+      mean - Math.max(means[y - RIDGE_RADIUS_PX] ?? 0, means[y + RIDGE_RADIUS_PX] ?? 0),
+    );
   }
-  return Array.from({ length: bandCount }, (_, band) => {
-    const profile = new Float32Array(height);
-    for (let y = RIDGE_RADIUS_PX; y < height - RIDGE_RADIUS_PX; y++) {
-      const index = band * height + y;
-      const surround = ((means[index - RIDGE_RADIUS_PX] ?? 0) + (means[index + RIDGE_RADIUS_PX] ?? 0)) / 2;
-      profile[y] = Math.max(0, (means[index] ?? 0) - surround);
+  return profile;
+}
+
+interface BandOptions {
+  bandWidth: number;
+  /** Only every `sampleStep`-th column of a band is read. */
+  sampleStep: number;
+  /** Reads the bitmap as if it were rotated 90 degrees clockwise, which saves copying it. */
+  isTurned?: boolean;
+}
+
+/** Splits the bitmap into vertical bands and returns the profile of each. */
+export function computeRidgeProfiles(
+  { width, height, data }: Bitmap,
+  { bandWidth, sampleStep, isTurned }: BandOptions,
+): RidgeProfile[] {
+  const [origin, strideX, strideY] = isTurned ? [(height - 1) * width, -width, 1] : [0, 1, width];
+  const sampleCount = bandWidth / sampleStep;
+  const means = new Float32Array(isTurned ? width : height);
+  const profiles: RidgeProfile[] = [];
+  for (let left = 0; left + bandWidth <= (isTurned ? height : width); left += bandWidth) {
+    for (let y = 0; y < means.length; y++) {
+      let index = origin + left * strideX + y * strideY;
+      let total = 0;
+      for (let sample = 0; sample < sampleCount; sample++, index += sampleStep * strideX)
+        total += data[index] ?? 0;
+      means[y] = total / sampleCount;
     }
-    return profile;
-  });
+    profiles.push(filterRidges(means));
+  }
+  return profiles;
 }
 
 /** Returns the linearly interpolated strength at a fractional row. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { deskewBitmap, rotateBitmap } from '../image/transforms';
+import { deskewBitmap } from '../image/transforms';
 import { SyntheticPage } from '../testing/syntheticPage';
 import { estimateSkew } from './skew';
 
@@ -11,5 +11,5 @@ test.each([-0.1, -0.02, 0, 0.05])('measures an angle of %f radians', (angle) => 
 });
 
 test('reports more strength along the staff lines than across them', () => {
-  expect(estimateSkew(bitmap).strength).toBeGreaterThan(estimateSkew(rotateBitmap(bitmap, 90)).strength);
+  expect(estimateSkew(bitmap).strength).toBeGreaterThan(estimateSkew(bitmap, true).strength);
 });

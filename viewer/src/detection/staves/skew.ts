@@ -1,13 +1,7 @@
 import { getItem } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
-import {
-  computeRidgeProfiles,
-  findPeaks,
-  MIN_LINE_STRENGTH,
-  sampleProfile,
-  type RidgeProfile,
-} from './profiles';
+import { computeRidgeProfiles, findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
 
 const BAND_WIDTH_PX = 16;
 
@@ -37,18 +31,22 @@ function correlateBands(bands: Band[], bandDistance: number, shift: number): num
   for (let index = 0; index + bandDistance < bands.length; index++) {
     const left = getItem(bands, index);
     const right = getItem(bands, index + bandDistance);
-    for (const y of left.lineRows)
-      total += sampleProfile(left.profile, y) * sampleProfile(right.profile, y + shift);
+    for (const y of left.lineRows) {
+      if (y + shift < 0 || y + shift >= right.profile.length) continue;
+      total += (left.profile[y] ?? 0) * (right.profile[y + shift] ?? 0);
+    }
   }
   return total;
 }
 
-/** Finds the slope at which thin horizontal lines continue from one band of the page to another. */
-export function estimateSkew(bitmap: Bitmap): SkewEstimate {
-  const bands = computeRidgeProfiles(bitmap, BAND_WIDTH_PX).map((profile) => ({
-    profile,
-    lineRows: findPeaks(profile, MIN_LINE_STRENGTH),
-  }));
+/** Finds the slope at which thin horizontal lines continue from one band of the page to another. `isTurned` measures the page after a quarter turn. */
+export function estimateSkew(bitmap: Bitmap, isTurned = false): SkewEstimate {
+  const bands = computeRidgeProfiles(bitmap, { bandWidth: BAND_WIDTH_PX, sampleStep: 4, isTurned }).map(
+    (profile) => ({
+      profile,
+      lineRows: findPeaks(profile, MIN_LINE_STRENGTH).map(Math.round),
+    }),
+  );
   let slope = 0;
   let tolerance = MAX_SLOPE;
   let strength = 0;

@@ -1,6 +1,7 @@
 import { clamp, getItem } from '@tactus/core';
 
-import { createBitmap, sampleInk, type Bitmap, type Box } from '../image/bitmap';
+import { createBitmap, type Bitmap, type Box } from '../image/bitmap';
+import { resampleLine } from '../image/transforms';
 
 /** The horizontal distance between the points of a staff's path. */
 export const PATH_STEP_PX = 32;
@@ -27,6 +28,10 @@ export function getPathY(path: readonly number[], x: number): number {
   return before + (getItem(path, Math.ceil(position)) - before) * (position % 1);
 }
 
+export function getStaffLength(staff: Staff): number {
+  return staff.right - staff.left;
+}
+
 export function getTopY(staff: Staff, x: number): number {
   return getPathY(staff.path, x) - ((staff.lineCount - 1) / 2) * staff.space;
 }
@@ -48,14 +53,10 @@ export function sampleStaffRegion(page: Bitmap, staff: Staff, region: Box, resol
   const height = Math.round((region.bottom - region.top) * resolution);
   const patch = createBitmap(width, height);
   const step = staff.space / resolution;
-  const left = staff.left + region.left * staff.space;
-  const pathYs = new Float64Array(width).map((_, column) => getPathY(staff.path, left + column * step));
-  const output = patch.data;
-  for (let row = 0; row < height; row++) {
-    const offsetY = region.top * staff.space + row * step;
-    for (let column = 0; column < width; column++) {
-      output[row * width + column] = sampleInk(page, left + column * step, (pathYs[column] ?? 0) + offsetY);
-    }
+  for (let column = 0; column < width; column++) {
+    const x = staff.left + region.left * staff.space + column * step;
+    const start = { x, y: getPathY(staff.path, x) + region.top * staff.space };
+    resampleLine(page, start, { x: 0, y: step }, patch.data.subarray(column), width);
   }
   return patch;
 }

@@ -1,10 +1,12 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findRuns, getShare, groupAdjacent } from '../series';
+import { findRuns, getShare, groupAdjacent, type Run } from '../series';
 import { getBottomY, getTopY, type Staff } from './staff';
 
 /** How far from the staves' ends a connecting stroke is looked for, in staff spaces. */
 const SEARCH_RADIUS = 1.5;
-const MIN_CONNECTOR_COVERAGE = 0.85;
+const MIN_CONNECTOR_COVERAGE = 0.75;
+const MAX_PAPER_COVERAGE = 0.4;
+const EDGE_WIDTH_PX = 3;
 
 /** Tells whether a vertical stroke near `x` spans the gap between two staves. */
 export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number): boolean {
@@ -13,15 +15,19 @@ export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number
     start: Math.round(x - SEARCH_RADIUS * upper.space),
     end: Math.round(x + SEARCH_RADIUS * upper.space),
   };
-  const isStroke = (column: number) =>
+  const getCoverage = (column: number) =>
     getShare(
       gap,
       (y) =>
         Math.max(getInk(page, column - 1, y), getInk(page, column, y), getInk(page, column + 1, y)) >=
         FAINT_INK,
-    ) >= MIN_CONNECTOR_COVERAGE;
-  // A stroke has paper on both sides, unlike the black border of a scan.
-  return findRuns(columns, isStroke).some((run) => run.start > columns.start && run.end < columns.end);
+    );
+  // A stroke has paper right beside it, unlike the speckled border of a scan.
+  const isSharp = ({ start, end }: Run) =>
+    start > columns.start &&
+    end < columns.end &&
+    Math.min(getCoverage(start - EDGE_WIDTH_PX), getCoverage(end + EDGE_WIDTH_PX)) <= MAX_PAPER_COVERAGE;
+  return findRuns(columns, (column) => getCoverage(column) >= MIN_CONNECTOR_COVERAGE).some(isSharp);
 }
 
 /** Groups staves that a system line, a bracket or a final barline joins. */

@@ -4,6 +4,7 @@ import { findBest } from '../series';
 import { MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 
 const STEP_OFFSETS_PX = [0, -0.5, 0.5, -1, 1];
+const SLOPE_SMOOTHING = 0.3;
 const SMOOTHING_RADIUS_BANDS = 2;
 
 /** A position at which a staff was seen. */
@@ -12,22 +13,26 @@ export interface Seed {
   y: number;
 }
 
-/** Returns the y near `y` at which the lines fit `profile` best, or `y` itself where most lines are hidden. */
-function fitLines(profile: RidgeProfile, y: number, lineOffsets: number[]): number {
+/** Returns the y near `y` at which the lines fit `profile` best, or null where most lines are hidden. */
+function fitLines(profile: RidgeProfile, y: number, lineOffsets: number[]): number | null {
   const getStrengths = (shift: number) =>
     lineOffsets.map((offset) => sampleProfile(profile, y + shift + offset));
   // Square roots keep one strong ridge, such as a beam, from outweighing the other lines.
   const getFit = (shift: number) => getStrengths(shift).reduce((total, value) => total + Math.sqrt(value), 0);
   const shift = findBest(STEP_OFFSETS_PX, getFit) ?? 0;
-  return getMedian(getStrengths(shift)) >= MIN_LINE_STRENGTH ? y + shift : y;
+  return getMedian(getStrengths(shift)) >= MIN_LINE_STRENGTH ? y + shift : null;
 }
 
 /** Follows parallel lines, `lineOffsets` pixels from `seed`, to both edges of the page. Returns y by band. */
 export function trackPath(profiles: RidgeProfile[], seed: Seed, lineOffsets: number[]): number[] {
   const path = profiles.map(() => seed.y);
   for (const direction of [-1, 1]) {
+    let slope = 0;
     for (let band = seed.band + direction; band >= 0 && band < profiles.length; band += direction) {
-      path[band] = fitLines(getItem(profiles, band), getItem(path, band - direction), lineOffsets);
+      const previousY = getItem(path, band - direction);
+      const y = fitLines(getItem(profiles, band), previousY + slope, lineOffsets) ?? previousY;
+      slope += SLOPE_SMOOTHING * (y - previousY - slope);
+      path[band] = y;
     }
   }
   return path.map((_, band) =>

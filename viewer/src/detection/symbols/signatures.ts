@@ -79,7 +79,8 @@ export function skipSignatures(strip: Strip, columns: Run): number {
     getLength(findUprightRows(strip, { start: x, end: x + 1 })) >= MIN_ACCIDENTAL_HEIGHT * SPACE;
   let keyEnd = columns.start;
   let searched = { start: keyEnd, end: keyEnd + MAX_FIRST_ACCIDENTAL_GAP * SPACE };
-  for (;;) {
+  // A one-line staff has no key signature.
+  while (strip.staff.lineCount > 1) {
     const [upright] = findRuns({ ...searched, end: Math.min(limit, searched.end + SPACE) }, isUpright);
     if (!upright || upright.start > searched.end || !isAccidental(strip, upright)) break;
     const [accidental] = findGlyphs(

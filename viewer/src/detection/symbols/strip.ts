@@ -15,7 +15,7 @@ const HALF_HEIGHT = 4.5;
 const SIDE_MARGIN = 2;
 
 const MAX_LINE_RADIUS_PX = 3;
-const MEDIAN_SAMPLE_STEP_PX = 7;
+const MEDIAN_SAMPLE_STEP_PX = 19;
 
 /** A staff straightened and scaled to `SPACE` pixels per staff space. */
 export interface Strip {

@@ -2,6 +2,7 @@ import barlineWeights from '../classifiers/barlineWeights.json';
 import { extractStrokeFeatures } from '../classifiers/features';
 import { classifyFeatures, decodeNetwork } from '../classifiers/network';
 import { getCentre, type Run } from '../series';
+import { selectOneLineBarlines } from './oneLineStrokes';
 import { getPageX, type Strip } from './strip';
 import { findStrokeCandidates } from './strokeCandidates';
 
@@ -15,14 +16,18 @@ export interface Stroke extends Run {
   confidence: number;
 }
 
+function rateStroke({ image }: Strip, columns: Run): number {
+  const features = extractStrokeFeatures(image, Math.floor(getCentre(columns)));
+  return classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0;
+}
+
 /** Finds the strokes that span the staff, from the left, and rates each as a barline. */
 export function findStrokes(strip: Strip): Stroke[] {
-  return findStrokeCandidates(strip).map((columns) => {
-    const features = extractStrokeFeatures(strip.image, Math.floor(getCentre(columns)));
-    return {
-      start: getPageX(strip, columns.start),
-      end: getPageX(strip, columns.end),
-      confidence: classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0,
-    };
-  });
+  const candidates = findStrokeCandidates(strip);
+  const isOneLine = strip.staff.lineCount === 1;
+  return (isOneLine ? selectOneLineBarlines(strip, candidates) : candidates).map((columns) => ({
+    start: getPageX(strip, columns.start),
+    end: getPageX(strip, columns.end),
+    confidence: isOneLine ? 1 : rateStroke(strip, columns),
+  }));
 }
