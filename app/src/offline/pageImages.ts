@@ -1,11 +1,12 @@
 import { UserFacingError, type Rotation } from '@tactus/core';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
 import type { MediaStore } from '../config/mediaStore';
 import { useServices } from '../config/services';
 import { deviceFiles } from '../platform/deviceFiles';
 import { viewer } from '../viewer/viewerClient';
+import type { SavedSheet } from './tables';
 
 const WIDTHS_PX = { thumbnail: 200, full: 1800 } as const;
 
@@ -71,4 +72,19 @@ export function createPageImageQuery(mediaStore: MediaStore, request: PageImageR
 /** Its data is the URI of the page's picture, which is drawn once and then kept on the device. */
 export function usePageImage(request: PageImageRequest) {
   return useQuery(createPageImageQuery(useServices().mediaStore, request));
+}
+
+/** Draws a sheet's first pages one at a time, so that a page needed on screen waits for at most one of them. */
+export async function prerenderPages(
+  mediaStore: MediaStore,
+  client: QueryClient,
+  { sheet: { storageKey }, pages }: SavedSheet,
+  { pageCount, isInverted, signal }: { pageCount: number; isInverted: boolean; signal?: AbortSignal },
+): Promise<void> {
+  for (const [pageIndex, { rotation }] of pages.slice(0, pageCount).entries()) {
+    if (signal?.aborted) return;
+    await client.prefetchQuery(
+      createPageImageQuery(mediaStore, { storageKey, pageIndex, rotation, size: 'full', isInverted }),
+    );
+  }
 }

@@ -8,11 +8,11 @@ import { fetchLayout } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
 import { deviceFiles } from '../platform/deviceFiles';
 import { viewer } from '../viewer/viewerClient';
-import { createPageImageQuery, getImageDirectory, getImageQueryKey, getLocalPdf } from './pageImages';
+import { getImageDirectory, getImageQueryKey, getLocalPdf, prerenderPages } from './pageImages';
 import { getPreference } from './preferences';
 import { practiceStates, savedSheets, syncedMarkings, type SavedSheet } from './tables';
 
-/** Pages drawn as soon as a sheet is saved. The reader draws later pages ahead of the read line. */
+/** Pages drawn as soon as a sheet is saved. The reader draws the others. */
 const PRERENDERED_PAGE_COUNT = 2;
 
 /** Limits downloads that nobody is waiting for, to leave bandwidth for a part that is being opened. */
@@ -30,16 +30,6 @@ export function getPageAspectRatio({ pages, pageSizes }: SavedSheet, pageIndex: 
 async function removeFiles({ mediaStore }: Services, client: QueryClient, storageKey: string): Promise<void> {
   client.removeQueries({ queryKey: getImageQueryKey(storageKey) });
   await Promise.all([mediaStore.delete(storageKey), deviceFiles.remove(getImageDirectory(storageKey))]);
-}
-
-function prerenderPages({ mediaStore }: Services, client: QueryClient, { sheet, pages }: SavedSheet): void {
-  const { storageKey } = sheet;
-  for (const [pageIndex, { rotation }] of pages.slice(0, PRERENDERED_PAGE_COUNT).entries()) {
-    const isInverted = getPreference('isDarkPage');
-    void client.prefetchQuery(
-      createPageImageQuery(mediaStore, { storageKey, pageIndex, rotation, size: 'full', isInverted }),
-    );
-  }
 }
 
 /** Brings the device's copy of a sheet up to date, fetching only what has changed. */
@@ -97,7 +87,9 @@ export function useBackgroundSave(sheets: Sheet[], pieces: Piece[]): void {
       async queryFn({ client }) {
         await runInBackground(() => client.fetchQuery(saveQuery));
         const savedSheet = savedSheets.getEntries()[sheet.id];
-        if (savedSheet?.sheet.setupComplete) prerenderPages(services, client, savedSheet);
+        const options = { pageCount: PRERENDERED_PAGE_COUNT, isInverted: getPreference('isDarkPage') };
+        if (savedSheet?.sheet.setupComplete)
+          await runInBackground(() => prerenderPages(services.mediaStore, client, savedSheet, options));
         return null;
       },
       staleTime: Infinity,

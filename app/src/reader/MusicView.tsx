@@ -9,6 +9,7 @@ import type { Size } from './scene/geometry';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
 import { SceneView, type SceneViewProps } from './SceneView';
+import { usePrerenderedPages } from './usePrerenderedPages';
 
 const EMPTY_TABLE = buildBarTable([], 1);
 
@@ -22,6 +23,7 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
   const styles = useStyles();
   const { savedSheet, table } = sceneProps;
   const [viewport, setViewport] = useState<Size>();
+  usePrerenderedPages(savedSheet, sceneProps.playhead.isPlaying);
 
   const scene = useMemo(() => {
     if (!viewport) return undefined;

@@ -7,7 +7,7 @@ import { MusicView } from '../reader/MusicView';
 import type { Tile } from '../reader/scene/geometry';
 import { usePalette } from '../theme';
 import { usePlayhead } from '../transport/playhead';
-import { describeSign, type BarSign } from './barSigns';
+import { abbreviateSign, type BarSign } from './barSigns';
 
 /** The editor plays nothing, so its playhead is never shown or started. */
 const IDLE_TRANSPORT = createTransport({ roadmap: {}, lastMeasure: 1 }, 1);
@@ -44,14 +44,14 @@ function SignLabels({ tile, table, signs }: Pick<RoadmapMusicProps, 'table' | 's
         <AppText
           variant="badge"
           color="onFill"
-          numberOfLines={1}
+
           allowFontScaling={false}
           style={[styles.label, { backgroundColor: action }]}
         >
           {signs
             .filter((sign) => getBarIndex(sign) === barIndex)
-            .map(describeSign)
-            .join(', ')}
+            .map(abbreviateSign)
+            .join(' ')}
         </AppText>
       </View>
     );

@@ -70,6 +70,34 @@ export function describeSign(sign: SignDetails): string {
   }
 }
 
+const SIGN_SYMBOLS: Partial<Record<SignType, string>> = {
+  repeatStart: '|:',
+  repeatEnd: ':|',
+  fermata: 'Hold',
+};
+
+/** Returns a label short enough to stand over a bar. */
+export function abbreviateSign(sign: SignDetails): string {
+  switch (sign.type) {
+    case 'ending':
+      return `${sign.passes.join(',')}.`;
+    case 'pickup':
+    case 'meter':
+    case 'shortBar':
+      return `${sign.beats}♩`;
+    case 'tempo':
+      return `♩=${sign.bpm}`;
+    case 'ramp':
+      return `→${sign.bpm}`;
+    case 'mark':
+      return `[${sign.label}]`;
+    case 'number':
+      return `#${sign.printed}`;
+    default:
+      return SIGN_SYMBOLS[sign.type] ?? SIGN_NAMES[sign.type];
+  }
+}
+
 export function isSameSlot(first: BarSign, second: Pick<BarSign, 'type' | 'measureIndex'>): boolean {
   return first.type === second.type && first.measureIndex === second.measureIndex;
 }

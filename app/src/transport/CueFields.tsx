@@ -20,7 +20,9 @@ export function TempoField({ label, controls }: { label: string; controls: CueCo
   );
 }
 
+/** Absent when the roadmap gives the opening meter, which overrides this value. */
 export function BeatsField({ controls }: { controls: CueControls }) {
+  if (controls.piece.roadmap.meters?.some(({ measure, once }) => measure <= 1 && !once)) return null;
   return (
     <NumberField
       label="Beats per measure"

@@ -55,11 +55,23 @@ export function buildPageScene(table: BarTable, aspectRatios: number[], viewport
   const pagesPerSpread = isWide && aspectRatios.length > 1 && aspectRatios.some((ratio) => ratio < 1) ? 2 : 1;
   const slot = { width: viewport.width / pagesPerSpread, height: viewport.height };
 
-  const tiles = aspectRatios.map((aspectRatio, pageIndex) => {
+  const pages = aspectRatios.map((aspectRatio, pageIndex) => {
     const lines = table.lines.filter((line) => line.pageIndex === pageIndex);
-    const crop = getPageCrop(lines, pageIndex === table.lines[0]?.pageIndex);
+    return { aspectRatio, lines, crop: getPageCrop(lines, pageIndex === table.lines[0]?.pageIndex) };
+  });
+  const tallestCrop = Math.max(
+    0,
+    ...pages.filter(({ lines }) => lines.length > 0).map(({ crop }) => crop.bottom - crop.top),
+  );
+
+  const tiles = pages.map(({ aspectRatio, lines, crop }, pageIndex) => {
+    // A short last page is fitted as if it were full, so that the staves keep their size.
+    const fittedCrop = { ...crop, bottom: Math.max(crop.bottom, crop.top + tallestCrop) };
     const maxWidth = pagesPerSpread === 1 ? getMaxSinglePageWidth(lines, aspectRatio, viewport) : Infinity;
-    const pageSize = getPageSize(Math.min(choosePageWidth(crop, aspectRatio, slot), maxWidth), aspectRatio);
+    const pageSize = getPageSize(
+      Math.min(choosePageWidth(fittedCrop, aspectRatio, slot), maxWidth),
+      aspectRatio,
+    );
     const x =
       slot.width * (pageIndex % pagesPerSpread) +
       (slot.width - pageSize.width * (crop.right - crop.left)) / 2;
