@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { createStyles, SIZE } from '../theme';
 import { FieldFrame } from './FieldFrame';
@@ -8,13 +8,16 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useNumberDraft, type NumberDraftOptions } from './useNumberDraft';
 
+const THREE_DIGIT_WIDTH = 40;
+
 /** A whole number that is typed or stepped. It shares the width of the `Row` that contains it. */
 export function NumberField(options: NumberDraftOptions) {
   const styles = useStyles();
   const { text, error, changeText, commitDraft, stepValue } = useNumberDraft(options);
   const { label } = options;
+  const flexBasis = 2 * SIZE.target + THREE_DIGIT_WIDTH * useWindowDimensions().fontScale;
   return (
-    <FieldFrame label={label} error={error} style={styles.field}>
+    <FieldFrame label={label} error={error} style={[styles.field, { flexBasis }]}>
       <Touchable
         aria-label={`Decrease ${label}`}
         onPressIn={null}
@@ -29,7 +32,7 @@ export function NumberField(options: NumberDraftOptions) {
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
-        maxFontSizeMultiplier={1.3}
+
         onChangeText={changeText}
         onBlur={commitDraft}
         style={styles.input}
@@ -47,7 +50,7 @@ export function NumberField(options: NumberDraftOptions) {
 }
 
 const useStyles = createStyles((palette) => ({
-  field: { flexGrow: 1, flexBasis: 136, alignSelf: 'flex-start' },
+  field: { flexGrow: 1, alignSelf: 'flex-start' },
   step: { width: SIZE.target, alignItems: 'center', justifyContent: 'center' },
   input: {
     flex: 1,

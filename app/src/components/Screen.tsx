@@ -62,5 +62,13 @@ const useStyles = createStyles((palette) => ({
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   spacer: { width: SIZE.target },
   actions: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
 }));
