@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import type { Page } from '@playwright/test';
 import { getItem } from '@tactus/core';
 

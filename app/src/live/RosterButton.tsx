@@ -10,6 +10,7 @@ import { Touchable } from '../components/Touchable';
 import type { ClassMusic } from '../data/classMusic';
 import { SIZE } from '../theme';
 import { useLiveStore } from './liveStore';
+import { countJoinedDevices } from './roster';
 import { RosterList } from './RosterList';
 import { useRoster } from './useRoster';
 
@@ -25,14 +26,14 @@ export function RosterButton({ session, music, clockOffsetMs }: RosterButtonProp
   const { roster, queries } = useRoster(session, clockOffsetMs);
   // A disconnected console receives no heartbeats, so it would report every student as lost.
   const isReconnecting = useLiveStore((connection) => connection.isReconnecting);
-  const label = roster && !isReconnecting ? `${roster.joinedDeviceCount} joined` : 'Roster';
+  const label = roster && !isReconnecting ? `${countJoinedDevices(roster)} joined` : 'Roster';
 
   function renderContent() {
     if (isReconnecting) {
       return <EmptyState icon={WifiOff} tone="neutral" message="The roster will show when you reconnect." />;
     }
     if (!roster) return <PendingState queries={queries} />;
-    return <RosterList sections={roster.sections} joinCode={music.classRecord.joinCode} />;
+    return <RosterList roster={roster} joinCode={music.classRecord.joinCode} />;
   }
 
   return (

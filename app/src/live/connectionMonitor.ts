@@ -1,6 +1,6 @@
 export const HEARTBEAT_INTERVAL_MS = 15_000;
 export const ECHO_TIMEOUT_MS = 4000;
-export const PROBE_INTERVAL_MS = 1000;
+const PROBE_INTERVAL_MS = 500;
 const MAX_RECONNECT_TIMEOUT_MS = 16_000;
 
 export interface MonitoredConnection {

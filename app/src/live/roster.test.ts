@@ -1,52 +1,42 @@
-import { buildRoster, PRESENCE_TIMEOUT_MS } from './roster';
+import { countJoinedDevices, listRosterSections, PRESENCE_TIMEOUT_MS } from './roster';
 
 const SERVER_MS = 1_000_000;
-const EXPIRED_MS = SERVER_MS - PRESENCE_TIMEOUT_MS - 1;
 
-const createStudent = (userId, instrument = 'Flute') => ({
-  userId,
-  displayName: userId,
-  role: 'student',
-  instrument,
+const createStudent = (userId, instrument = 'Flute') => ({ userId, displayName: userId, instrument });
+const createDevice = (userId, readiness = 'ready') => ({ userId, readiness, heartbeatAt: SERVER_MS });
+const createLostDevice = (userId) => ({
+  ...createDevice(userId),
+  heartbeatAt: SERVER_MS - PRESENCE_TIMEOUT_MS - 1,
 });
-const createDevice = (userId, readiness = 'ready', heartbeatAt = SERVER_MS) => ({
-  userId,
-  readiness,
-  heartbeatAt,
-});
+const createRoster = (students, devices = []) => ({ students, devices, serverMs: SERVER_MS });
 
 test.each([
   ['no device', [], 'notJoined'],
   ['a downloading device', [createDevice('a', 'downloading')], 'downloading'],
-  ['a device without a recent heartbeat', [createDevice('a', 'ready', EXPIRED_MS)], 'lost'],
-  [
-    'a lost and a syncing device',
-    [createDevice('a', 'ready', EXPIRED_MS), createDevice('a', 'syncing')],
-    'syncing',
-  ],
+  ['a device without a recent heartbeat', [createLostDevice('a')], 'lost'],
+  ['a lost and a syncing device', [createLostDevice('a'), createDevice('a', 'syncing')], 'syncing'],
 ])('the status of a student with %s', (_, devices, expectedStatus) => {
-  const { sections } = buildRoster([createStudent('a')], devices, SERVER_MS);
-  expect(sections[0].entries[0].status).toBe(expectedStatus);
+  const [section] = listRosterSections(createRoster([createStudent('a')], devices));
+  expect(section.entries[0].status).toBe(expectedStatus);
 });
 
 test("the joined count is of students' devices that are not lost", () => {
-  const members = [createStudent('a'), createStudent('b'), { userId: 'owner', role: 'instructor' }];
   const devices = [
     createDevice('a'),
     createDevice('a', 'noPart'),
-    createDevice('b', 'ready', EXPIRED_MS),
-    createDevice('owner'),
+    createLostDevice('b'),
+    createDevice('instructor'),
   ];
-  expect(buildRoster(members, devices, SERVER_MS).joinedDeviceCount).toBe(2);
+  expect(countJoinedDevices(createRoster([createStudent('a'), createStudent('b')], devices))).toBe(2);
 });
 
 test('sections are sorted by instrument, with no instrument last', () => {
-  const members = [createStudent('a', null), createStudent('b', 'Horn 10'), createStudent('c', 'Horn 2')];
-  const { sections } = buildRoster(members, [], SERVER_MS);
+  const students = [createStudent('a', null), createStudent('b', 'Horn 10'), createStudent('c', 'Horn 2')];
+  const sections = listRosterSections(createRoster(students));
   expect(sections.map(({ instrument }) => instrument)).toEqual(['Horn 2', 'Horn 10', null]);
 });
 
 test('spellings of one instrument share a section', () => {
-  const members = [createStudent('a', 'Clarinet 2'), createStudent('b', 'Clarinet II')];
-  expect(buildRoster(members, [], SERVER_MS).sections).toHaveLength(1);
+  const students = [createStudent('a', 'Clarinet 2'), createStudent('b', 'Clarinet II')];
+  expect(listRosterSections(createRoster(students))).toHaveLength(1);
 });

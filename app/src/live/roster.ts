@@ -23,10 +23,21 @@ export interface RosterSection {
 }
 
 export interface Roster {
-  /** Students' devices that are not lost. */
-  joinedDeviceCount: number;
-  /** Sorted by instrument, with the students who have none last. */
-  sections: RosterSection[];
+  students: Membership[];
+  devices: Presence[];
+  serverMs: number;
+}
+
+function getDeviceStatus({ heartbeatAt, readiness }: Presence, serverMs: number) {
+  return serverMs - heartbeatAt > PRESENCE_TIMEOUT_MS ? 'lost' : readiness;
+}
+
+/** Counts the students' devices that are not lost. */
+export function countJoinedDevices({ students, devices, serverMs }: Roster): number {
+  const studentIds = new Set(students.map(({ userId }) => userId));
+  return devices.filter(
+    (device) => studentIds.has(device.userId) && getDeviceStatus(device, serverMs) !== 'lost',
+  ).length;
 }
 
 function compareSections(left: RosterSection, right: RosterSection): number {
@@ -35,22 +46,19 @@ function compareSections(left: RosterSection, right: RosterSection): number {
   return compareNames(left.instrument, right.instrument);
 }
 
-export function buildRoster(members: Membership[], devices: Presence[], serverMs: number): Roster {
-  const students = members.filter(({ role }) => role === 'student');
+/** Groups the students by instrument, with those who have none last. */
+export function listRosterSections({ students, devices, serverMs }: Roster): RosterSection[] {
   const sections = new Map<string | null, RosterSection>();
-  let joinedDeviceCount = 0;
-
   for (const { userId, displayName, instrument } of students) {
     const statuses = devices
       .filter((device) => device.userId === userId)
-      .map((device) => (serverMs - device.heartbeatAt > PRESENCE_TIMEOUT_MS ? 'lost' : device.readiness));
-    joinedDeviceCount += statuses.filter((status) => status !== 'lost').length;
-
+      .map((device) => getDeviceStatus(device, serverMs));
     const status = DEVICE_STATUSES.find((candidate) => statuses.includes(candidate)) ?? 'notJoined';
+
     const sectionKey = instrument && getInstrumentKey(instrument);
     const section = sections.get(sectionKey) ?? { instrument, entries: [] };
     section.entries.push({ userId, displayName, status });
     sections.set(sectionKey, section);
   }
-  return { joinedDeviceCount, sections: [...sections.values()].sort(compareSections) };
+  return [...sections.values()].sort(compareSections);
 }

@@ -3,15 +3,15 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../config/services';
 import { useOwnPresence, type Readiness } from '../data/presence';
+import { probeFirestore } from '../data/reachability';
 import { reconnectFirestore } from '../data/reconnection';
-import { probeServer } from '../data/serverTime';
 import { startConnectionMonitor, type ConnectionMonitor } from './connectionMonitor';
 import { subscribeToInterruptions } from './interruptions';
 import { useLiveStore } from './liveStore';
 
 /** Reports `readiness` to the session, keeps the connection alive and writes `isReconnecting` to the store. */
 export function useHeartbeat(sessionId: string, readiness: Readiness): void {
-  const { firestore, functions } = useServices();
+  const { firestore } = useServices();
   const presence = useOwnPresence(sessionId);
   const monitorRef = useRef<ConnectionMonitor>(null);
   const writePresence = useEffectEvent(() => presence.write(readiness));
@@ -19,7 +19,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
   useEffect(() => {
     const monitor = startConnectionMonitor({
       sendHeartbeat: () => writePresence(),
-      probe: () => probeServer(functions),
+      probe: () => probeFirestore(firestore),
       reconnect: () => void reconnectFirestore(firestore),
       onChange: (isReconnecting) => useLiveStore.setState({ isReconnecting }),
     });
@@ -40,7 +40,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
       presence.remove();
       useLiveStore.setState({ isReconnecting: false });
     };
-  }, [firestore, functions, presence]);
+  }, [firestore, presence]);
 
   useEffect(() => monitorRef.current?.sendHeartbeat(), [presence, readiness]);
 }

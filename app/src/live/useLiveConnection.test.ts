@@ -6,15 +6,17 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../config/services';
 import { useOwnPresence } from '../data/presence';
+import { probeFirestore } from '../data/reachability';
 import { useFirestoreReconnection } from '../data/reconnection';
-import { fetchServerTime, probeServer } from '../data/serverTime';
+import { fetchServerTime } from '../data/serverTime';
 import { subscribeToConnectivity } from '../platform/connectivity';
 import { useLiveConnection } from './useLiveConnection';
 
 jest.mock('firebase/firestore', () => ({ disableNetwork: jest.fn(), enableNetwork: jest.fn() }));
 jest.mock('../config/services', () => ({ useServices: jest.fn() }));
 jest.mock('../data/presence', () => ({ useOwnPresence: jest.fn() }));
-jest.mock('../data/serverTime', () => ({ fetchServerTime: jest.fn(), probeServer: jest.fn() }));
+jest.mock('../data/reachability', () => ({ probeFirestore: jest.fn() }));
+jest.mock('../data/serverTime', () => ({ fetchServerTime: jest.fn() }));
 
 const HOUR_MS = 3_600_000;
 const OFFSET_MS = 5000;
@@ -45,7 +47,7 @@ function createServer() {
   };
   useOwnPresence.mockReturnValue(presence);
   fetchServerTime.mockImplementation(respondToPing);
-  probeServer.mockImplementation(respondToPing);
+  probeFirestore.mockImplementation(respondToPing);
   disableNetwork.mockImplementation(() => {
     clearTimeout(echoTimer);
     observer?.onStale();

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useMembers } from '../data/memberships';
 import { useSessionPresence } from '../data/presence';
-import { buildRoster } from './roster';
+import type { Roster } from './roster';
 
 const REFRESH_INTERVAL_MS = 1000;
 
@@ -23,8 +23,8 @@ export function useRoster(session: LiveSession, clockOffsetMs: number | null) {
   const members = useMembers(session.classId);
   const devices = useSessionPresence(session.id);
   const serverMs = useServerTime(clockOffsetMs);
-  return {
-    roster: members.data && devices.data && buildRoster(members.data, devices.data, serverMs),
-    queries: [members, devices],
-  };
+  const students = members.data?.filter(({ role }) => role === 'student');
+  const roster: Roster | undefined = students &&
+    devices.data && { students, devices: devices.data, serverMs };
+  return { roster, queries: [members, devices] };
 }
