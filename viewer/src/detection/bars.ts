@@ -1,7 +1,8 @@
 import { getItem, getMedian } from '@tactus/core';
 
+import type { Bitmap } from './image/bitmap';
 import { ACCEPTED_CONFIDENCE, findBarlines, type Barline } from './symbols/barlines';
-import { findGlyphs } from './symbols/glyphs';
+
 import { findHeaderEnd, skipSignatures } from './symbols/signatures';
 import { BARLINE_CLEARANCE, getColumn, getPageX, type Strip } from './symbols/strip';
 
@@ -41,7 +42,7 @@ function findSignaturesEnd(strips: Strip[], barline: Barline): number {
   return getMedian(ends);
 }
 
-export function findBarBoundaries(strips: Strip[]): BarBoundaries {
+export function findBarBoundaries(page: Bitmap, strips: Strip[]): BarBoundaries {
   const { space } = getItem(strips, 0).staff;
   const left = getMedian(strips.map(({ staff }) => staff.left));
   const right = getMedian(strips.map(({ staff }) => staff.right));
@@ -54,7 +55,7 @@ export function findBarBoundaries(strips: Strip[]): BarBoundaries {
     getLastAccepted() === opening ? opening.end : findSignaturesEnd(strips, getLastAccepted());
   const isBeyondStaff = ({ start }: Barline) =>
     start > right + space || right - getLastAccepted().end < MIN_BAR_WIDTH * space;
-  for (const barline of findBarlines(strips)) {
+  for (const barline of findBarlines(page, strips)) {
     const onlyOpensRepeat = barline.opensRepeat && !barline.closesRepeat && barline.end > opening.end - space;
     if (onlyOpensRepeat && barline.start - findMusicStart() < MIN_BAR_WIDTH * space) {
       // Only signatures precede this repeat sign, so it closes no bar.
@@ -63,12 +64,8 @@ export function findBarBoundaries(strips: Strip[]): BarBoundaries {
     } else if (barline.start >= firstBarEnd && !isBeyondStaff(barline)) candidates.push(barline);
   }
 
-  const musicStart = findMusicStart();
-  const hasOpenBar =
-    right - musicStart > MAX_TRAILING_WIDTH * space &&
-    strips.some(
-      (strip) => findGlyphs(strip, { ...strip.columns, start: getColumn(strip, musicStart) }).length > 0,
-    );
+  // Lines without any barline are empty manuscript paper or text.
+  const hasOpenBar = candidates.some(isAccepted) && right - findMusicStart() > MAX_TRAILING_WIDTH * space;
   if (!hasOpenBar) return { left, right, opening, candidates };
   const innerCandidates = candidates.filter((barline) => barline.end < right - MIN_BAR_WIDTH * space);
   return {

@@ -32,7 +32,7 @@ function createMeasureCounter(page: Bitmap, strips: Strip[]) {
  * removed. Returns null for staves without music.
  */
 export function detectLine(page: Bitmap, skewAngle: number, strips: Strip[]): DetectedLine | null {
-  const boundaries = findBarBoundaries(strips);
+  const boundaries = findBarBoundaries(page, strips);
   const readings = listReadings(boundaries, createMeasureCounter(page, strips));
   if (!readings) return null;
 

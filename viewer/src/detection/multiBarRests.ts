@@ -15,8 +15,8 @@ const MIN_NUMBER_HEIGHT = 1.1;
 /** A less probable reading is taken as no number at all. */
 const MIN_PROBABILITY = 0.02;
 
-/** The lowest that a number reaches, from the middle line: above the top line, or above the rest itself. */
-const NUMBER_BASES = { fiveLines: -2.2, churchRest: -1.15, horizontalBar: -0.6 };
+/** The upper edge of a five-line staff's top line, from the middle line. */
+const STAFF_TOP = -2.2;
 
 /** The number of measures that a printed bar stands for. */
 export interface MeasureCount {
@@ -29,12 +29,13 @@ const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives
 
 function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
   const centre = getStaffOffset(getCentre(rest));
-  const base =
-    staff.lineCount > 1 ? 'fiveLines' : rest.impliedCount === null ? 'horizontalBar' : 'churchRest';
-  const bottom = NUMBER_BASES[base];
+  const bottom = staff.lineCount > 1 ? STAFF_TOP : rest.top;
   // A number that stands on the bar is between its serifs, which must not be read with it.
   const innerRadius = (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE;
-  const radius = Math.min(NUMBER_REGION_RADIUS, base === 'horizontalBar' ? innerRadius : Infinity);
+  const radius = Math.min(
+    NUMBER_REGION_RADIUS,
+    staff.lineCount === 1 && rest.impliedCount === null ? innerRadius : Infinity,
+  );
   const region = {
     left: centre - radius,
     right: centre + radius,

@@ -1,3 +1,5 @@
+import type { Run } from '../series';
+
 /** A row-major image of ink density: 0 is paper and `MAX_INK` is solid print. */
 export interface Bitmap {
   width: number;
@@ -32,6 +34,12 @@ export function getHeight(box: Box): number {
 /** Returns the ink at integer coordinates; 0 outside the bitmap. */
 export function getInk({ width, height, data }: Bitmap, x: number, y: number): number {
   return x >= 0 && x < width && y >= 0 && y < height ? (data[y * width + x] ?? 0) : 0;
+}
+
+/** Tells whether row `y` reaches `minInk` anywhere in `columns`. */
+export function hasInkInRow(bitmap: Bitmap, columns: Run, y: number, minInk: number): boolean {
+  for (let x = columns.start; x < columns.end; x++) if (getInk(bitmap, x, y) >= minInk) return true;
+  return false;
 }
 
 /** Returns the bilinearly interpolated ink at fractional coordinates; 0 outside the bitmap. */

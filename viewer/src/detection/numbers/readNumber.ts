@@ -17,8 +17,9 @@ const ATTEMPTS = [
   { minInk: FAINT_INK, joinRadius: 3, slant: 0 },
 ];
 
-/** Where engravers print a line's measure number, in staff spaces from the left end of the top line. */
-const MEASURE_NUMBER_REGION = { left: -5, right: 5, top: -5, bottom: -0.2 };
+/** Where engravers print a line's measure number, in staff spaces from the left end of the middle line. */
+const MEASURE_NUMBER_REGION = { left: -5, right: 5, top: -7 };
+const STAFF_LINE_CLEARANCE = 0.2;
 const MAX_MEASURE_NUMBER_LEFT = 1.8;
 const MIN_MEASURE_NUMBER_PROBABILITY = 0.5;
 
@@ -59,9 +60,7 @@ export function readNumber(
 
 /** Reads the measure number printed at the start of a system's top staff. */
 export function readMeasureNumber(page: Bitmap, staff: Staff): number | null {
-  const topLine = -(staff.lineCount - 1) / 2;
-  const { top, bottom, ...sides } = MEASURE_NUMBER_REGION;
-  const region = { ...sides, top: topLine + top, bottom: topLine + bottom };
+  const region = { ...MEASURE_NUMBER_REGION, bottom: -(staff.lineCount - 1) / 2 - STAFF_LINE_CLEARANCE };
   // The top of a G clef reaches down to the staff, and a number stands clear of it.
   const isExpected = (bounds: Box) =>
     bounds.left < MAX_MEASURE_NUMBER_LEFT && (bounds.bottom < region.bottom - 0.05 || bounds.right < 0);

@@ -1,4 +1,4 @@
-import { getDensity, getHeight, getInk, type Bitmap, type Box } from '../image/bitmap';
+import { getDensity, getHeight, getInk, hasInkInRow, type Bitmap, type Box } from '../image/bitmap';
 import { findRuns, getCentre, getShare } from '../series';
 
 /** The density from which a pixel belongs to a character. */
@@ -35,8 +35,7 @@ export function shrinkToInk(image: Bitmap, box: Box): Box {
   let { left, top, right, bottom } = box;
   const isBlankColumn = (x: number) =>
     getShare({ start: top, end: bottom }, (y) => getInk(image, x, y) >= CHARACTER_INK) === 0;
-  const isBlankRow = (y: number) =>
-    getShare({ start: left, end: right }, (x) => getInk(image, x, y) >= CHARACTER_INK) === 0;
+  const isBlankRow = (y: number) => !hasInkInRow(image, { start: left, end: right }, y, CHARACTER_INK);
   while (left < right && isBlankColumn(left)) left++;
   while (left < right && isBlankColumn(right - 1)) right--;
   while (top < bottom && isBlankRow(top)) top++;

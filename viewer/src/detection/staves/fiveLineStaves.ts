@@ -1,7 +1,8 @@
-import { getItem, getMedian, sum } from '@tactus/core';
+import { getItem, getMedian } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
-import { findStaffExtent } from './extent';
+import { getShare } from '../series';
+import { findStaffExtent, hasLineInk } from './extent';
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 import { FIVE_LINE_OFFSETS, getCentreY, getPathY, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
@@ -19,6 +20,11 @@ const MIN_SEED_COUNT = 3;
 
 /** Between middle lines, in staff spaces. A closer candidate consists of ledger lines. */
 const MIN_STAFF_DISTANCE = 5.8;
+
+const SCORING_STEP_PX = 7;
+
+/** Breaks a tie in favour of the track that more bands agree with. */
+const SEED_SCORE = 0.001;
 
 /** Bounds the work on a page of hatching or noise. */
 const MAX_TRACK_COUNT = 400;
@@ -90,17 +96,20 @@ function findLevelTracks(profiles: RidgeProfile[], pageHeight: number): Track[] 
 }
 
 /** Scores a track by its weakest line, so that four lines and a row of ledger lines lose to the real five. */
-function scoreTrack(profiles: RidgeProfile[], { path, spaces }: Track) {
+function scoreTrack(page: Bitmap, { path, spaces }: Track) {
   const space = getMedian(spaces);
-  const lineStrengths = FIVE_LINE_OFFSETS.map((offset) =>
-    sum(profiles.map((profile, band) => sampleProfile(profile, getItem(path, band) + offset * space))),
+  const coverages = FIVE_LINE_OFFSETS.map((offset) =>
+    getShare({ start: 0, end: page.width / SCORING_STEP_PX }, (index) => {
+      const x = index * SCORING_STEP_PX;
+      return hasLineInk(page, x, getPathY(path, x) + offset * space);
+    }),
   );
-  return { path, space, score: Math.min(...lineStrengths) };
+  return { path, space, score: Math.min(...coverages) + SEED_SCORE * spaces.length };
 }
 
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
   const candidates = [...trackSeeds(profiles), ...findLevelTracks(profiles, page.height)].map((track) =>
-    scoreTrack(profiles, track),
+    scoreTrack(page, track),
   );
   const staves: Staff[] = [];
   for (const { path, space } of candidates.sort((first, second) => second.score - first.score)) {

@@ -19,7 +19,7 @@ const MIN_BARE_SHARE = 0.25;
 /** The least distance from the middle line of another staff, in its staff spaces. */
 const MIN_STAFF_DISTANCE = 4.5;
 const MAX_MISALIGNMENT = 2.5;
-const MAX_CLEF_WIDTH = 3.5;
+const MAX_COURTESY_WIDTH = 5;
 
 /** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
 const MAX_SPACE_SHARE = 0.0085;
@@ -51,14 +51,9 @@ function measureSpace(page: Bitmap, path: number[], extent: Run): number | null 
   const crossings = findRuns(extent, isCrossed);
   const last = crossings.at(-1);
   if (!last || crossings.length < 2) return null;
-  const getReach = (run: Run) => Math.min(...getReaches(Math.floor(getCentre(run))));
-  const barlineReach = Math.max(...crossings.map(getReach));
-  if (extent.end - last.end > MIN_STAFF_DISTANCE * barlineReach) return null;
-
-  // The two strokes of a percussion clef reach one space to each side, whereas barlines reach one or two.
-  const secondCrossing = getItem(crossings, 1);
-  if (secondCrossing.start - extent.start < MAX_CLEF_WIDTH * getReach(secondCrossing))
-    return getReach(secondCrossing);
+  // The last crossing is the closing barline, which reaches one or two spaces to each side.
+  const barlineReach = Math.min(...getReaches(Math.floor(getCentre(last))));
+  if (extent.end - last.end > MAX_COURTESY_WIDTH * barlineReach) return null;
   return barlineReach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? barlineReach / 2 : barlineReach;
 }
 

@@ -36,21 +36,24 @@ export function computeRidgeProfiles(
   { width, height, data }: Bitmap,
   { bandWidth, sampleStep, isTurned }: BandOptions,
 ): RidgeProfile[] {
-  const [origin, strideX, strideY] = isTurned ? [(height - 1) * width, -width, 1] : [0, 1, width];
-  const sampleCount = bandWidth / sampleStep;
-  const means = new Float32Array(isTurned ? width : height);
-  const profiles: RidgeProfile[] = [];
-  for (let left = 0; left + bandWidth <= (isTurned ? height : width); left += bandWidth) {
-    for (let y = 0; y < means.length; y++) {
-      let index = origin + left * strideX + y * strideY;
-      let total = 0;
-      for (let sample = 0; sample < sampleCount; sample++, index += sampleStep * strideX)
-        total += data[index] ?? 0;
-      means[y] = total / sampleCount;
+  const profileLength = isTurned ? width : height;
+  const bandCount = Math.ceil((isTurned ? height : width) / bandWidth);
+  const means = new Float32Array(bandCount * profileLength);
+  const weight = sampleStep / bandWidth;
+  const stepX = isTurned ? 1 : sampleStep;
+  for (let y = 0; y < height; y += isTurned ? sampleStep : 1) {
+    const rowStart = y * width;
+    for (let x = 0; x < width; x += stepX) {
+      const ink = data[rowStart + x] ?? 0;
+      if (ink === 0) continue;
+      const band = ((isTurned ? height - 1 - y : x) / bandWidth) | 0;
+      const index = band * profileLength + (isTurned ? x : y);
+      means[index] = (means[index] ?? 0) + ink * weight;
     }
-    profiles.push(filterRidges(means));
   }
-  return profiles;
+  return Array.from({ length: bandCount }, (_, band) =>
+    filterRidges(means.subarray(band * profileLength, (band + 1) * profileLength)),
+  );
 }
 
 /** Returns the linearly interpolated strength at a fractional row. */

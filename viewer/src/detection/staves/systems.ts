@@ -8,12 +8,12 @@ const MIN_CONNECTOR_COVERAGE = 0.75;
 const MAX_PAPER_COVERAGE = 0.4;
 const EDGE_WIDTH_PX = 3;
 
-/** Tells whether a vertical stroke near `x` spans the gap between two staves. */
-export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number): boolean {
+/** Tells whether a vertical stroke within `radius` staff spaces of `x` spans the gap between two staves. */
+export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number, radius: number): boolean {
   const gap = { start: getBottomY(upper, x), end: getTopY(lower, x) };
   const columns = {
-    start: Math.round(x - SEARCH_RADIUS * upper.space),
-    end: Math.round(x + SEARCH_RADIUS * upper.space),
+    start: Math.round(x - radius * upper.space),
+    end: Math.round(x + radius * upper.space),
   };
   const getCoverage = (column: number) =>
     getShare(
@@ -34,7 +34,7 @@ export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number
 export function groupSystems(page: Bitmap, staves: Staff[]): Staff[][] {
   return groupAdjacent(staves, (upper, lower) =>
     [upper.left, lower.left, Math.min(upper.right, lower.right)].some((x) =>
-      hasConnector(page, upper, lower, x),
+      hasConnector(page, upper, lower, x, SEARCH_RADIUS),
     ),
   );
 }

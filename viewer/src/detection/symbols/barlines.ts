@@ -1,9 +1,12 @@
 import { clamp, getItem } from '@tactus/core';
 
+import type { Bitmap } from '../image/bitmap';
 import { getCentre, groupAdjacent } from '../series';
+import { hasConnector } from '../staves/systems';
 import { hasRepeatSign } from './repeatSigns';
 import type { Strip } from './strip';
 import { findStrokes, type Stroke } from './strokes';
+import { multiplyOdds, type StaffSide } from './strokeShape';
 
 /** A single, double or repeat barline of a system. `start` and `end` are page columns. */
 export interface Barline extends Stroke {
@@ -20,6 +23,7 @@ const MIN_CONFIDENCE = 0.02;
 
 const MIN_VOTE = 0.01;
 const MAX_VOTE = 0.98;
+const CONNECTOR_FACTOR = 30;
 
 // In staff spaces.
 const MAX_MISALIGNMENT = 0.6;
@@ -48,6 +52,17 @@ function voteOnStrokes(strokesByStaff: Stroke[][], space: number): Stroke[] {
   });
 }
 
+/** Raises the confidence of an undecided stroke that continues across the gap between two staves. */
+function addConnectorEvidence(page: Bitmap, strips: Strip[], stroke: Stroke): Stroke {
+  if (stroke.confidence < MIN_CONFIDENCE || stroke.confidence > MAX_VOTE) return stroke;
+  const isConnected = strips
+    .slice(1)
+    .some(({ staff }, index) =>
+      hasConnector(page, getItem(strips, index).staff, staff, getCentre(stroke), MAX_MISALIGNMENT),
+    );
+  return isConnected ? { ...stroke, confidence: multiplyOdds(stroke.confidence, CONNECTOR_FACTOR) } : stroke;
+}
+
 /** Merges the strokes of a double barline, leaving out weaker neighbours such as a stem or an accidental. */
 function mergeStrokes(strips: Strip[], group: Stroke[]): Barline {
   const confidence = Math.max(...group.map((stroke) => stroke.confidence));
@@ -65,9 +80,16 @@ function mergeStrokes(strips: Strip[], group: Stroke[]): Barline {
 }
 
 /** Returns the barline candidates of the system whose staves are `strips`, from the left. */
-export function findBarlines(strips: Strip[]): Barline[] {
+export function findBarlines(page: Bitmap, strips: Strip[]): Barline[] {
   const { space } = getItem(strips, 0).staff;
-  const strokes = voteOnStrokes(strips.map(findStrokes), space)
+  const strokesByStaff = strips.map((strip) => {
+    const outerSides: StaffSide[] = [];
+    if (strip === strips[0]) outerSides.push('above');
+    if (strip === strips.at(-1)) outerSides.push('below');
+    return findStrokes(strip, outerSides);
+  });
+  const strokes = voteOnStrokes(strokesByStaff, space)
+    .map((stroke) => addConnectorEvidence(page, strips, stroke))
     .filter((stroke) => stroke.confidence >= MIN_CONFIDENCE)
     .sort((first, second) => first.start - second.start);
   return groupAdjacent(

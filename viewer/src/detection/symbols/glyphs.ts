@@ -1,4 +1,4 @@
-import { getInk, SOLID_INK } from '../image/bitmap';
+import { getInk, hasInkInRow, SOLID_INK } from '../image/bitmap';
 import { findBest, findRuns, getLength, getShare, type Run } from '../series';
 import { getRow, getRows, SPACE, type Strip } from './strip';
 
@@ -19,7 +19,7 @@ export function findGlyphs({ symbols }: Strip, columns: Run, maxGap = 1): Glyph[
     getShare(staffRows, (y) => getInk(symbols, x, y) >= GLYPH_INK) * getLength(staffRows) >=
     MIN_COLUMN_INK_PX;
   return findRuns(columns, hasSymbol, maxGap).flatMap((run) => {
-    const hasInk = (y: number) => getShare(run, (x) => getInk(symbols, x, y) >= GLYPH_INK) > 0;
+    const hasInk = (y: number) => hasInkInRow(symbols, run, y, GLYPH_INK);
     const rows = findBest(
       findRuns({ start: 0, end: symbols.height }, hasInk, SPACE / 2),
       ({ start, end }) => Math.min(end, staffRows.end) - Math.max(start, staffRows.start),

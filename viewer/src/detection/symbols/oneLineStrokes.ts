@@ -1,12 +1,12 @@
-import { FAINT_INK, getInk } from '../image/bitmap';
+import { FAINT_INK, getInk, hasInkInRow } from '../image/bitmap';
 import { findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasRepeatSign } from './repeatSigns';
-import { getPageX, getRow, SPACE, type Strip } from './strip';
+import { getPageX, getRow, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 
 // In staff spaces.
 const MIN_HEIGHT = 1.7;
 const MAX_ASYMMETRY = 0.3;
-const MAX_THIN_WIDTH = 0.42;
+const MAX_THIN_WIDTH = 0.33;
 const MAX_PAIR_DISTANCE = 1.1;
 
 /** The share of a barline's height that a tie crossing it can touch. */
@@ -18,7 +18,7 @@ function isFreeStanding({ symbols }: Strip, columns: Run): boolean {
   const isCentred = (rows: Run) => Math.abs(getCentre(rows) - getRow(0)) <= MAX_ASYMMETRY * SPACE;
   const rows = findRuns(
     { start: 0, end: symbols.height },
-    (y) => getShare(columns, (x) => hasInk(x, y)) > 0,
+    (y) => hasInkInRow(symbols, columns, y, FAINT_INK),
     1,
   ).find(isCentred);
   if (!rows || getLength(rows) < MIN_HEIGHT * SPACE) return false;
@@ -28,10 +28,16 @@ function isFreeStanding({ symbols }: Strip, columns: Run): boolean {
   return getShare(rows, isAttached) <= MAX_ATTACHED_SHARE;
 }
 
+/** Returns the width that the stroke's ink would have without blur. */
+function measureInkWidth(strip: Strip, { start, end }: Run): number {
+  const columns = { start: start - 2, end: end + 2 };
+  return getLength(columns) * getSymbolDensity(strip, columns, getRows(-0.8, 0.8));
+}
+
 /** Selects the barlines among the strokes of a one-line staff: thin ones, and thick ones in a double barline. */
 export function selectOneLineBarlines(strip: Strip, candidates: Run[]): Run[] {
   const strokes = candidates.filter((columns) => isFreeStanding(strip, columns));
-  const thinStrokes = strokes.filter((columns) => getLength(columns) <= MAX_THIN_WIDTH * SPACE);
+  const thinStrokes = strokes.filter((columns) => measureInkWidth(strip, columns) <= MAX_THIN_WIDTH * SPACE);
   const hasDots = ({ start, end }: Run) =>
     hasRepeatSign([strip], getPageX(strip, start - SPACE / 2), -1) ||
     hasRepeatSign([strip], getPageX(strip, end + SPACE / 2), 1);

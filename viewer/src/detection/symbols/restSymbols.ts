@@ -9,6 +9,8 @@ import { getRow, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 export interface RestSymbol extends Run {
   /** The total of a church-style rest's symbols; null for a horizontal bar, whose length means nothing. */
   impliedCount: number | null;
+  /** The upper edge, in staff spaces below the middle line. */
+  top: number;
 }
 
 const MIN_SOLID_DENSITY = 0.72;
@@ -55,6 +57,12 @@ function findHorizontalBar(strip: Strip, columns: Run): Run | undefined {
     : undefined;
 }
 
+function findTopEdge({ image }: Strip, bar: Run): number {
+  let row = getRow(0);
+  while (getShare(bar, (x) => getInk(image, x, row) >= FAINT_INK) > 0.9) row--;
+  return (row - getRow(0)) / SPACE;
+}
+
 /** Returns the measures that a block hanging from the fourth line stands for: 0 unless it is a longa, breve or whole rest. */
 function getBlockValue(strip: Strip, block: Run): number {
   const isFilled = (top: number, bottom: number) =>
@@ -93,11 +101,13 @@ function findChurchRest(strip: Strip, columns: Run): RestSymbol | undefined {
   )
     return undefined;
 
-  return { start: first.start, end: last.end, impliedCount: sum(values) };
+  return { start: first.start, end: last.end, impliedCount: sum(values), top: -1.1 };
 }
 
 /** Finds the multi-bar rest in the columns between two barlines. */
 export function findRestSymbol(strip: Strip, columns: Run): RestSymbol | undefined {
   const horizontalBar = findHorizontalBar(strip, columns);
-  return horizontalBar ? { ...horizontalBar, impliedCount: null } : findChurchRest(strip, columns);
+  return horizontalBar
+    ? { ...horizontalBar, impliedCount: null, top: findTopEdge(strip, horizontalBar) }
+    : findChurchRest(strip, columns);
 }

@@ -1,4 +1,4 @@
-import { FAINT_INK, getInk } from '../image/bitmap';
+import { FAINT_INK, hasInkInRow } from '../image/bitmap';
 import { findBest, findRuns, getLength, getShare, type Run } from '../series';
 import { findGlyphs, type Glyph } from './glyphs';
 import { getRow, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
@@ -21,7 +21,7 @@ const MAX_GLYPH_GAP_PX = 5;
 
 /** Returns the rows of the longest vertical stroke within `columns`. */
 function findUprightRows({ symbols }: Strip, columns: Run): Run {
-  const hasInk = (y: number) => getShare(columns, (x) => getInk(symbols, x, y) >= FAINT_INK) > 0;
+  const hasInk = (y: number) => hasInkInRow(symbols, columns, y, FAINT_INK);
   return findBest(findRuns(getRows(-4.2, 3.5), hasInk), getLength) ?? { start: 0, end: 0 };
 }
 
