@@ -1,12 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StartupFailure } from './components/StartupFailure';
 import { ServicesContext, type Services } from './config/services';
 import { subscribeToConnectivity } from './platform/connectivity';
-import { createStyles } from './theme';
+import { createStyles, IsDarkContext } from './theme';
 import { UserScope } from './UserScope';
 import { ViewerHost } from './viewer/ViewerHost';
 
@@ -16,17 +17,25 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   return <StartupFailure message="Tactus ran into a problem and had to stop." onRetry={resetErrorBoundary} />;
 }
 
+function AppRoot() {
+  return (
+    <GestureHandlerRootView style={useStyles().root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary FallbackComponent={CrashFallback}>
+          <UserScope />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+      <ViewerHost />
+    </GestureHandlerRootView>
+  );
+}
+
 export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={useStyles().root}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ErrorBoundary FallbackComponent={CrashFallback}>
-            <UserScope />
-          </ErrorBoundary>
-        </SafeAreaProvider>
-        <ViewerHost />
-      </GestureHandlerRootView>
+      <IsDarkContext value={useColorScheme() === 'dark'}>
+        <AppRoot />
+      </IsDarkContext>
     </ServicesContext>
   );
 }

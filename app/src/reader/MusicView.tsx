@@ -4,7 +4,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 
 import { usePreference } from '../offline/preferences';
 import { getPageAspectRatio } from '../offline/savedSheets';
-import { createStyles, DarkOverrideContext } from '../theme';
+import { createStyles, IsDarkContext } from '../theme';
 import type { Size } from './scene/geometry';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
@@ -61,9 +61,9 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
 export function MusicView(props: MusicViewProps) {
   const [isDarkPage] = usePreference('isDarkPage');
   return (
-    <DarkOverrideContext value={isDarkPage}>
+    <IsDarkContext value={isDarkPage}>
       <MeasuredMusicView {...props} />
-    </DarkOverrideContext>
+    </IsDarkContext>
   );
 }
 

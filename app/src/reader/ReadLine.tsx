@@ -1,5 +1,6 @@
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 
+import { getLayerStyle } from '../platform/layers';
 import { createStyles } from '../theme';
 import type { Playhead } from '../transport/playhead';
 import { getFollowingCamera } from './scene/camera';
@@ -73,9 +74,10 @@ export function ReadLine({ head, playhead, camera }: ReadLineProps) {
 }
 
 const useStyles = createStyles((palette) => ({
-  row: { position: 'absolute', borderRadius: 6, overflow: 'hidden', backgroundColor: palette.lineTint },
+  row: { position: 'absolute', overflow: 'hidden', backgroundColor: palette.lineTint },
   // Starts outside the row on the left and slides in, so that one transform moves both the rule and the tick.
   rule: {
+    ...getLayerStyle('transform'),
     left: '-100%',
     width: '100%',
     height: '100%',

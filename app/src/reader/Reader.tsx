@@ -11,7 +11,7 @@ import { PencilToolbar } from '../markings/PencilToolbar';
 import { usePencil } from '../markings/usePencil';
 import { usePreference } from '../offline/preferences';
 import type { SavedSheet } from '../offline/tables';
-import { DarkOverrideContext } from '../theme';
+import { IsDarkContext, useIsDark } from '../theme';
 import type { Playhead } from '../transport/playhead';
 import { MusicView } from './MusicView';
 
@@ -39,7 +39,7 @@ export function Reader({
   const [isDarkPage, toggleDarkPage] = usePreference('isDarkPage');
   const pencil = usePencil(savedSheet);
   return (
-    <DarkOverrideContext value={isDarkPage || null}>
+    <IsDarkContext value={useIsDark() || isDarkPage}>
       <Screen
         title={savedSheet.sheet.instrument}
         titleAccessory={titleAccessory}
@@ -78,6 +78,6 @@ export function Reader({
           strokeTool={pencil.tool === 'text' ? undefined : (pencil.tool ?? undefined)}
         />
       </Screen>
-    </DarkOverrideContext>
+    </IsDarkContext>
   );
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { getLayerStyle } from '../platform/layers';
 import type { Tile } from './scene/geometry';
 import { TileView, type TileContent } from './TileView';
 
@@ -31,6 +32,6 @@ export const SceneTile = memo(function SceneTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute' },
+  tile: { ...getLayerStyle('opacity'), position: 'absolute' },
   hidden: { pointerEvents: 'none' },
 });

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { StrokeTool } from '../markings/strokes';
+import { getLayerStyle } from '../platform/layers';
 import { readPosition, usePositionSelector, type Playhead } from '../transport/playhead';
 import { NextLinePreview } from './NextLinePreview';
 import { ReadLine } from './ReadLine';
@@ -91,7 +92,12 @@ export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneView
     <GestureDetector gesture={gesture}>
       <View testID="music" collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View
-          style={[styles.content, { width: scene.viewport.width, height: scene.contentHeight }, cameraStyle]}
+          style={[
+            styles.content,
+            scene.mode === 'line' && styles.scrolling,
+            { width: scene.viewport.width, height: scene.contentHeight },
+            cameraStyle,
+          ]}
         >
           <SceneTiles {...content} camera={camera} view={view} />
           {table && <ReadLine head={head} playhead={playhead} camera={camera} />}
@@ -122,4 +128,6 @@ export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneView
 
 const styles = StyleSheet.create({
   content: { position: 'absolute', transformOrigin: 'top left' },
+  // Not for page view: a browser does not redraw such a layer sharply when it is zoomed.
+  scrolling: getLayerStyle('transform'),
 });

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './palette';
 
@@ -11,12 +11,11 @@ export const CARD_SHADOW = '0 4px 12px rgba(15, 23, 42, 0.07)';
 
 const TWO_PANE_MIN_WIDTH = 760;
 
-/** Overrides the system's colour scheme for a subtree, as the reader does for its page. */
-export const DarkOverrideContext = createContext<boolean | null>(null);
+/** The system's colour scheme at the root. The reader overrides it for its page. */
+export const IsDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  const colorScheme = useColorScheme();
-  return use(DarkOverrideContext) ?? colorScheme === 'dark';
+  return use(IsDarkContext);
 }
 
 export function usePalette(): Palette {

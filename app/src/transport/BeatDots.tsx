@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { getLayerStyle } from '../platform/layers';
 import { usePalette } from '../theme';
 import { usePositionSelector, type Playhead } from './playhead';
 
@@ -43,6 +44,6 @@ export function BeatDots({ playhead, isOnHero }: { playhead: Playhead; isOnHero?
 
 const styles = StyleSheet.create({
   dots: { height: MAX_DOT_PITCH, flexDirection: 'row', alignItems: 'center', alignSelf: 'center' },
-  inactive: { transform: [{ scale: DOT_SCALE }] },
-  active: { position: 'absolute', left: 0 },
+  inactive: { ...getLayerStyle('transform'), transform: [{ scale: DOT_SCALE }] },
+  active: { ...getLayerStyle('transform'), position: 'absolute', left: 0 },
 });
