@@ -29,11 +29,7 @@ export async function runTransfer(
     return await transfer({ onProgress: handleProgress, signal: controller.signal });
   } catch (cause) {
     if (signal?.aborted) throw new UserFacingError(`The ${action} was cancelled.`, { cause });
-    if (cause instanceof Error && cause.name === 'QuotaExceededError') {
-      throw new UserFacingError('This device is out of space. Remove some parts on the Practice tab.', {
-        cause,
-      });
-    }
+    if (cause instanceof Error && cause.name === 'QuotaExceededError') throw cause;
     const outcome = controller.signal.aborted ? 'stalled' : 'failed';
     throw new UserFacingError(`The ${action} ${outcome}. Check your connection and try again.`, { cause });
   } finally {

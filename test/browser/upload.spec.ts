@@ -31,14 +31,15 @@ test('a dropped directory is set up with one confirmation, despite a corrupt fil
   await dropPaths(page, [directory]);
   await expect(page.getByText("Couldn't read this PDF")).toHaveCount(1);
   await getButton(page, 'Upload 3 files').click();
-  await getButton(page, 'Confirm 2 parts and the score').click({ timeout: 60_000 });
+  await getButton(page, 'Decrease Beats per measure').click({ timeout: 60_000 });
+  await getButton(page, 'Confirm 2 parts and the score').click();
 
   await expect(page.getByText('Everything is set up')).toBeVisible();
   await expect
     .poll(() => readParts(instructor, classId))
     .toMatchObject([
-      { instrument: 'Flute', measureCount: 9, setupComplete: true },
-      { instrument: 'Tuba', measureCount: 9, setupComplete: true },
+      { instrument: 'Flute', measureCount: 9, beatsPerMeasure: 3, setupComplete: true },
+      { instrument: 'Tuba', measureCount: 9, beatsPerMeasure: 3, setupComplete: true },
     ]);
 });
 

@@ -15,5 +15,8 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (hasErrorCode(error, 'permission-denied')) return "You don't have access to this any more.";
   if (hasErrorCode(error, 'unavailable')) return new ConnectionError().message;
+  if (error instanceof Error && error.name === 'QuotaExceededError') {
+    return 'This device is out of space. Remove some parts on the Practice tab.';
+  }
   return 'Something went wrong. Try again.';
 }

@@ -166,17 +166,23 @@ export async function saveDetectedLayout(
   });
 }
 
-/** Marks the saved layouts of `sheets` as set up. */
+/** Marks the saved layouts of `sheets` as set up, and gives `beatsPerMeasure` to every sheet that was not. */
 export async function confirmLayouts(
   firestore: Firestore,
   pieceSheets: PieceSheets,
   sheets: Sheet[],
+  beatsPerMeasure: number,
 ): Promise<void> {
   const confirmedSheets = sheets.map((sheet) => ({ ...sheet, setupComplete: true }));
   const lastMeasure = computeLastMeasure(pieceSheets, confirmedSheets);
   const batch = writeBatch(firestore);
-  for (const sheet of sheets) {
-    batch.update(getSheetReference(firestore, sheet), { setupComplete: true, updatedAt: serverTimestamp() });
+  for (const sheet of pieceSheets.sheets.filter(({ setupComplete }) => !setupComplete)) {
+    const setupComplete = sheets.some(({ id }) => id === sheet.id);
+    batch.update(getSheetReference(firestore, sheet), {
+      setupComplete,
+      beatsPerMeasure,
+      updatedAt: serverTimestamp(),
+    });
   }
   batch.update(doc(firestore, 'pieces', pieceSheets.piece.id), { lastMeasure });
   await runOnline(() => batch.commit());

@@ -32,6 +32,14 @@ async function removeFiles({ mediaStore }: Services, client: QueryClient, storag
   await Promise.all([mediaStore.delete(storageKey), deviceFiles.remove(getImageDirectory(storageKey))]);
 }
 
+/** Removes a PDF that was downloaded only to be analysed. */
+export async function removeUnsavedPdf(
+  mediaStore: Services['mediaStore'],
+  { id, storageKey }: Sheet,
+): Promise<void> {
+  if (!savedSheets.getEntries()[id]) await mediaStore.delete(storageKey);
+}
+
 /** Brings the device's copy of a sheet up to date, fetching only what has changed. */
 async function saveSheet(
   services: Services,

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { getItem, sum, type Piece } from '@tactus/core';
-import { useMutation } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,11 +10,10 @@ import { formatCount } from '../components/format';
 import { IconTile } from '../components/IconTile';
 import { ErrorNotice } from '../components/Notice';
 import { ProgressBar } from '../components/ProgressBar';
-import { useServices } from '../config/services';
 import { listPieceSheets, type ClassMusic } from '../data/classMusic';
 import { useIsOnline } from '../data/connection';
-import { confirmLayouts } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
+import { ConfirmSheets } from './ConfirmSheets';
 import { useDetectedPageCounts } from './detection/pageDetection';
 import { usePieceDetection } from './detection/pieceDetection';
 import { usePendingSheets, type SheetReview } from './usePendingSheets';
@@ -88,14 +85,10 @@ function describeResult([confidentSheet]: Sheet[]): string {
 
 /** Detects the piece's new sheets, then offers to confirm or review them. Renders nothing when all are set up. */
 export function PendingSetup({ music, piece }: { music: ClassMusic; piece: Piece }) {
-  const { firestore } = useServices();
   const isOnline = useIsOnline();
   const sheets = listPieceSheets(music, piece.id);
   const detection = usePieceDetection({ piece, sheets });
   const { confidentSheets, reviews, isLoading } = usePendingSheets(sheets);
-  const confirmation = useMutation({
-    mutationFn: () => confirmLayouts(firestore, { piece, sheets }, confidentSheets),
-  });
 
   const pendingSheets = sheets.filter((sheet) => !sheet.setupComplete);
   if (pendingSheets.length === 0) return null;
@@ -117,13 +110,12 @@ export function PendingSetup({ music, piece }: { music: ClassMusic; piece: Piece
   return (
     <Card>
       <Summary title="Finish setting up" message={describeResult(confidentSheets)} />
-      <ErrorNotice error={confirmation.error} />
+
       {confidentSheets.length > 0 && (
-        <Button
+        <ConfirmSheets
           label={`Confirm ${formatSheets(confidentSheets)}`}
-          icon={Check}
-          isBusy={confirmation.isPending}
-          onPress={confirmation.mutate}
+          pieceSheets={{ piece, sheets }}
+          sheets={confidentSheets}
         />
       )}
       {reviews.length > 0 && <ReviewList reviews={reviews} isPrimary={confidentSheets.length === 0} />}

@@ -7,6 +7,7 @@ import { useServices, type Services } from '../../config/services';
 import { saveDetectedLayout, type PieceSheets } from '../../data/layouts';
 import type { Sheet } from '../../data/sheets';
 import { getLocalPdf } from '../../offline/pageImages';
+import { removeUnsavedPdf } from '../../offline/savedSheets';
 import { viewer } from '../../viewer/viewerClient';
 import { createDraft, createLayout } from '../draft/draft';
 import { listPendingPages, mergeDetection } from '../draft/mergeDetection';
@@ -52,6 +53,7 @@ async function detectPiece(
       }),
     ),
   );
+  await Promise.all(results.map(({ sheet }) => removeUnsavedPdf(context.mediaStore, sheet)));
   const failure = [...detections, ...saves].find((outcome) => outcome.status === 'rejected');
   if (failure) throw failure.reason;
   return null;

@@ -1,0 +1,50 @@
+import { DEFAULT_BEATS_PER_MEASURE, LIMITS } from '@tactus/core';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+
+import { Button } from '../components/Button';
+import { ErrorNotice } from '../components/Notice';
+import { NumberField } from '../components/NumberField';
+import { Row } from '../components/Row';
+import { useServices } from '../config/services';
+import { confirmLayouts, type PieceSheets } from '../data/layouts';
+import type { Sheet } from '../data/sheets';
+
+interface ConfirmSheetsProps {
+  label: string;
+  pieceSheets: PieceSheets;
+  sheets: Sheet[];
+}
+
+/** Confirms detected layouts. Detection does not read the meter, so it is asked for here, once for all sheets. */
+export function ConfirmSheets({ label, pieceSheets, sheets }: ConfirmSheetsProps) {
+  const { firestore } = useServices();
+  const [beatsPerMeasure, setBeatsPerMeasure] = useState(
+    pieceSheets.sheets.find((sheet) => sheet.setupComplete)?.beatsPerMeasure ?? DEFAULT_BEATS_PER_MEASURE,
+  );
+  const confirmation = useMutation({
+    mutationFn: () => confirmLayouts(firestore, pieceSheets, sheets, beatsPerMeasure),
+  });
+  return (
+    <>
+      <Row>
+        <NumberField
+          label="Beats per measure"
+          value={beatsPerMeasure}
+          minimum={1}
+          maximum={LIMITS.beatsPerMeasure}
+          onCommit={setBeatsPerMeasure}
+        />
+      </Row>
+      <ErrorNotice error={confirmation.error} />
+      <Button
+        label={label}
+        icon={Check}
+        isBusy={confirmation.isPending}
+        requiresValidFields
+        onPress={confirmation.mutate}
+      />
+    </>
+  );
+}
