@@ -29,12 +29,16 @@ function listRestAdjustments({ line }: LineCheck, measures: number): BarReading[
   });
 }
 
-/** Lists the changes to one line that would raise the total of `checks` by `difference`. */
+/**
+ * Lists the changes to one line that would raise the total of `checks` by `difference`. A change is certain
+ * if it is the only one and the page itself suggested it.
+ */
 export function listCorrections(checks: readonly LineCheck[], difference: number) {
   const collectCorrections = (listReadings: typeof listMatchingAlternatives) =>
     checks.flatMap((check) =>
       listReadings(check, check.reading.measures + difference).map((reading) => ({ check, reading })),
     );
   const alternatives = collectCorrections(listMatchingAlternatives);
-  return alternatives.length > 0 ? alternatives : collectCorrections(listRestAdjustments);
+  const corrections = alternatives.length > 0 ? alternatives : collectCorrections(listRestAdjustments);
+  return corrections.map((correction) => ({ ...correction, isCertain: alternatives.length === 1 }));
 }

@@ -61,9 +61,9 @@ function resolveSpan(span: Span): void {
     for (const { check } of corrections) check.isDoubtful = true;
     return;
   }
-  const [correction, ...otherCorrections] = corrections;
+  const [correction] = corrections;
   if (correction) correction.check.reading = correction.reading;
-  if (correction && otherCorrections.length === 0) return markVerified(span.checks);
+  if (correction?.isCertain) return markVerified(span.checks);
   for (const check of span.checks) check.isDoubtful = true;
 }
 

@@ -73,9 +73,9 @@ describe('printed measure numbers', () => {
     ]);
   });
 
-  test('supply the count of an illegible multi-bar rest', () => {
+  test('suggest the count of an illegible multi-bar rest', () => {
     const lines = [createLine(null), createLine(5, { uncertainRests: [2], doubtful: true }), createLine(20)];
-    expect(reconcileLines(lines)[1]?.measuresPerBar).toEqual([1, 1, 12, 1]);
+    expect(reconcileLines(lines)[1]).toMatchObject({ measuresPerBar: [1, 1, 12, 1], doubtful: true });
   });
 
   test.each([

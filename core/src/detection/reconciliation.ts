@@ -16,7 +16,7 @@ function applyExpectedTotal(checks: readonly LineCheck[], expectedTotal: number)
   const [correction, ...otherCorrections] = difference === 0 ? [] : listCorrections(doubtful, difference);
   if (correction && otherCorrections.length === 0) correction.check.reading = correction.reading;
 
-  if (sumMeasures(checks) === expectedTotal) {
+  if (difference === 0 || correction?.isCertain) {
     for (const check of doubtful) check.isDoubtful = false;
   } else if (doubtful.length === 0) {
     for (const check of unverified) check.isDoubtful = true;

@@ -15,10 +15,15 @@ const MAX_TRAILING_WIDTH = 7;
 /** The confidence of a bar that the end of the staff closes without a barline. */
 const OPEN_BAR_CONFIDENCE = 0.6;
 
+/** The confidence of a barline that counts only if the printed measure numbers call for it. */
+const ALTERNATIVE_CONFIDENCE = 0.1;
+
 /** The horizontal structure of a system, in page columns. */
 export interface BarBoundaries {
   left: number;
   right: number;
+  /** A narrower bar hardly holds a note. */
+  minBarWidth: number;
   /** Where the music starts: the end of the clef and signatures, or a repeat sign after them. */
   opening: Barline;
   /** The candidates for each bar's right edge. */
@@ -42,36 +47,51 @@ function findSignaturesEnd(strips: Strip[], barline: Barline): number {
   return getMedian(ends);
 }
 
-export function findBarBoundaries(page: Bitmap, strips: Strip[]): BarBoundaries {
-  const { space } = getItem(strips, 0).staff;
-  const left = getMedian(strips.map(({ staff }) => staff.left));
-  const right = getMedian(strips.map(({ staff }) => staff.right));
-  const opening = createBoundary(getMedian(strips.map((strip) => getPageX(strip, findHeaderEnd(strip)))), 1);
-  const firstBarEnd = Math.max(opening.end + space, left + MIN_CLEF_WIDTH * space);
+/** Returns where the music starts after the last accepted barline so far. */
+function findMusicStart(strips: Strip[], { opening, candidates }: BarBoundaries): number {
+  const previous = candidates.findLast(isAccepted);
+  return previous ? findSignaturesEnd(strips, previous) : opening.end;
+}
 
-  const candidates: Barline[] = [];
-  const getLastAccepted = () => candidates.findLast(isAccepted) ?? opening;
-  const findMusicStart = () =>
-    getLastAccepted() === opening ? opening.end : findSignaturesEnd(strips, getLastAccepted());
-  const isBeyondStaff = ({ start }: Barline) =>
-    start > right + space || right - getLastAccepted().end < MIN_BAR_WIDTH * space;
-  for (const barline of findBarlines(page, strips)) {
-    const onlyOpensRepeat = barline.opensRepeat && !barline.closesRepeat && barline.end > opening.end - space;
-    if (onlyOpensRepeat && barline.start - findMusicStart() < MIN_BAR_WIDTH * space) {
-      // Only signatures precede this repeat sign, so it closes no bar.
-      getLastAccepted().opensRepeat = true;
-      if (candidates.length === 0) opening.end = barline.end;
-    } else if (barline.start >= firstBarEnd && !isBeyondStaff(barline)) candidates.push(barline);
+/** Appends `barline` to the candidates unless it closes no bar. Mutates `boundaries`. */
+function addBarline(strips: Strip[], boundaries: BarBoundaries, barline: Barline): void {
+  const { left, right, minBarWidth, opening, candidates } = boundaries;
+  const { space } = getItem(strips, 0).staff;
+  const previous = candidates.findLast(isAccepted) ?? opening;
+  const onlyOpensRepeat = barline.opensRepeat && !barline.closesRepeat && barline.end > opening.end - space;
+  if (onlyOpensRepeat && barline.start - findMusicStart(strips, boundaries) < minBarWidth) {
+    previous.opensRepeat = true;
+    if (previous === opening) opening.end = barline.end;
+    else candidates.push({ ...barline, confidence: ALTERNATIVE_CONFIDENCE });
+    return;
   }
 
-  // Lines without any barline are empty manuscript paper or text.
-  const hasOpenBar = candidates.some(isAccepted) && right - findMusicStart() > MAX_TRAILING_WIDTH * space;
-  if (!hasOpenBar) return { left, right, opening, candidates };
-  const innerCandidates = candidates.filter((barline) => barline.end < right - MIN_BAR_WIDTH * space);
-  return {
-    left,
-    right,
-    opening,
-    candidates: [...innerCandidates, createBoundary(right, OPEN_BAR_CONFIDENCE)],
-  };
+  const isInHeader =
+    barline.start < left + MIN_CLEF_WIDTH * space ||
+    (barline.isDouble && barline.start < opening.end + space);
+  const isBeyondStaff = barline.start > right + space || right - previous.end < minBarWidth;
+  if (isInHeader || isBeyondStaff || (barline.start <= opening.end && !isAccepted(barline))) return;
+  // Notes that were taken for a signature must not hide the barline after them.
+  if (barline.start < opening.end + space) opening.end = barline.start - minBarWidth / 2;
+  candidates.push(barline);
+}
+
+/** Adds a last bar if music follows the last barline. A staff without any barline is blank paper or text. */
+function closeOpenBar(strips: Strip[], boundaries: BarBoundaries): BarBoundaries {
+  const { right, minBarWidth, candidates } = boundaries;
+  const trailingWidth = (right - findMusicStart(strips, boundaries)) / getItem(strips, 0).staff.space;
+  if (!candidates.some(isAccepted) || trailingWidth <= MAX_TRAILING_WIDTH) return boundaries;
+  const innerCandidates = candidates.filter((barline) => barline.end < right - minBarWidth);
+  return { ...boundaries, candidates: [...innerCandidates, createBoundary(right, OPEN_BAR_CONFIDENCE)] };
+}
+
+export function findBarBoundaries(page: Bitmap, strips: Strip[]): BarBoundaries {
+  const minBarWidth = MIN_BAR_WIDTH * getItem(strips, 0).staff.space;
+  const left = getMedian(strips.map(({ staff }) => staff.left));
+  const right = getMedian(strips.map(({ staff }) => staff.right));
+  const headerEnd = getMedian(strips.map((strip) => getPageX(strip, findHeaderEnd(strip))));
+  const opening = createBoundary(Math.min(headerEnd, right - 2 * minBarWidth), 1);
+  const boundaries = { left, right, minBarWidth, opening, candidates: [] };
+  for (const barline of findBarlines(page, strips)) addBarline(strips, boundaries, barline);
+  return closeOpenBar(strips, boundaries);
 }

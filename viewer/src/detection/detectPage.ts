@@ -1,4 +1,4 @@
-import { getMedian, LIMITS, type DetectedPage, type Rotation } from '@tactus/core';
+import { getItem, getMedian, LIMITS, type DetectedPage, type Rotation } from '@tactus/core';
 
 import { detectLine } from './detectLine';
 import { extractInk, type RgbaImage } from './image/ink';
@@ -10,6 +10,9 @@ const PIXEL_COUNT = 3_500_000;
 /** A page with smaller staves, such as a full score, is drawn again with `FINE_PIXEL_COUNT` pixels. */
 const MIN_SPACE_PX = 8;
 const FINE_PIXEL_COUNT = 8_500_000;
+
+/** The least share of the page's width that a clef takes. */
+const MIN_CLEF_FRACTION = 0.005;
 
 function hasSmallStaves({ systems }: UprightPage): boolean {
   return systems.length > 0 && getMedian(systems.flat().map(({ staff }) => staff.space)) < MIN_SPACE_PX;
@@ -23,8 +26,8 @@ export async function detectPage(
   let page = findUprightPage(extractInk(await drawImage(PIXEL_COUNT)), rotation);
   if (hasSmallStaves(page)) page = findUprightPage(extractInk(await drawImage(FINE_PIXEL_COUNT)), rotation);
   const lines = page.systems.flatMap((strips) => detectLine(page.bitmap, page.skewAngle, strips) ?? []);
-  return {
-    rotation: lines.length > 0 ? page.rotation : (rotation ?? 0),
-    lines: lines.slice(0, LIMITS.linesPerPage),
-  };
+  // Ruled paper has lines and strokes too, but no clef before the first bar.
+  const hasMusic = lines.some((line) => getItem(line.barlines, 0) - line.leftFraction > MIN_CLEF_FRACTION);
+  if (!hasMusic) return { rotation: rotation ?? 0, lines: [] };
+  return { rotation: page.rotation, lines: lines.slice(0, LIMITS.linesPerPage) };
 }

@@ -52,7 +52,7 @@ function countUpbeats(bars: Bar[]): number {
 
 /** Returns the best reading of a system and those one decision away from it; null if it has no bar. */
 export function listReadings(
-  { opening, candidates }: BarBoundaries,
+  { opening, candidates, minBarWidth }: BarBoundaries,
   countMeasures: (bar: Run) => MeasureCount,
 ): SystemReadings | null {
   const createBars = (toggled?: Barline): Bar[] =>
@@ -79,7 +79,7 @@ export function listReadings(
     best: createReading(bars),
     alternatives: [...restAlternatives, ...barlineAlternatives].map(createReading),
     isDoubtful:
-      bars.some((bar) => bar.count.isDoubtful) ||
+      bars.some((bar) => bar.count.isDoubtful || getLength(bar) < minBarWidth) ||
       candidates.some((barline) => getMargin(barline) < DOUBT_MARGIN),
     uncertainRests: bars.flatMap((bar, index) => (bar.count.isDoubtful ? [index] : [])),
     upbeatCount: countUpbeats(bars),

@@ -1,6 +1,6 @@
 import { getItem } from '@tactus/core';
 
-import { getDensity, MAX_INK, sampleInk, type Bitmap, type Box } from '../image/bitmap';
+import { MAX_INK, sampleInk, type Bitmap, type Box } from '../image/bitmap';
 
 /** Fainter ink is paper noise. Zeroing it also lets the network skip the input. */
 const NOISE_LEVEL = 0.12;

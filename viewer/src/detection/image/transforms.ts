@@ -1,6 +1,6 @@
 import type { Rotation } from '@tactus/core';
 
-import { createBitmap, sampleInk, type Bitmap } from './bitmap';
+import { createBitmap, type Bitmap } from './bitmap';
 
 export interface Point {
   x: number;

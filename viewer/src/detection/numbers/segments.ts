@@ -7,6 +7,7 @@ export const CHARACTER_INK = 96;
 // As shares of the word's height.
 const MIN_DIGIT_WIDTH = 0.1;
 const MAX_DIGIT_WIDTH = 1.2;
+const MAX_BROKEN_DIGIT_WIDTH = 0.9;
 const MIN_DIGIT_HEIGHT = 0.65;
 const CUT_WINDOW_RADIUS = 0.14;
 const MAX_CUT_DENSITY = 0.55;
@@ -43,6 +44,15 @@ export function shrinkToInk(image: Bitmap, box: Box): Box {
   return { left, top, right, bottom };
 }
 
+function hasBlankColumn(image: Bitmap, box: Box): boolean {
+  return (
+    getShare(
+      { start: box.left, end: box.right },
+      (x) => getDensity(image, { ...box, left: x, right: x + 1 }) < 0.01,
+    ) > 0
+  );
+}
+
 /** Lists every way to cut one digit out of `word`, ordered by `startCut`. Digits on a scan often touch. */
 export function listSegments(image: Bitmap, word: Box): Segment[] {
   const cuts = findCuts(image, word);
@@ -59,6 +69,7 @@ export function listSegments(image: Bitmap, word: Box): Segment[] {
     )
     .filter(({ box }) => {
       const width = (box.right - box.left) / height;
+      if (width > MAX_BROKEN_DIGIT_WIDTH && hasBlankColumn(image, box)) return false;
       return (
         width >= MIN_DIGIT_WIDTH && width <= MAX_DIGIT_WIDTH && getHeight(box) >= MIN_DIGIT_HEIGHT * height
       );

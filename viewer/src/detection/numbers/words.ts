@@ -8,7 +8,7 @@ export const NUMBER_RESOLUTION = 16;
 
 // In staff spaces.
 const MIN_CHARACTER_HEIGHT = 0.75;
-const MAX_CHARACTER_HEIGHT = 3.6;
+const MAX_CHARACTER_HEIGHT = 4.4;
 const MIN_RULE_LENGTH = 4.2;
 
 // As shares of a character's height.

@@ -5,7 +5,7 @@ import { FIVE_LINE_OFFSETS, getPathY, SPACE_OFFSETS } from './staff';
 // Lengths are in staff spaces.
 const MIN_SEGMENT_LENGTH = 4;
 const MIN_STAFF_LENGTH = 9;
-const MIN_BARE_LENGTH = 0.28;
+
 /** The widest stack of symbols that can hide a staff's end: a clef, or a repeat sign. */
 const MAX_COVERED_END_LENGTH = 4;
 
@@ -21,8 +21,14 @@ const MIN_WORN_SHARE = 0.4;
 const HAIRLINE_INK = FAINT_INK * 0.7;
 
 /** `contrast` is how much darker the lines are than the spaces; `strokeCount` counts barlines and stems. */
-const INTACT_STAFF_LIMITS = { lineCount: 3, dropoutLength: 1, contrast: 30, strokeCount: 0 };
-const WORN_STAFF_LIMITS = { lineCount: 1, dropoutLength: 2.5, contrast: 5, strokeCount: 2 };
+const INTACT_STAFF_LIMITS = {
+  lineCount: 3,
+  bareLength: 0.28,
+  dropoutLength: 1,
+  contrast: 30,
+  strokeCount: 0,
+};
+const WORN_STAFF_LIMITS = { lineCount: 1, bareLength: 0.55, dropoutLength: 2.5, contrast: 5, strokeCount: 3 };
 
 /** What each page column shows along a staff's path. */
 interface ColumnInk {
@@ -97,7 +103,7 @@ export function findStaffExtent(page: Bitmap, path: number[], space: number): Ru
   const bareRuns = findRuns({ start: 0, end: page.width }, isCovered, limits.dropoutLength * space)
     .filter(isStaffSegment)
     .flatMap((segment) => findRuns(segment, isBare))
-    .filter((run) => getLength(run) >= MIN_BARE_LENGTH * space);
+    .filter((run) => getLength(run) >= limits.bareLength * space);
   const first = bareRuns[0];
   const last = bareRuns.at(-1);
   if (!first || !last) return null;

@@ -55,3 +55,11 @@ test('groups only the staves that a system line joins', () => {
     .fillRectangle(STAFF_LEFT, 21, 0.16, 16);
   expect(groupSystems(bitmap, findStaves(bitmap)).map((staves) => staves.length)).toEqual([2, 1]);
 });
+
+test('locates a staff that lost two lines by its barlines', () => {
+  const { bitmap } = new SyntheticPage().drawStaff(20, []).drawStaff(40, [30, 50], [-2, -1, 1]);
+  expect(findStaves(bitmap).map((staff) => [staff.lineCount, roundToSpaces(getCentreY(staff))])).toEqual([
+    [5, 20],
+    [5, 40],
+  ]);
+});

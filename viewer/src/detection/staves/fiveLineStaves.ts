@@ -1,10 +1,12 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
-import { getShare } from '../series';
-import { findStaffExtent, hasLineInk } from './extent';
+import { findBest, getShare } from '../series';
+import { hasLineInk } from './extent';
+import { addIncompleteStaves } from './incompleteStaves';
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
-import { FIVE_LINE_OFFSETS, getCentreY, getPathY, type Staff } from './staff';
+import { selectStaves } from './selection';
+import { FIVE_LINE_OFFSETS, getPathY, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
 
 const MIN_SPACE_PX = 4.5;
@@ -18,10 +20,10 @@ const MIN_WORN_LINE_STRENGTH = 5;
 const SPACING_TOLERANCE = 0.14;
 const MIN_SEED_COUNT = 3;
 
-/** Between middle lines, in staff spaces. A closer candidate consists of ledger lines. */
-const MIN_STAFF_DISTANCE = 5.8;
-
 const SCORING_STEP_PX = 7;
+
+/** A track is clear if its weakest line is at least this share of its strongest. */
+const MIN_CLEAR_LINE_SHARE = 0.6;
 
 /** Breaks a tie in favour of the track that more bands agree with. */
 const SEED_SCORE = 0.001;
@@ -83,13 +85,16 @@ function trackSeeds(profiles: RidgeProfile[]): Track[] {
   return tracks.filter((track) => track.spaces.length >= MIN_SEED_COUNT);
 }
 
-/** Finds level staves whose lines are too worn to show in any one band, from the mean of all bands. */
-function findLevelTracks(profiles: RidgeProfile[], pageHeight: number): Track[] {
-  const meanProfile = new Float32Array(pageHeight);
+function averageProfiles(profiles: RidgeProfile[], length: number): RidgeProfile {
+  const mean = new Float32Array(length);
   for (const profile of profiles) {
-    for (let y = 0; y < pageHeight; y++)
-      meanProfile[y] = (meanProfile[y] ?? 0) + (profile[y] ?? 0) / profiles.length;
+    for (let y = 0; y < length; y++) mean[y] = (mean[y] ?? 0) + (profile[y] ?? 0) / profiles.length;
   }
+  return mean;
+}
+
+/** Finds level staves whose lines are too worn to show in any one band, from the mean of all bands. */
+function findLevelTracks(profiles: RidgeProfile[], meanProfile: RidgeProfile): Track[] {
   return findSeeds(meanProfile, 0, MIN_WORN_LINE_STRENGTH)
     .filter(({ space }) => space <= MAX_WORN_SPACE_PX)
     .map(({ y, space }) => ({ path: profiles.map(() => y), spaces: [space] }));
@@ -104,22 +109,25 @@ function scoreTrack(page: Bitmap, { path, spaces }: Track) {
       return hasLineInk(page, x, getPathY(path, x) + offset * space);
     }),
   );
-  return { path, space, score: Math.min(...coverages) + SEED_SCORE * spaces.length };
+  const isClear = Math.min(...coverages) >= MIN_CLEAR_LINE_SHARE * Math.max(...coverages);
+  return { path, space, isClear, score: Math.min(...coverages) + SEED_SCORE * spaces.length };
 }
 
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
-  const candidates = [...trackSeeds(profiles), ...findLevelTracks(profiles, page.height)].map((track) =>
-    scoreTrack(page, track),
+  const meanProfile = averageProfiles(profiles, page.height);
+  const tracks = [...trackSeeds(profiles), ...findLevelTracks(profiles, meanProfile)];
+  const candidates = tracks.map((track) => scoreTrack(page, track));
+
+  const clearStaves = selectStaves(
+    page,
+    candidates.filter(({ isClear }) => isClear),
   );
-  const staves: Staff[] = [];
-  for (const { path, space } of candidates.sort((first, second) => second.score - first.score)) {
-    const isOverlapping = staves.some(
-      (staff) =>
-        Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff)) <
-        (MIN_STAFF_DISTANCE * (space + staff.space)) / 2,
-    );
-    const extent = isOverlapping ? null : findStaffExtent(page, path, space);
-    if (extent) staves.push({ lineCount: 5, space, path, left: extent.start, right: extent.end });
-  }
-  return staves;
+  const reference = findBest(candidates, ({ score }) => score);
+  if (!reference) return [];
+  // A weak candidate may be a few lines off, so staves that barlines locate take precedence over it.
+  return selectStaves(
+    page,
+    candidates,
+    addIncompleteStaves(page, findPeaks(meanProfile, MIN_LINE_STRENGTH), clearStaves, reference),
+  );
 }

@@ -8,6 +8,9 @@ import { getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
 
 const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
+/** Bounds the work on a page of text or noise. Staves start at the left, so they are traced first. */
+const MAX_TRACE_COUNT = 50;
+
 const MAX_DROPOUT_PX = 24;
 const MIN_BARLINE_REACH_PX = 6;
 const MAX_BARLINE_REACH_PX = 60;
@@ -87,6 +90,7 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
     findPeaks(profile, MIN_LINE_STRENGTH).map((y) => ({ band, y })),
   );
   for (const seed of seeds) {
+    if (visitedPaths.length === MAX_TRACE_COUNT) break;
     const getDistance = (path: number[]) => Math.abs(getItem(path, seed.band) - seed.y);
     if (staves.some(({ path, space }) => getDistance(path) < MIN_STAFF_DISTANCE * space)) continue;
     if (visitedPaths.some((path) => getDistance(path) < 2) || !startsLongLine(page, seed)) continue;

@@ -8,8 +8,10 @@ const BAND_WIDTH_PX = 16;
 /** About 10 degrees. */
 const MAX_SLOPE = 0.18;
 
-/** Distances in bands at which profiles are compared. Each refines the slope from the one before. */
-const BAND_DISTANCES = [3, 12, 36];
+/** Distances in bands at which profiles are compared. Each refines the slope from the one before, so that no search spans a staff space. */
+const BAND_DISTANCES = [1, 3, 12, 36];
+
+const MIN_CORRELATION_RATIO = 0.1;
 
 /** Staff tracking absorbs a smaller slope, which saves resampling the page. */
 const MIN_SLOPE = 0.002;
@@ -50,18 +52,19 @@ export function estimateSkew(bitmap: Bitmap, isTurned = false): SkewEstimate {
   let slope = 0;
   let tolerance = MAX_SLOPE;
   let strength = 0;
+  let bestCorrelation = 0;
   for (const bandDistance of BAND_DISTANCES) {
     const distancePx = bandDistance * BAND_WIDTH_PX;
     const lastShift = Math.round((slope + tolerance) * distancePx);
     // A staff shorter than the distance leaves only noise to correlate, which must not move the estimate.
-    let bestCorrelation = strength / 20;
+    bestCorrelation *= MIN_CORRELATION_RATIO;
     for (let shift = Math.round((slope - tolerance) * distancePx); shift <= lastShift; shift++) {
       const correlation = correlateBands(bands, bandDistance, shift);
       if (correlation <= bestCorrelation) continue;
       bestCorrelation = correlation;
       slope = shift / distancePx;
     }
-    strength += bestCorrelation;
+    strength += bestCorrelation * Math.sqrt(bandDistance);
     tolerance = 1 / distancePx;
   }
   return { angle: Math.abs(slope) < MIN_SLOPE ? 0 : Math.atan(slope), strength };

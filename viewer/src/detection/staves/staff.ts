@@ -11,6 +11,9 @@ export const FIVE_LINE_OFFSETS = [-2, -1, 0, 1, 2];
 /** The middles of a five-line staff's four spaces, in staff spaces from its middle line. */
 export const SPACE_OFFSETS = [-1.5, -0.5, 0.5, 1.5];
 
+/** Between the middle lines of two five-line staves, in staff spaces. */
+const MIN_STAFF_DISTANCE = 5.8;
+
 /** A staff in a deskewed page, in pixels. */
 export interface Staff {
   lineCount: 1 | 5;
@@ -30,6 +33,14 @@ export function getPathY(path: readonly number[], x: number): number {
 
 export function getStaffLength(staff: Staff): number {
   return staff.right - staff.left;
+}
+
+/** Tells whether a staff along `path` would be too close to one of `staves` to be more than its ledger lines. */
+export function overlapsStaff(path: readonly number[], space: number, staves: readonly Staff[]): boolean {
+  return staves.some((staff) => {
+    const distance = Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff));
+    return distance < (MIN_STAFF_DISTANCE * (space + staff.space)) / 2;
+  });
 }
 
 export function getTopY(staff: Staff, x: number): number {

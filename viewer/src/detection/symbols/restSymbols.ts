@@ -81,25 +81,20 @@ function findChurchRest(strip: Strip, columns: Run): RestSymbol | undefined {
   const isIsolated = ({ start, end }: Run) => {
     const surroundings = { start: start - 0.7 * SPACE, end: end + 0.7 * SPACE };
     return (
-      (strip.staff.lineCount === 1 || isClear(surroundings, -1.8, -1.3)) &&
-      isClear(surroundings, 1.3, 1.8) &&
-      [start - 3, end + 2].every((x) => isClear({ start: x, end: x + 1 }, -0.7, -0.3))
+      (strip.staff.lineCount === 1 || isClear(surroundings, -1.4, -1.3)) && isClear(surroundings, 1.3, 1.8)
     );
   };
-  const blocks = findRuns(columns, (x) => isSolid(strip, x, -0.8, -0.65)).filter(
+  const allBlocks = findRuns(columns, (x) => isSolid(strip, x, -0.8, -0.65)).filter(
     (block) => getLength(block) >= MIN_BLOCK_WIDTH * SPACE && isIsolated(block),
   );
-  const values = blocks.map((block) => getBlockValue(strip, block));
+  const allValues = allBlocks.map((block) => getBlockValue(strip, block));
+  // Parts of a signature before the rest can resemble blocks, so the row is matched from its end.
+  const firstIndex = allValues.join('').search(/4*2?1?$/);
+  const blocks = allBlocks.slice(firstIndex);
+  const values = allValues.slice(firstIndex);
   const first = blocks[0];
   const last = blocks.at(-1);
-  if (
-    !first ||
-    !last ||
-    sum(values) < 2 ||
-    getLength(first) > MAX_BLOCK_WIDTH * SPACE ||
-    !/^4*2?1?$/.test(values.join(''))
-  )
-    return undefined;
+  if (!first || !last || sum(values) < 2 || getLength(first) > MAX_BLOCK_WIDTH * SPACE) return undefined;
 
   return { start: first.start, end: last.end, impliedCount: sum(values), top: -1.1 };
 }

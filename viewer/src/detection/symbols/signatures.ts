@@ -16,6 +16,9 @@ const MAX_ACCIDENTAL_GAP = 1.35;
 const MAX_TIME_SIGNATURE_WIDTH = 4;
 const MAX_TIME_SIGNATURE_GAP = 3;
 
+/** Stacked numbers are denser than a flagged note of the same size. */
+const MIN_NUMBERS_DENSITY = 0.27;
+
 /** Removing the staff lines leaves gaps this wide in a flat or a C. */
 const MAX_GLYPH_GAP_PX = 5;
 
@@ -28,6 +31,9 @@ function findUprightRows({ symbols }: Strip, columns: Run): Run {
 /** Tells an accidental's stroke from a stem, which has a notehead, and from a time signature's numbers. */
 function isAccidental(strip: Strip, upright: Run): boolean {
   const rows = findUprightRows(strip, upright);
+  // A longa rest and the back of a C span just the two middle spaces.
+  if (rows.start >= getRow(-1.25) && rows.end <= getRow(1.35) && getLength(upright) >= 0.4 * SPACE)
+    return false;
   const isSolid = (left: number, top: number) =>
     getSymbolDensity(strip, { start: left, end: left + 0.8 * SPACE }, { start: top, end: top + SPACE / 2 }) >
     0.8;
@@ -59,6 +65,7 @@ function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
       glyph,
       (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset, offset + 1)) > 0.1,
     );
+  if (isStacked && getSymbolDensity(strip, glyph, getRows(-2, 2)) < MIN_NUMBERS_DENSITY) return false;
   const isCentred = isStacked || Math.abs(glyph.top + glyph.bottom) < 0.6;
   return isCentred && (isStacked ? [-2, -1, 0, 1] : [-1, 0]).every((offset) => getInkWidth(offset) >= 0.55);
 }
