@@ -68,6 +68,8 @@ export default defineConfig([
     ],
   }),
   restrictImports(['app/src/**', 'app/build/**'], { allowed: APP_IMPORTS, forbidden: [FIREBASE] }),
-  restrictImports(['app/src/{data,config}/**'], { allowed: APP_IMPORTS }),
+  restrictImports(['app/src/{data,config}/**', 'app/src/platform/authPersistence.ts'], {
+    allowed: APP_IMPORTS,
+  }),
   restrictImports(['app/index.ts'], { allowed: [...APP_IMPORTS, 'media'], forbidden: [FIREBASE] }),
 ]);
