@@ -22,5 +22,6 @@ const mediaStore = createHttpMediaStore({
   signUrl: (request) => callFunction(firebase.functions, 'signUrl', request),
   files: deviceFiles,
 });
-const rootElement = createElement(App, { services: { ...firebase, mediaStore } });
+const firestoreOrigin = `http://${host}:${process.env.EXPO_PUBLIC_FIRESTORE_PORT}`;
+const rootElement = createElement(App, { services: { ...firebase, firestoreOrigin, mediaStore } });
 registerRootComponent(() => rootElement);

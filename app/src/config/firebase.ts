@@ -8,6 +8,8 @@ import { getAuthPersistence } from '../platform/authPersistence';
 export interface FirebaseServices {
   auth: Auth;
   firestore: Firestore;
+  /** The server that `firestore` talks to, for reachability probes. */
+  firestoreOrigin: string;
   functions: Functions;
 }
 
@@ -16,6 +18,7 @@ export function createFirebaseServices(options: FirebaseOptions): FirebaseServic
   return {
     auth: initializeAuth(app, { persistence: getAuthPersistence() }),
     firestore: getFirestore(app),
+    firestoreOrigin: 'https://firestore.googleapis.com',
     functions: getFunctions(app),
   };
 }

@@ -11,7 +11,7 @@ import { useLiveStore } from './liveStore';
 
 /** Reports `readiness` to the session, keeps the connection alive and writes `isReconnecting` to the store. */
 export function useHeartbeat(sessionId: string, readiness: Readiness): void {
-  const { firestore } = useServices();
+  const { firestore, firestoreOrigin } = useServices();
   const presence = useOwnPresence(sessionId);
   const monitorRef = useRef<ConnectionMonitor>(null);
   const writePresence = useEffectEvent(() => presence.write(readiness));
@@ -19,7 +19,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
   useEffect(() => {
     const monitor = startConnectionMonitor({
       sendHeartbeat: () => writePresence(),
-      probe: () => probeFirestore(firestore),
+      probe: () => probeFirestore(firestoreOrigin),
       reconnect: () => void reconnectFirestore(firestore),
       onChange: (isReconnecting) => useLiveStore.setState({ isReconnecting }),
     });
@@ -40,7 +40,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
       presence.remove();
       useLiveStore.setState({ isReconnecting: false });
     };
-  }, [firestore, presence]);
+  }, [firestore, firestoreOrigin, presence]);
 
   useEffect(() => monitorRef.current?.sendHeartbeat(), [presence, readiness]);
 }
