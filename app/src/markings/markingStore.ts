@@ -7,7 +7,7 @@ import { useUserId } from '../data/currentUser';
 import { hasErrorCode } from '../data/errors';
 import { deleteMarking, subscribeToMarkings, writeMarking } from '../data/markings';
 import type { Sheet } from '../data/sheets';
-import { syncedMarkings, unsyncedMarkings, type MarkingChange } from '../offline/tables';
+import { savedSheets, syncedMarkings, unsyncedMarkings, type MarkingChange } from '../offline/tables';
 
 function applyChanges(markings: Marking[], changes: MarkingChange[]): Marking[] {
   const markingsById = new Map(markings.map((marking) => [marking.id, marking]));
@@ -61,8 +61,9 @@ async function uploadChange(firestore: Services['firestore'], change: MarkingCha
     if (isLatestChange())
       await updateSyncedMarkings(marking.partId, (stored) => applyChanges(stored, [change]));
   } catch (error) {
-    // Refused means that the sheet or the membership is gone. After any other error the next start tries again.
-    if (!hasErrorCode(error, 'permission-denied')) return;
+    // A refused change is dropped only once its file has left the device. Otherwise the next start tries again.
+    const isFileGone = savedSheets.getEntries()[marking.partId]?.sheet.storageKey !== marking.storageKey;
+    if (!hasErrorCode(error, 'permission-denied') || !isFileGone) return;
   }
   if (isLatestChange()) await unsyncedMarkings.remove(marking.id);
 }

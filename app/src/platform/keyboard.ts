@@ -7,7 +7,7 @@ type KeyListener = (key: string) => boolean;
 
 /** True when the key belongs to a field, a dialog, or a control that was focused from the keyboard. */
 function isKeyForFocusedElement({ key, target }: KeyboardEvent, isKeyboardFocus: boolean): boolean {
-  if (!(target instanceof Element)) return false;
+  if (!(target instanceof Element) || target === document.body) return false;
   return target.closest('input, textarea, select, [aria-modal]') !== null || (key === ' ' && isKeyboardFocus);
 }
 

@@ -19,7 +19,13 @@ export function PracticeReaderScreen({ route }: ScreenProps<'PracticeReader'>) {
     const { sheet, piece } = savedSheet;
     return (
       <PracticeReader
-        key={JSON.stringify([sheet.id, sheet.layoutVersion, piece.lastMeasure, piece.roadmap])}
+        key={JSON.stringify([
+          sheet.id,
+          sheet.layoutVersion,
+          sheet.beatsPerMeasure,
+          piece.lastMeasure,
+          piece.roadmap,
+        ])}
         savedSheet={savedSheet}
       />
     );
