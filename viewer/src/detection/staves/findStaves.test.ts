@@ -63,3 +63,9 @@ test('locates a staff that lost two lines by its barlines', () => {
     [5, 40],
   ]);
 });
+
+test('does not take notes with five ledger lines for a staff', () => {
+  const page = new SyntheticPage().drawStaff(20, []);
+  for (const y of [24, 25, 26, 27, 28]) page.fillRectangle(40, y, 30, 0.16);
+  expect(findStaves(page.bitmap).map(getCentreY).map(roundToSpaces)).toEqual([20]);
+});

@@ -9,6 +9,19 @@ import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 const MAX_OSSIA_SIZE = 0.87;
 const MAX_OSSIA_LENGTH = 0.7;
 
+// In staff spaces from the real staff.
+const MAX_LEDGER_STACK_DISTANCE = 8.5;
+const MIN_LEDGER_STACK_INDENT = 5;
+
+/** Removes rows of notes with five ledger lines, which lie close to a staff and start after its clef. */
+function removeLedgerStacks(staves: Staff[]): Staff[] {
+  const isLedgerStackOf = (stack: Staff, staff: Staff) =>
+    Math.abs(getCentreY(stack) - getCentreY(staff)) < MAX_LEDGER_STACK_DISTANCE * staff.space &&
+    stack.left - staff.left > MIN_LEDGER_STACK_INDENT * staff.space &&
+    stack.right < staff.right - staff.space / 2;
+  return staves.filter((stack) => !staves.some((staff) => isLedgerStackOf(stack, staff)));
+}
+
 /** Removes small, short staves: ossias, cues and footnotes, whose bars are not part of the piece. */
 function removeOssias(staves: Staff[]): Staff[] {
   const longest = findBest(staves, getStaffLength);
@@ -23,7 +36,7 @@ function removeOssias(staves: Staff[]): Staff[] {
 /** Returns the staves of a deskewed page, from the top. */
 export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
-  const fiveLineStaves = removeOssias(findFiveLineStaves(page, profiles));
+  const fiveLineStaves = removeOssias(removeLedgerStacks(findFiveLineStaves(page, profiles)));
   return [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)].sort(
     (first, second) => getCentreY(first) - getCentreY(second),
   );

@@ -1,4 +1,4 @@
-import { getInk, SOLID_INK, type Bitmap } from '../image/bitmap';
+import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findRuns, getShare } from '../series';
 import { selectStaves, type StaffCandidate } from './selection';
 import { FIVE_LINE_OFFSETS, overlapsStaff, type Staff } from './staff';
@@ -13,7 +13,7 @@ const BEYOND_BARLINE = 2.5;
 
 /** Counts the strokes that span exactly a staff whose middle line is at `y`. */
 function countBarlines(page: Bitmap, y: number, space: number): number {
-  const hasInk = (x: number, row: number) => getInk(page, x, Math.round(row)) >= SOLID_INK;
+  const hasInk = (x: number, row: number) => getInk(page, x, Math.round(row)) >= FAINT_INK;
   const rows = { start: y - BARLINE_REACH * space, end: y + BARLINE_REACH * space };
   const isBarline = (x: number) =>
     hasInk(x, rows.start) &&

@@ -1,4 +1,5 @@
 import type { Bitmap } from '../image/bitmap';
+import { alignWithClosingBarline } from './alignment';
 import { findStaffExtent } from './extent';
 import { overlapsStaff, type Staff } from './staff';
 
@@ -11,7 +12,10 @@ export function selectStaves(page: Bitmap, candidates: StaffCandidate[], knownSt
   const staves = [...knownStaves];
   for (const { path, space } of candidates.toSorted((first, second) => second.score - first.score)) {
     const extent = overlapsStaff(path, space, staves) ? null : findStaffExtent(page, path, space);
-    if (extent) staves.push({ lineCount: 5, space, path, left: extent.start, right: extent.end });
+    if (extent)
+      staves.push(
+        alignWithClosingBarline(page, { lineCount: 5, space, path, left: extent.start, right: extent.end }),
+      );
   }
   return staves;
 }

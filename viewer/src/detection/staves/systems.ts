@@ -1,12 +1,15 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findRuns, getShare, groupAdjacent, type Run } from '../series';
-import { getBottomY, getTopY, type Staff } from './staff';
+import { getBottomY, getStaffLength, getTopY, type Staff } from './staff';
 
 /** How far from the staves' ends a connecting stroke is looked for, in staff spaces. */
 const SEARCH_RADIUS = 1.5;
 const MIN_CONNECTOR_COVERAGE = 0.75;
 const MAX_PAPER_COVERAGE = 0.4;
 const EDGE_WIDTH_PX = 3;
+
+/** A staff along a smaller share of its system is an ossia, which would veto the barlines that it lacks. */
+const MIN_LENGTH_SHARE = 0.7;
 
 /** Tells whether a vertical stroke within `radius` staff spaces of `x` spans the gap between two staves. */
 export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number, radius: number): boolean {
@@ -32,9 +35,13 @@ export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number
 
 /** Groups staves that a system line, a bracket or a final barline joins. */
 export function groupSystems(page: Bitmap, staves: Staff[]): Staff[][] {
-  return groupAdjacent(staves, (upper, lower) =>
+  const systems = groupAdjacent(staves, (upper, lower) =>
     [upper.left, lower.left, Math.min(upper.right, lower.right)].some((x) =>
       hasConnector(page, upper, lower, x, SEARCH_RADIUS),
     ),
   );
+  return systems.map((system) => {
+    const minLength = MIN_LENGTH_SHARE * Math.max(...system.map(getStaffLength));
+    return system.filter((staff) => getStaffLength(staff) >= minLength);
+  });
 }

@@ -10,7 +10,7 @@ const MAX_THIN_WIDTH = 0.33;
 const MAX_PAIR_DISTANCE = 1.1;
 
 /** The share of a barline's height that a tie crossing it can touch. */
-const MAX_ATTACHED_SHARE = 0.22;
+const MAX_ATTACHED_SHARE = 0.14;
 
 /** On a one-line staff, only barlines and longa rests are centred on the line with nothing attached. */
 function isFreeStanding({ symbols }: Strip, columns: Run): boolean {
