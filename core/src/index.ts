@@ -27,4 +27,3 @@ export { listClicks, type Click } from './timing/schedule';
 export * from './timing/sessionCommands';
 export * from './timing/tempoChanges';
 export * from './timing/transport';
-export { getOpeningTempo } from './timing/writtenMeasures';

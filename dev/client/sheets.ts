@@ -24,11 +24,7 @@ export interface PieceReference {
 }
 
 /** Uploads a file without finalizing it. Returns its staging key. */
-export async function stagePdf(
-  instructor: Client,
-  classId: string,
-  pdf: SheetSource['pdf'],
-): Promise<string> {
+async function stagePdf(instructor: Client, classId: string, pdf: SheetSource['pdf']): Promise<string> {
   const body = new Uint8Array(typeof pdf === 'string' ? await readFile(pdf) : pdf);
   const { stagingKey } = await instructor.call('beginUpload', {
     requestId: randomUUID(),

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_BEATS_PER_MEASURE, getItem, type ParsedRequest, type Piece } from '@tactus/core';
+import {
+  DEFAULT_BEATS_PER_MEASURE,
+  DEFAULT_LINES_PER_PAGE,
+  getItem,
+  type ParsedRequest,
+  type Piece,
+} from '@tactus/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readClassPiece, readOwnedClass } from './common/access';
@@ -23,8 +29,6 @@ import { findReplacedSheet, planOutputs, type Output } from './uploadOutputs';
 import { readOwnUpload, type Upload } from './uploads';
 
 type FinalizeRequest = ParsedRequest<'finalizeUpload'>;
-
-const DEFAULT_LINES_PER_PAGE = 10;
 
 async function readPlan(transaction: Transaction, request: FinalizeRequest, upload: Upload) {
   await readOwnedClass(transaction, upload.classId, upload.userId);

@@ -1,7 +1,7 @@
 import type { TransferOptions } from '@tactus/app/src/config/mediaStore';
 import { UserFacingError } from '@tactus/core';
 
-export const STALL_TIMEOUT_MS = 20_000;
+const STALL_TIMEOUT_MS = 20_000;
 
 /**
  * Runs a transfer, aborting it when it makes no progress for `STALL_TIMEOUT_MS` or the caller cancels.

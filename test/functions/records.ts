@@ -86,13 +86,13 @@ export async function seedSheet({ classId, pieceId }: TestClass, kind: SheetKind
 
 type SeededSheet = Awaited<ReturnType<typeof seedSheet>>;
 
-export async function seedMarking({ id, classId, storageKey }: SeededSheet, author: TestUser) {
+async function seedMarking({ id, classId, storageKey }: SeededSheet, author: TestUser) {
   return (
     await firestore.collection('markings').add({ classId, partId: id, storageKey, authorId: author.uid })
   ).path;
 }
 
-export async function pickFlute({ membershipPath }: { membershipPath: string }, flute: SeededSheet) {
+async function pickFlute({ membershipPath }: { membershipPath: string }, flute: SeededSheet) {
   await firestore.doc(membershipPath).update({ partId: flute.id, instrument: 'Flute' });
   await firestore.doc(`${membershipPath}/picks/${flute.pieceId}`).set({ partId: flute.id });
 }

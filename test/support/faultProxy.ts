@@ -7,7 +7,7 @@ import { LOOPBACK_HOST, startHttpServer } from '../../dev/servers';
 import { getServiceUrl, TEST_STACK } from '../../dev/stack/config';
 import { APP_URL } from './settings';
 
-export const FIRESTORE_ORIGIN = getServiceUrl(TEST_STACK, 'firestore');
+const FIRESTORE_ORIGIN = getServiceUrl(TEST_STACK, 'firestore');
 export const FUNCTIONS_ORIGIN = getServiceUrl(TEST_STACK, 'functions');
 
 const ALLOWED_ORIGINS = [

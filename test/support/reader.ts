@@ -55,7 +55,7 @@ export async function getCentre(locator: Locator) {
 }
 
 /** Returns where a point of a measure is on screen in page view, from the layout and the page's picture. */
-export async function getMeasurePoint(page: Page, layout: PageLayout[], measure: number, fraction = 0.5) {
+async function getMeasurePoint(page: Page, layout: PageLayout[], measure: number, fraction = 0.5) {
   const table = buildBarTable(layout, 1);
   const { x, pageIndex, lineIndex } = locateMeasure(table, measure, fraction);
   const { topFraction, bottomFraction } = table.lines[lineIndex];

@@ -58,7 +58,7 @@ async function loadPageImage(
   });
 }
 
-export function createPageImageQuery(mediaStore: MediaStore, request: PageImageRequest) {
+function createPageImageQuery(mediaStore: MediaStore, request: PageImageRequest) {
   return queryOptions({
     queryKey: [...getImageQueryKey(request.storageKey), request],
     queryFn: ({ signal }) => loadPageImage(mediaStore, request, () => !signal.aborted),

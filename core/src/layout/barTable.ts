@@ -35,7 +35,6 @@ export interface PageLocation {
   pageIndex: number;
   /** Fraction of the page width. */
   x: number;
-  isPastEnd: boolean;
 }
 
 /** Largest distance that a crop extends beyond its staff, as a page-height fraction. */
@@ -88,7 +87,6 @@ export function locateMeasure(table: BarTable, measure: number, fraction: number
     lineIndex: bar.lineIndex,
     pageIndex: getItem(table.lines, bar.lineIndex).pageIndex,
     x: bar.left + (bar.right - bar.left) * barFraction,
-    isPastEnd: measure > table.lastMeasure,
   };
 }
 

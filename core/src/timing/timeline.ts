@@ -31,7 +31,7 @@ export function getSpeed(measure: WrittenMeasure, beat: number): number {
 }
 
 /** Integrates 1 / speed over a range of beats. */
-export function getDuration(measure: WrittenMeasure, fromBeat: number, toBeat: number): number {
+function getDuration(measure: WrittenMeasure, fromBeat: number, toBeat: number): number {
   if (measure.speedSlope === 0) return (toBeat - fromBeat) / measure.speed;
   return Math.log(getSpeed(measure, toBeat) / getSpeed(measure, fromBeat)) / measure.speedSlope;
 }

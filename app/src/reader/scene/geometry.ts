@@ -83,7 +83,7 @@ export function fitPageWidth(crop: Crop, aspectRatio: number, bounds: Size): num
   );
 }
 
-export function convertToContent({ crop, frame, pageSize }: Tile, pagePoint: Point): Point {
+function convertToContent({ crop, frame, pageSize }: Tile, pagePoint: Point): Point {
   return {
     x: frame.x + (pagePoint.x - crop.left) * pageSize.width,
     y: frame.y + (pagePoint.y - crop.top) * pageSize.height,

@@ -24,7 +24,7 @@ const NEXT_ROTATIONS: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 2
 /** Largest gap between a new line and the line above it, as a page-height fraction. */
 const NEW_LINE_GAP = 0.06;
 
-export function updatePage(draft: Draft, pageIndex: number, changes: Partial<DraftPage>): Draft {
+function updatePage(draft: Draft, pageIndex: number, changes: Partial<DraftPage>): Draft {
   const pages = draft.pages.map((page, index) => (index === pageIndex ? { ...page, ...changes } : page));
   return { ...draft, pages };
 }
