@@ -4,7 +4,8 @@ import { messageCodec, type DocumentMethods, type HostMethods, type ViewerMethod
 import { startDocumentWorker } from './documentWorker';
 import { scheduleClicks } from './metronome';
 
-const worker = startDocumentWorker();
+/** Started on first use: a device whose pages are already drawn never needs it. */
+let worker: ReturnType<typeof startDocumentWorker> | undefined;
 const isInFrame = window.parent !== window;
 
 const host = createBirpc<HostMethods, Omit<ViewerMethods, keyof DocumentMethods>>(
@@ -12,7 +13,8 @@ const host = createBirpc<HostMethods, Omit<ViewerMethods, keyof DocumentMethods>
   {
     ...messageCodec,
     eventNames: ['notifyReady', 'notifyKeyDown'],
-    resolver: (name, pageMethod) => pageMethod ?? worker[name as keyof DocumentMethods],
+    resolver: (name, pageMethod) =>
+      pageMethod ?? (worker ??= startDocumentWorker())[name as keyof DocumentMethods],
     post: (message: string) =>
       isInFrame
         ? window.parent.postMessage(message, location.origin)
