@@ -42,7 +42,7 @@ test('Chromium finds the app installable', async () => {
   // Other contexts are incognito, where Chromium installs nothing.
   const context = await chromium.launchPersistentContext(
     test.info().outputPath('profile'),
-    getChromiumLaunchOptions(),
+    getChromiumLaunchOptions({ needsFullBrowser: true }),
   );
   const page = await context.newPage();
   await page.goto(APP_URL);
