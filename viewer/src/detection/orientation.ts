@@ -16,6 +16,9 @@ const MIN_BARLINE_DENSITY = 0.25;
 /** The weight of a closing barline, relative to the ink density of a clef (about 0.3). */
 const BARLINE_WEIGHT = 0.2;
 
+/** Between the ratings of a start and of an end, so that the visible end decides. */
+const OBSCURED_END_RATING = 0.08;
+
 type StaffEnd = 'left' | 'right';
 
 function getZoneColumns({ columns }: Strip, side: StaffEnd, { start, end }: Run): Run {
@@ -55,7 +58,8 @@ function rateAsStart(strips: Strip[], nextStrips: Strip[], side: StaffEnd): numb
     const hasBarline =
       strips.length === 1 && hasColumn(strip, side, BARLINE_ZONE, (density) => density > MIN_BARLINE_DENSITY);
     const sharedInk = measureSharedInk(strip, nextStrips[index] ?? strip, side);
-    return (hasPaper && sharedInk <= MAX_CLEF_DENSITY ? sharedInk : 0) - (hasBarline ? BARLINE_WEIGHT : 0);
+    if (!hasPaper || sharedInk > MAX_CLEF_DENSITY) return OBSCURED_END_RATING;
+    return sharedInk - (hasBarline ? BARLINE_WEIGHT : 0);
   });
   return getMean(ratings);
 }

@@ -7,6 +7,9 @@ import { createDocumentQueue } from './documents';
 import { readPageText } from './pageText';
 import { renderPageImage } from './rendering';
 
+/** pdf.js keeps every font and image of a document until it is cleaned up. */
+const CACHE_LIFETIME_PAGES = 5;
+
 export interface PageMethods {
   readFile(fileUri: string): Promise<Blob>;
 }
@@ -14,10 +17,15 @@ export interface PageMethods {
 function createDocumentMethods(readFile: PageMethods['readFile']): DocumentMethods {
   const runWithDocument = createDocumentQueue(readFile);
 
+  let pageTaskCount = 0;
+
   function runWithPage<Result>(request: PageRequest, task: (page: PDFPageProxy) => Promise<Result>) {
     return runWithDocument(request.fileUri, async (document) => {
       const page = await document.getPage(request.pageIndex + 1);
-      return task(page).finally(() => page.cleanup());
+      return task(page).finally(async () => {
+        page.cleanup();
+        if (++pageTaskCount % CACHE_LIFETIME_PAGES === 0) await document.cleanup();
+      });
     });
   }
 
