@@ -12,7 +12,7 @@ export interface DetectedLine extends StaffLine {
   printedNumber: number | null;
   /** Less likely readings, each differing in one barline or one multi-bar rest, most likely first. */
   alternatives: BarReading[];
-  /** Indexes of the printed bars that hold a multi-bar rest whose number was not clearly legible. */
+  /** Indexes of the printed bars that are blank or hold a multi-bar rest whose number was not clearly legible. */
   uncertainRests: number[];
   /** Printed bars that the engraver may not have numbered, such as the upbeat after a double barline. */
   upbeatCount: number;

@@ -1,8 +1,9 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import type { Bitmap } from './image/bitmap';
+import { getLength } from './series';
 import { ACCEPTED_CONFIDENCE, findBarlines, type Barline } from './symbols/barlines';
-
+import { isBlankBar } from './symbols/glyphs';
 import { findHeaderEnd, skipSignatures } from './symbols/signatures';
 import { BARLINE_CLEARANCE, getColumn, getPageX, type Strip } from './symbols/strip';
 
@@ -14,6 +15,9 @@ const MAX_TRAILING_WIDTH = 7;
 
 /** The confidence of a bar that the end of the staff closes without a barline. */
 const OPEN_BAR_CONFIDENCE = 0.6;
+
+/** The confidence of such a bar within `MAX_TRAILING_WIDTH`, where its symbols can be unrecognized signatures. */
+const SHORT_OPEN_BAR_CONFIDENCE = 0.4;
 
 /** The confidence of a barline that counts only if the printed measure numbers call for it. */
 const ALTERNATIVE_CONFIDENCE = 0.1;
@@ -79,8 +83,12 @@ function addBarline(strips: Strip[], boundaries: BarBoundaries, barline: Barline
 /** Adds a last bar if music follows the last barline. A staff without any barline is blank paper or text. */
 function closeOpenBar(strips: Strip[], boundaries: BarBoundaries): BarBoundaries {
   const { right, minBarWidth, candidates } = boundaries;
-  const trailingWidth = (right - findMusicStart(strips, boundaries)) / getItem(strips, 0).staff.space;
-  if (!candidates.some(isAccepted) || trailingWidth <= MAX_TRAILING_WIDTH) return boundaries;
+  const trailing = { start: findMusicStart(strips, boundaries), end: right };
+  if (!candidates.some(isAccepted) || getLength(trailing) <= minBarWidth) return boundaries;
+  if (getLength(trailing) <= MAX_TRAILING_WIDTH * getItem(strips, 0).staff.space) {
+    if (isBlankBar(strips, trailing)) return boundaries;
+    return { ...boundaries, candidates: [...candidates, createBoundary(right, SHORT_OPEN_BAR_CONFIDENCE)] };
+  }
   const innerCandidates = candidates.filter((barline) => barline.end < right - minBarWidth);
   return { ...boundaries, candidates: [...innerCandidates, createBoundary(right, OPEN_BAR_CONFIDENCE)] };
 }

@@ -61,6 +61,65 @@ test('reads the number of a church-style rest', async () => {
   expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 4, 1]);
 });
 
+test.each([-2, -1, 1, 2])('reads a church-style rest that is moved by %i staff spaces', async (shift) => {
+  const page = createPage([30, 50])
+    .fillRectangle(39, STAFF_Y + shift, 0.6, 2)
+    .fillRectangle(40.5, STAFF_Y + shift - 0.5, 0.6, 1)
+    .fillRectangle(42.2, STAFF_Y + shift - 0.75, 1.2, 0.5)
+    .drawNumber(7, 40.7, STAFF_Y - 4.7);
+  expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 7, 1], doubtful: false });
+});
+
+test('reads a multi-bar rest on the top line', async () => {
+  const page = createPage([30, 50])
+    .drawMultiBarRest(40, STAFF_Y - 2)
+    .drawNumber(27, 40, STAFF_Y - 4.7);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 27, 1]);
+});
+
+test('ignores a block above the staff whose number does not match it', async () => {
+  const page = createPage([30, 50])
+    .fillRectangle(40, STAFF_Y - 2.5, 0.6, 1)
+    .drawNumber(4, 40, STAFF_Y - 4.7);
+  expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 1, 1], doubtful: false });
+});
+
+test('leaves a common-time sign out of the church-style rest after it', async () => {
+  const page = createPage([30, 50])
+    .drawCommonTime(31.5, STAFF_Y)
+    .fillRectangle(41, STAFF_Y, 0.6, 2)
+    .drawNumber(4, 41, STAFF_Y - 4);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 4, 1]);
+});
+
+test('does not skip two longas after the clef as a time signature', async () => {
+  const page = new SyntheticPage()
+    .drawStaff(STAFF_Y, [18])
+    .fillRectangle(13.5, STAFF_Y, 0.5, 2)
+    .fillRectangle(14.35, STAFF_Y, 0.5, 2);
+  expect(getItem((await detectOnlyLine(page)).barlines, 0) * PAGE_WIDTH).toBeLessThan(13);
+});
+
+test('doubts a line with a blank bar', async () => {
+  expect((await detectOnlyLine(createPage([30, 50]))).doubtful).toBe(true);
+});
+
+test('doubts a line that ends in a short bar without a barline', async () => {
+  const page = createPage([30])
+    .extendStaff(STAFF_Y, 5)
+    .drawNote(STAFF_RIGHT + 4, STAFF_Y);
+  expect((await detectOnlyLine(page)).doubtful).toBe(true);
+});
+
+test('does not doubt blank staff after the last barline', async () => {
+  expect((await detectOnlyLine(createPage([30]).extendStaff(STAFF_Y, 5))).doubtful).toBe(false);
+});
+
+test('counts a double barline whose strokes are merged by heavy printing', async () => {
+  const page = createPage([]).fillRectangle(40, STAFF_Y, 1.5, 4.1);
+  expect(await detectOnlyLine(page)).toMatchObject({ measures: 2, doubtful: false });
+});
+
 test('ignores a number above notes', async () => {
   const page = createPage([30, 50])
     .drawNote(40, STAFF_Y)

@@ -2,8 +2,10 @@ import { getHeight, type Bitmap, type Box } from './image/bitmap';
 import { CERTAIN_PROBABILITY, getTopProbability, readNumber } from './numbers/readNumber';
 import type { NumberGuess } from './numbers/readWord';
 import { findBest, getCentre, getLength, type Run } from './series';
+import { isBlankBar } from './symbols/glyphs';
 import { findRestSymbol, type RestSymbol } from './symbols/restSymbols';
-import { BARLINE_CLEARANCE, getColumn, getStaffOffset, SPACE, type Strip } from './symbols/strip';
+import { skipSignatures } from './symbols/signatures';
+import { BARLINE_CLEARANCE, getBarColumns, getStaffOffset, SPACE, type Strip } from './symbols/strip';
 
 // In staff spaces.
 const NUMBER_REGION_RADIUS = 4.5;
@@ -25,11 +27,17 @@ export interface MeasureCount {
   alternatives: number[];
 }
 
+/** A rest symbol and the readings of the number above it, most probable first. */
+interface NumberedRest {
+  rest: RestSymbol;
+  guesses: NumberGuess[];
+}
+
 const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives: [] };
 
 function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
   const centre = getStaffOffset(getCentre(rest));
-  const bottom = staff.lineCount > 1 ? STAFF_TOP : rest.top;
+  const bottom = staff.lineCount > 1 ? Math.min(STAFF_TOP, rest.top) : rest.top;
   // A number that stands on the bar is between its serifs, which must not be read with it.
   const innerRadius = (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE;
   const radius = Math.min(
@@ -60,17 +68,37 @@ function checkImpliedCount(guesses: NumberGuess[], { impliedCount }: RestSymbol)
   ];
 }
 
+function isConfirmedByNumber({ rest: { impliedCount }, guesses }: NumberedRest): boolean {
+  if (impliedCount === null) return getTopProbability(guesses) >= MIN_PROBABILITY;
+  return guesses.some(({ value }) => value === impliedCount);
+}
+
+function findNumberedRest(page: Bitmap, strip: Strip, columns: Run): NumberedRest | undefined {
+  const rest = findRestSymbol(strip, columns);
+  if (!rest) return undefined;
+  const numbered = { rest, guesses: readRestNumber(page, strip, rest) };
+  // Notes and beams can pass for a rest that is moved off the middle line, but they have no matching number.
+  return rest.shift === 0 || isConfirmedByNumber(numbered) ? numbered : undefined;
+}
+
+/** The back of a common-time sign can pass for a longa, so an unconfirmed rest is sought again after the signatures. */
+function findBarRest(page: Bitmap, strip: Strip, columns: Run): NumberedRest | undefined {
+  const numbered = findNumberedRest(page, strip, columns);
+  if (!numbered || isConfirmedByNumber(numbered)) return numbered;
+  const start = skipSignatures(strip, columns);
+  if (start <= numbered.rest.start) return numbered;
+  return findNumberedRest(page, strip, { ...columns, start }) ?? numbered;
+}
+
 /** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
 export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
+  // Blank staff between two barlines can be a measure or a gap between two sections.
+  if (isBlankBar(strips, bar)) return { ...SINGLE_MEASURE, isDoubtful: true };
   const numbers: NumberGuess[][] = [];
   for (const strip of strips) {
-    const columns = {
-      start: getColumn(strip, bar.start) + BARLINE_CLEARANCE,
-      end: getColumn(strip, bar.end) - BARLINE_CLEARANCE,
-    };
-    const rest = findRestSymbol(strip, columns);
-    if (!rest) return SINGLE_MEASURE;
-    numbers.push(checkImpliedCount(readRestNumber(page, strip, rest), rest));
+    const numbered = findBarRest(page, strip, getBarColumns(strip, bar));
+    if (!numbered) return SINGLE_MEASURE;
+    numbers.push(checkImpliedCount(numbered.guesses, numbered.rest));
   }
   const [best, ...others] = findBest(numbers, getTopProbability) ?? [];
   if (!best || best.probability < MIN_PROBABILITY) return { ...SINGLE_MEASURE, isDoubtful: true };

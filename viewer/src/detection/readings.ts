@@ -4,12 +4,11 @@ import type { BarBoundaries } from './bars';
 import type { MeasureCount } from './multiBarRests';
 import { getLength, type Run } from './series';
 import { ACCEPTED_CONFIDENCE, type Barline } from './symbols/barlines';
+import { CERTAIN_CONFIDENCE } from './symbols/strokes';
 
-/** A candidate whose confidence is this close to `ACCEPTED_CONFIDENCE` makes its line doubtful. */
-const DOUBT_MARGIN = 0.3;
-
-/** No alternative reading leaves out a barline with this confidence. */
-const CERTAIN_CONFIDENCE = 0.995;
+// A candidate between these confidences makes its line doubtful. Stems that pass for barlines reach about 0.9.
+const MIN_UNDECIDED_CONFIDENCE = 0.2;
+const MAX_UNDECIDED_CONFIDENCE = 0.93;
 
 /** A line's first bar may be an upbeat if it is narrower than this share of the median bar. */
 const MAX_UPBEAT_WIDTH_SHARE = 0.6;
@@ -42,6 +41,10 @@ function createReading(bars: Bar[]): BarReading {
 
 function getMargin(barline: Barline): number {
   return Math.abs(barline.confidence - ACCEPTED_CONFIDENCE);
+}
+
+function isUndecided({ confidence }: Barline): boolean {
+  return confidence > MIN_UNDECIDED_CONFIDENCE && confidence < MAX_UNDECIDED_CONFIDENCE;
 }
 
 function countUpbeats(bars: Bar[]): number {
@@ -80,7 +83,7 @@ export function listReadings(
     alternatives: [...restAlternatives, ...barlineAlternatives].map(createReading),
     isDoubtful:
       bars.some((bar) => bar.count.isDoubtful || getLength(bar) < minBarWidth) ||
-      candidates.some((barline) => getMargin(barline) < DOUBT_MARGIN),
+      candidates.some(isUndecided),
     uncertainRests: bars.flatMap((bar, index) => (bar.count.isDoubtful ? [index] : [])),
     upbeatCount: countUpbeats(bars),
   };

@@ -25,8 +25,10 @@ export function extractStrokeFeatures({ width, height, data }: Bitmap, x: number
     const right = Math.min(width, x + getItem(STROKE_CELL_EDGES, column + 1));
     for (let row = 0; row < rowCount; row++) {
       let total = 0;
-      for (let y = row * STROKE_CELL_HEIGHT; y < (row + 1) * STROKE_CELL_HEIGHT; y++) {
-        for (let index = y * width + left; index < y * width + right; index++) total += data[index] ?? 0;
+      const offset = row * STROKE_CELL_HEIGHT * width;
+      // The cell's `STROKE_CELL_HEIGHT` rows are unrolled, because a loop over them costs more than the additions.
+      for (let index = offset + left; index < offset + right; index++) {
+        total += (data[index] ?? 0) + (data[index + width] ?? 0) + (data[index + 2 * width] ?? 0);
       }
       if (total > 0)
         features[column * rowCount + row] = removeNoise(

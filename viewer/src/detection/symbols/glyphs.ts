@@ -1,6 +1,6 @@
 import { getInk, hasInkInRow, SOLID_INK } from '../image/bitmap';
 import { findBest, findRuns, getLength, getShare, type Run } from '../series';
-import { getRow, getRows, SPACE, type Strip } from './strip';
+import { getBarColumns, getRow, getRows, SPACE, type Strip } from './strip';
 
 /** A run of strip columns that hold a symbol. `top` and `bottom` are staff spaces below the middle line. */
 export interface Glyph extends Run {
@@ -27,4 +27,16 @@ export function findGlyphs({ symbols }: Strip, columns: Run, maxGap = 1): Glyph[
     if (!rows || Math.min(getLength(run), getLength(rows)) < MIN_SIZE_PX) return [];
     return [{ ...run, top: (rows.start - getRow(0)) / SPACE, bottom: (rows.end - getRow(0)) / SPACE }];
   });
+}
+
+function hasSolidInk({ symbols }: Strip, columns: Run, rows: Run): boolean {
+  for (let x = columns.start; x < columns.end; x++) {
+    for (let y = rows.start; y < rows.end; y++) if (getInk(symbols, x, y) >= SOLID_INK) return true;
+  }
+  return false;
+}
+
+/** Tells whether no staff has a symbol in the page columns `bar`. */
+export function isBlankBar(strips: Strip[], bar: Run): boolean {
+  return !strips.some((strip) => hasSolidInk(strip, getBarColumns(strip, bar), getRows(-4, 4)));
 }

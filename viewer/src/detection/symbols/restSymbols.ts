@@ -11,6 +11,8 @@ export interface RestSymbol extends Run {
   impliedCount: number | null;
   /** The upper edge, in staff spaces below the middle line. */
   top: number;
+  /** How far the symbol is moved down from its usual position, in staff spaces. */
+  shift: number;
 }
 
 const MIN_SOLID_DENSITY = 0.72;
@@ -21,73 +23,84 @@ const MIN_HORIZONTAL_BAR_LENGTH = 1.9;
 const MIN_BLOCK_WIDTH = 0.25;
 const MAX_BLOCK_WIDTH = 1.4;
 
+/** Engravers move the rests of an upper or a lower voice by whole staff spaces. */
+const VOICE_SHIFTS = [-2, -1, 1, 2];
+const MAX_BLANK_DENSITY = 0.02;
+
 /** Reads the image with its staff lines, because removing them also thins the rests that hang from them. */
 function isSolid({ image }: Strip, x: number, topOffset: number, bottomOffset: number): boolean {
   const top = getRow(topOffset);
   const bottom = getRow(bottomOffset);
-  let total = 0;
-  for (let y = top; y <= bottom; y++) total += getInk(image, x, y);
-  return total >= MIN_SOLID_DENSITY * MAX_INK * (bottom - top + 1);
+  const maxMissingInk = (1 - MIN_SOLID_DENSITY) * MAX_INK * (bottom - top + 1);
+  let missingInk = 0;
+  for (let y = top; y <= bottom; y++) {
+    missingInk += MAX_INK - getInk(image, x, y);
+    if (missingInk > maxMissingInk) return false;
+  }
+  return true;
 }
 
-/** Tells whether a stroke leaves the middle line and passes the end of a multi-bar rest's serifs. */
-function hasStem({ symbols, staff }: Strip, x: number): boolean {
+/** Tells whether a stroke leaves the line at `shift` and passes the end of a multi-bar rest's serifs. */
+function hasStem({ symbols, staff }: Strip, x: number, shift: number): boolean {
   const isStroke = (rows: Run) => getShare(rows, (y) => getInk(symbols, x, y) >= FAINT_INK / 2) > 0.9;
   // On a one-line staff the rest's number stands where a rising stem would.
-  return isStroke(getRows(0, 1.7)) || (staff.lineCount > 1 && isStroke(getRows(-1.7, 0)));
+  return (
+    isStroke(getRows(shift, shift + 1.7)) || (staff.lineCount > 1 && isStroke(getRows(shift - 1.7, shift)))
+  );
 }
 
-/** Finds a thick bar on the middle line. A beam there starts with a stem, and a notehead is shorter. */
-function findHorizontalBar(strip: Strip, columns: Run): Run | undefined {
+/** Finds a thick bar on the line at `shift`. A beam there starts with a stem, and a notehead is shorter. */
+function findHorizontalBar(strip: Strip, columns: Run, shift: number): Run | undefined {
   const bar = findBest(
-    findRuns(columns, (x) => isSolid(strip, x, -0.2, 0.2), 1),
+    findRuns(columns, (x) => isSolid(strip, x, shift - 0.2, shift + 0.2), 1),
     getLength,
   );
   if (!bar || getLength(bar) < MIN_HORIZONTAL_BAR_LENGTH * SPACE) return undefined;
-  // A sloping beam crosses the middle line: it is mostly above it at one end and below it at the other.
+  // A sloping beam crosses the line: it is mostly above it at one end and below it at the other.
   const getLift = (start: number) =>
-    getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(-0.5, -0.25)) -
-    getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(0.25, 0.5));
+    getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift - 0.5, shift - 0.25)) -
+    getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift + 0.25, shift + 0.5));
   if (Math.abs(getLift(bar.start) - getLift(bar.end - SPACE / 2)) > MAX_TILT) return undefined;
   const isClearBelow = (x: number) =>
-    getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(0.75, 1.8)) < 0.15;
+    getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(shift + 0.75, shift + 1.8)) < 0.15;
   return getShare(bar, isClearBelow) > 0.6 &&
-    getShare({ start: bar.start - 1, end: getCentre(bar) }, (x) => hasStem(strip, x)) === 0
+    getShare({ start: bar.start - 1, end: getCentre(bar) }, (x) => hasStem(strip, x, shift)) === 0
     ? bar
     : undefined;
 }
 
-function findTopEdge({ image }: Strip, bar: Run): number {
-  let row = getRow(0);
+function findTopEdge({ image }: Strip, bar: Run, shift: number): number {
+  let row = getRow(shift);
   while (getShare(bar, (x) => getInk(image, x, row) >= FAINT_INK) > 0.9) row--;
   return (row - getRow(0)) / SPACE;
 }
 
-/** Returns the measures that a block hanging from the fourth line stands for: 0 unless it is a longa, breve or whole rest. */
-function getBlockValue(strip: Strip, block: Run): number {
+/** Returns the measures that a block hanging from the line above `shift` stands for: 0 unless it is a longa, breve or whole rest. */
+function getBlockValue(strip: Strip, block: Run, shift: number): number {
   const isFilled = (top: number, bottom: number) =>
-    getShare(block, (x) => isSolid(strip, x, top, bottom)) > 0.6;
+    getShare(block, (x) => isSolid(strip, x, shift + top, shift + bottom)) > 0.6;
   if (!isFilled(-0.35, -0.15)) return 1;
   if (isFilled(0.2, 0.8)) return 4;
   const surroundings = { start: block.start - SPACE / 3, end: block.end + SPACE / 3 };
-  return getSymbolDensity(strip, surroundings, getRows(0.3, 0.7)) < 0.12 ? 2 : 0;
+  return getSymbolDensity(strip, surroundings, getRows(shift + 0.3, shift + 0.7)) < 0.12 ? 2 : 0;
+}
+
+/** Tells whether the rows above and below a block are clear, as they are not around a note. */
+function isIsolated(strip: Strip, { start, end }: Run, shift: number): boolean {
+  const surroundings = { start: start - 0.7 * SPACE, end: end + 0.7 * SPACE };
+  const isClear = (rows: Run) =>
+    getShare(surroundings, (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, rows) > 0.3) === 0;
+  // On a one-line staff the rest's number stands directly above it.
+  const isClearAbove = strip.staff.lineCount === 1 || isClear(getRows(shift - 1.4, shift - 1.3));
+  return isClearAbove && isClear(getRows(shift + 1.3, shift + 1.8));
 }
 
 /** Finds a row of longas, then at most one breve and one whole rest. */
-function findChurchRest(strip: Strip, columns: Run): RestSymbol | undefined {
-  const isClear = (range: Run, top: number, bottom: number) =>
-    getShare(range, (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(top, bottom)) > 0.3) ===
-    0;
-  const isIsolated = ({ start, end }: Run) => {
-    const surroundings = { start: start - 0.7 * SPACE, end: end + 0.7 * SPACE };
-    return (
-      (strip.staff.lineCount === 1 || isClear(surroundings, -1.4, -1.3)) && isClear(surroundings, 1.3, 1.8)
-    );
-  };
-  const allBlocks = findRuns(columns, (x) => isSolid(strip, x, -0.8, -0.65)).filter(
-    (block) => getLength(block) >= MIN_BLOCK_WIDTH * SPACE && isIsolated(block),
+function findChurchRest(strip: Strip, columns: Run, shift: number): RestSymbol | undefined {
+  const allBlocks = findRuns(columns, (x) => isSolid(strip, x, shift - 0.8, shift - 0.65)).filter(
+    (block) => getLength(block) >= MIN_BLOCK_WIDTH * SPACE && isIsolated(strip, block, shift),
   );
-  const allValues = allBlocks.map((block) => getBlockValue(strip, block));
+  const allValues = allBlocks.map((block) => getBlockValue(strip, block, shift));
   // Parts of a signature before the rest can resemble blocks, so the row is matched from its end.
   const firstIndex = allValues.join('').search(/4*2?1?$/);
   const blocks = allBlocks.slice(firstIndex);
@@ -96,13 +109,32 @@ function findChurchRest(strip: Strip, columns: Run): RestSymbol | undefined {
   const last = blocks.at(-1);
   if (!first || !last || sum(values) < 2 || getLength(first) > MAX_BLOCK_WIDTH * SPACE) return undefined;
 
-  return { start: first.start, end: last.end, impliedCount: sum(values), top: -1.1 };
+  return { start: first.start, end: last.end, impliedCount: sum(values), top: shift - 1.1, shift };
+}
+
+function findRestAtShift(strip: Strip, columns: Run, shift: number): RestSymbol | undefined {
+  const horizontalBar = findHorizontalBar(strip, columns, shift);
+  return horizontalBar
+    ? { ...horizontalBar, impliedCount: null, top: findTopEdge(strip, horizontalBar, shift), shift }
+    : findChurchRest(strip, columns, shift);
+}
+
+/** Lists the shifts at which a bar can hold a moved rest, which leaves the opposite side of the staff blank. */
+function listVoiceShifts(strip: Strip, columns: Run): number[] {
+  if (strip.staff.lineCount === 1) return [];
+  // Signatures can open the bar and a clef can close it.
+  const margin = getLength(columns) / 3;
+  const middleThird = { start: columns.start + margin, end: columns.end - margin };
+  const isBlankAbove = getSymbolDensity(strip, middleThird, getRows(-0.75, -0.25)) < MAX_BLANK_DENSITY;
+  const isBlankBelow = getSymbolDensity(strip, middleThird, getRows(0.25, 0.75)) < MAX_BLANK_DENSITY;
+  return VOICE_SHIFTS.filter((shift) => (shift < 0 ? isBlankBelow : isBlankAbove));
 }
 
 /** Finds the multi-bar rest in the columns between two barlines. */
 export function findRestSymbol(strip: Strip, columns: Run): RestSymbol | undefined {
-  const horizontalBar = findHorizontalBar(strip, columns);
-  return horizontalBar
-    ? { ...horizontalBar, impliedCount: null, top: findTopEdge(strip, horizontalBar) }
-    : findChurchRest(strip, columns);
+  for (const shift of [0, ...listVoiceShifts(strip, columns)]) {
+    const rest = findRestAtShift(strip, columns, shift);
+    if (rest) return rest;
+  }
+  return undefined;
 }

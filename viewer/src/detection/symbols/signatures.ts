@@ -15,6 +15,7 @@ const MAX_FIRST_ACCIDENTAL_GAP = 2;
 const MAX_ACCIDENTAL_GAP = 1.35;
 const MAX_TIME_SIGNATURE_WIDTH = 4;
 const MAX_TIME_SIGNATURE_GAP = 3;
+const MIN_LONGA_WIDTH = 0.33;
 
 /** Stacked numbers are denser than a flagged note of the same size. */
 const MIN_NUMBERS_DENSITY = 0.27;
@@ -53,6 +54,13 @@ function isAccidental(strip: Strip, upright: Run): boolean {
   );
 }
 
+/** Counts the solid blocks across the two middle spaces. A C has one, its back; a church-style rest can have more. */
+function countLongas(strip: Strip, glyph: Glyph): number {
+  const isSolid = (x: number) =>
+    getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(-0.75, 0.75)) > 0.85;
+  return findRuns(glyph, isSolid).filter((block) => getLength(block) >= MIN_LONGA_WIDTH * SPACE).length;
+}
+
 /** Tells whether the glyph is two stacked numbers or a C: centred on the staff, and wide in every space. */
 function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
   const height = glyph.bottom - glyph.top;
@@ -66,6 +74,7 @@ function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
       (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset, offset + 1)) > 0.1,
     );
   if (isStacked && getSymbolDensity(strip, glyph, getRows(-2, 2)) < MIN_NUMBERS_DENSITY) return false;
+  if (!isStacked && countLongas(strip, glyph) > 1) return false;
   const isCentred = isStacked || Math.abs(glyph.top + glyph.bottom) < 0.6;
   return isCentred && (isStacked ? [-2, -1, 0, 1] : [-1, 0]).every((offset) => getInkWidth(offset) >= 0.55);
 }

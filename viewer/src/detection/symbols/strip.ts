@@ -52,6 +52,14 @@ export function getColumn({ staff }: Strip, pageX: number): number {
   return Math.round(((pageX - staff.left) / staff.space + SIDE_MARGIN) * SPACE);
 }
 
+/** Returns the strip columns inside the page columns `bar`, clear of its barlines. */
+export function getBarColumns(strip: Strip, bar: Run): Run {
+  return {
+    start: getColumn(strip, bar.start) + BARLINE_CLEARANCE,
+    end: getColumn(strip, bar.end) - BARLINE_CLEARANCE,
+  };
+}
+
 /** Returns the mean ink of the symbols, from 0 to 1. */
 export function getSymbolDensity({ symbols }: Strip, columns: Run, rows: Run): number {
   return getDensity(symbols, { left: columns.start, right: columns.end, top: rows.start, bottom: rows.end });

@@ -1,6 +1,7 @@
 import { FAINT_INK } from '../image/bitmap';
 import { findRuns, getLength, type Run } from '../series';
 import { getRows, getSymbolDensity, SPACE, type Strip } from './strip';
+import { isMergedBarline } from './strokeShape';
 
 /** The share of the staff's height that even a broken barline covers. */
 const MIN_COVERAGE = 0.68;
@@ -27,11 +28,10 @@ export function findStrokeCandidates(strip: Strip): Run[] {
   const getColumnDensity = (x: number) => getSymbolDensity(strip, { start: x, end: x + 1 }, rows);
   return findRuns({ start: 0, end: counts.length }, spansStaff)
     .flatMap((columns) => {
-      const densities = Array.from({ length: getLength(columns) }, (_, index) =>
-        getColumnDensity(columns.start + index),
-      );
+      const densities: number[] = [];
+      for (let x = columns.start; x < columns.end; x++) densities.push(getColumnDensity(x));
       const edgeDensity = Math.max(...densities) / 2;
       return findRuns(columns, (x) => (densities[x - columns.start] ?? 0) > edgeDensity);
     })
-    .filter((stroke) => getLength(stroke) <= MAX_WIDTH);
+    .filter((stroke) => getLength(stroke) <= MAX_WIDTH || isMergedBarline(strip, stroke));
 }

@@ -1,11 +1,26 @@
+import { getMedian } from '@tactus/core';
+
 import barlineWeights from '../classifiers/barlineWeights.json';
 import { extractStrokeFeatures } from '../classifiers/features';
 import { classifyFeatures, decodeNetwork } from '../classifiers/network';
-import { getCentre, type Run } from '../series';
+import { getCentre, getLength, type Run } from '../series';
 import { selectOneLineBarlines } from './oneLineStrokes';
-import { getPageX, type Strip } from './strip';
+import { getPageX, SPACE, type Strip } from './strip';
 import { findStrokeCandidates } from './strokeCandidates';
 import { getShapeFactor, multiplyOdds, type StaffSide } from './strokeShape';
+import { measureMinThickness } from './strokeThickness';
+
+/** A candidate with less confidence is not even an alternative. */
+export const MIN_CONFIDENCE = 0.02;
+
+/** No alternative reading leaves out a barline with this confidence. */
+export const CERTAIN_CONFIDENCE = 0.995;
+
+// The references for a stroke's thickness are the staff's certain barlines, without the heavy ones.
+const MIN_REFERENCE_COUNT = 3;
+const MAX_REFERENCE_WIDTH = SPACE / 2;
+const MIN_THICKNESS_SHARE = 0.6;
+const THIN_FACTOR = 0.1;
 
 const BARLINE_CLASS = 1;
 
@@ -17,6 +32,10 @@ export interface Stroke extends Run {
   confidence: number;
 }
 
+function createStroke(strip: Strip, columns: Run, confidence: number): Stroke {
+  return { start: getPageX(strip, columns.start), end: getPageX(strip, columns.end), confidence };
+}
+
 function rateStroke(strip: Strip, columns: Run, outerSides: StaffSide[]): number {
   const shapeFactor = getShapeFactor(strip, columns, outerSides);
   if (shapeFactor === 0) return 0;
@@ -25,13 +44,31 @@ function rateStroke(strip: Strip, columns: Run, outerSides: StaffSide[]): number
   return multiplyOdds(probability, shapeFactor);
 }
 
+/** Rates the candidates of one staff, lowering the odds of those much thinner than its certain barlines. */
+function rateStrokes(strip: Strip, candidates: Run[], outerSides: StaffSide[]): Stroke[] {
+  const rated = candidates.map((columns) => ({
+    columns,
+    confidence: rateStroke(strip, columns, outerSides),
+  }));
+  const references = rated
+    .filter(
+      ({ columns, confidence }) =>
+        confidence >= CERTAIN_CONFIDENCE && getLength(columns) < MAX_REFERENCE_WIDTH,
+    )
+    .map(({ columns }) => measureMinThickness(strip, columns));
+  const minThickness =
+    references.length >= MIN_REFERENCE_COUNT ? MIN_THICKNESS_SHARE * getMedian(references) : 0;
+  return rated.map(({ columns, confidence }) => {
+    const isUncertain = confidence >= MIN_CONFIDENCE && confidence < CERTAIN_CONFIDENCE;
+    const isThin = isUncertain && measureMinThickness(strip, columns) < minThickness;
+    return createStroke(strip, columns, isThin ? multiplyOdds(confidence, THIN_FACTOR) : confidence);
+  });
+}
+
 /** Finds the strokes that span the staff, from the left, and rates each as a barline. */
 export function findStrokes(strip: Strip, outerSides: StaffSide[]): Stroke[] {
   const candidates = findStrokeCandidates(strip);
-  const isOneLine = strip.staff.lineCount === 1;
-  return (isOneLine ? selectOneLineBarlines(strip, candidates) : candidates).map((columns) => ({
-    start: getPageX(strip, columns.start),
-    end: getPageX(strip, columns.end),
-    confidence: isOneLine ? 1 : rateStroke(strip, columns, outerSides),
-  }));
+  return strip.staff.lineCount === 1
+    ? selectOneLineBarlines(strip, candidates).map((columns) => createStroke(strip, columns, 1))
+    : rateStrokes(strip, candidates, outerSides);
 }

@@ -4,11 +4,8 @@ import type { Bitmap } from '../image/bitmap';
 import { getCentre } from '../series';
 import { hasConnector } from '../staves/systems';
 import { getColumn, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
-import { findStrokes, type Stroke } from './strokes';
+import { findStrokes, MIN_CONFIDENCE, type Stroke } from './strokes';
 import { multiplyOdds, type StaffSide } from './strokeShape';
-
-/** A candidate with less confidence is not even an alternative. */
-const MIN_CONFIDENCE = 0.02;
 
 const MIN_VOTE = 0.01;
 const MAX_VOTE = 0.98;
@@ -29,6 +26,11 @@ function combineVotes(votes: number[]): number {
 
 /** Replaces each stroke's confidence with that of all staves together, since a barline crosses every one. */
 function voteOnStrokes(strokesByStaff: Stroke[][], space: number): Stroke[] {
+  if (strokesByStaff.length === 1) return strokesByStaff.flat();
+  // Most strokes are stems below `MIN_VOTE`, which count the same as no stroke.
+  const votersByStaff = strokesByStaff.map((strokes) =>
+    strokes.filter((stroke) => stroke.confidence > MIN_VOTE),
+  );
   const getVote = (strokes: Stroke[], x: number) =>
     Math.max(
       0,
@@ -37,8 +39,8 @@ function voteOnStrokes(strokesByStaff: Stroke[][], space: number): Stroke[] {
         .map((stroke) => stroke.confidence),
     );
   return strokesByStaff.flat().map((stroke) => {
-    const votes = strokesByStaff.map((strokes) => getVote(strokes, getCentre(stroke)));
-    return { ...stroke, confidence: votes.length === 1 ? stroke.confidence : combineVotes(votes) };
+    const votes = votersByStaff.map((strokes) => getVote(strokes, getCentre(stroke)));
+    return { ...stroke, confidence: combineVotes(votes) };
   });
 }
 

@@ -65,6 +65,26 @@ export class SyntheticPage {
     return this.fillEllipse(STAFF_LEFT + 2.5, y - 1, 1.6, 1.8).fillEllipse(STAFF_LEFT + 2.5, y + 1, 1.6, 1.8);
   }
 
+  /** Continues the staff's lines beyond its last barline. */
+  extendStaff(y: number, length: number): this {
+    for (const offset of FIVE_LINE_OFFSETS)
+      this.fillRectangle(STAFF_RIGHT + length / 2, y + offset, length, 0.12);
+    return this;
+  }
+
+  /** Draws a C whose back, at `x`, is as solid as a longa. */
+  drawCommonTime(x: number, y: number): this {
+    for (const side of [-1, 1]) {
+      this.fillRectangle(x + 0.6, y + 0.55 * side, 1.2, 0.2).fillRectangle(
+        x + 1.2,
+        y + 0.45 * side,
+        0.16,
+        0.4,
+      );
+    }
+    return this.fillRectangle(x, y, 0.5, 2);
+  }
+
   /** Draws a note on the bottom line whose stem spans the staff exactly, as a barline does. */
   drawNote(x: number, y: number): this {
     return this.fillEllipse(x - 0.55, y + 2, 1.25, 1).fillRectangle(x, y, 0.12, 4);
