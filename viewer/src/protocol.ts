@@ -22,11 +22,6 @@ export interface DetectionRequest extends PageRequest {
   rotation: Rotation | null;
 }
 
-export interface RenderedPage extends PageSize {
-  /** A JPEG `data:` URL. */
-  dataUrl: string;
-}
-
 /** A run of a page's text layer, in points from the top left of the displayed page. */
 export interface TextItem {
   text: string;
@@ -47,7 +42,8 @@ export interface DocumentMethods {
   describeDocument(fileUri: string): Promise<DocumentDescription>;
   /** Returns the size of each page as the PDF displays it, in points. */
   measurePages(fileUri: string): Promise<PageSize[]>;
-  renderPage(request: RenderRequest): Promise<RenderedPage>;
+  /** Returns the URL of a JPEG. A `blob:` URL is valid until the next render. */
+  renderPage(request: RenderRequest): Promise<string>;
   readPageText(request: PageRequest): Promise<PageText>;
   /** Finds the page's lines, bars and multi-bar rests. `reconcileDetection` turns the results into a layout. */
   detectPage(request: DetectionRequest): Promise<DetectedPage>;

@@ -89,7 +89,7 @@ it('does not reopen that link after a sign-out', async () => {
 
 it('removes a file that was written after the previous sign-out', async () => {
   await startSignedOut();
-  await deviceFiles.writeDataUrl('late.pdf', 'data:application/pdf;base64,JVBERg==');
+  await deviceFiles.writeFromUrl('late.pdf', 'data:application/pdf;base64,JVBERg==');
   await submitCredentials();
   await screen.findByText('Your classes');
   expect(await deviceFiles.getUri('late.pdf')).toBeNull();

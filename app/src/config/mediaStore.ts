@@ -18,7 +18,8 @@ export interface MediaStore {
 /** Files on the device, by relative path, and their transfer over HTTP. */
 export interface DeviceFiles {
   getUri(path: string): Promise<string | null>;
-  writeDataUrl(path: string, dataUrl: string): Promise<void>;
+  /** Stores the contents of a base64 `data:` URL or, in a browser, a `blob:` URL. */
+  writeFromUrl(path: string, url: string): Promise<void>;
   /** Returns the size of a file, or of everything under a directory. */
   getByteSize(path: string): Promise<number>;
   /** Removes a file, or everything under a directory. */

@@ -51,8 +51,8 @@ async function loadPageImage(
   const fileUri = await getLocalPdf(mediaStore, storageKey);
   return runRender(async () => {
     if (isNeeded() && !(await deviceFiles.getUri(path))) {
-      const { dataUrl } = await viewer.renderPage({ fileUri, pageIndex, rotation, widthPx, isInverted });
-      await deviceFiles.writeDataUrl(path, dataUrl);
+      const imageUrl = await viewer.renderPage({ fileUri, pageIndex, rotation, widthPx, isInverted });
+      await deviceFiles.writeFromUrl(path, imageUrl);
     }
     return deviceFiles.getUri(path);
   });

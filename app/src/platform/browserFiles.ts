@@ -46,9 +46,9 @@ export const browserFiles: DeviceFiles = {
     return objectUrls.get(cacheKey) ?? null;
   },
 
-  async writeDataUrl(path, dataUrl) {
+  async writeFromUrl(path, url) {
     const cache = await openCache();
-    await cache.put(getCacheKey(path), await fetch(dataUrl));
+    await cache.put(getCacheKey(path), await fetch(url));
   },
 
   async getByteSize(path) {

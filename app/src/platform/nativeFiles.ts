@@ -39,7 +39,7 @@ export const nativeFiles: DeviceFiles = {
     return file.exists ? file.uri : null;
   },
 
-  writeDataUrl: (path, dataUrl) =>
+  writeFromUrl: (path, dataUrl) =>
     writeAtomically(path, (file) =>
       file.write(dataUrl.slice(dataUrl.indexOf(',') + 1), { encoding: 'base64' }),
     ),

@@ -1,15 +1,15 @@
 import { buildBarTable, findBarAtPoint, type PrintedBar } from '@tactus/core';
-import { useMemo, useState } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { usePreference } from '../offline/preferences';
 import { getPageAspectRatio } from '../offline/savedSheets';
 import { createStyles, IsDarkContext } from '../theme';
-import type { Size } from './scene/geometry';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
 import { SceneView, type SceneViewProps } from './SceneView';
 import { usePrerenderedPages } from './usePrerenderedPages';
+import { useViewSize } from './useViewSize';
 
 const EMPTY_TABLE = buildBarTable([], 1);
 
@@ -22,7 +22,7 @@ interface MusicViewProps extends Omit<SceneViewProps, 'scene' | 'onTap'> {
 function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...sceneProps }: MusicViewProps) {
   const styles = useStyles();
   const { savedSheet, table } = sceneProps;
-  const [viewport, setViewport] = useState<Size>();
+  const { size: viewport, viewRef, handleLayout } = useViewSize();
   usePrerenderedPages(savedSheet, sceneProps.playhead.isPlaying);
 
   const scene = useMemo(() => {
@@ -33,13 +33,8 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
       : buildPageScene(table ?? EMPTY_TABLE, aspectRatios, viewport);
   }, [isLineView, savedSheet, table, viewport]);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A browser reports an empty layout while another screen covers this one.
-    if (layout.width > 0 && layout.height > 0) setViewport({ width: layout.width, height: layout.height });
-  }
-
   return (
-    <View testID="paper" style={styles.paper} onLayout={handleLayout}>
+    <View ref={viewRef} testID="paper" style={styles.paper} onLayout={handleLayout}>
       {scene && (
         <SceneView
           // The camera's values mean nothing in a scene with other spreads.

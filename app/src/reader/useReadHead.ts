@@ -1,4 +1,5 @@
-import { getItem, locateMeasure, type BarTable } from '@tactus/core';
+import { getItem, locateMeasure, type BarTable, type Position } from '@tactus/core';
+import { useCallback } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import type { Playhead } from '../transport/playhead';
@@ -29,13 +30,18 @@ export function useReadHead(
   table: BarTable | undefined,
   { position }: Playhead,
 ): ReadHead {
-  const head = useDerivedValue(() => {
-    if (!table) return NO_HEAD;
-    const { measure, fraction } = position.get();
-    const { barIndex, x } = locateMeasure(table, measure, fraction);
-    const row = getItem(rows, getItem(rowIndexes, barIndex));
-    return { row, rowOffset: getRowOffset(row, x) };
-  });
+  // A separate worklet, because Reanimated searches every object that a derived value captures for shared values.
+  const locateHead = useCallback(
+    ({ measure, fraction }: Position) => {
+      'worklet';
+      if (!table) return NO_HEAD;
+      const { barIndex, x } = locateMeasure(table, measure, fraction);
+      const row = getItem(rows, getItem(rowIndexes, barIndex));
+      return { row, rowOffset: getRowOffset(row, x) };
+    },
+    [rowIndexes, rows, table],
+  );
+  const head = useDerivedValue(() => locateHead(position.get()));
   // Split, so that styles which depend only on the row are not recomputed on every frame.
   return {
     row: useDerivedValue(() => head.get().row),

@@ -50,17 +50,29 @@ export function usePlayhead(transport: Transport, clockOffsetMs: number | null):
     frameCount.get();
     return isPlaying ? Date.now() + offsetMs : BEFORE_START_MS;
   });
-  const position = useDerivedValue(() => getPosition(playback, isPlaying ? serverMs.get() : BEFORE_START_MS));
+  // A separate worklet keeps Reanimated from searching the whole timeline for shared values.
+  const getPositionAt = useCallback(
+    (atMs: number) => {
+      'worklet';
+      return getPosition(playback, atMs);
+    },
+    [playback],
+  );
+  const position = useDerivedValue(() => getPositionAt(isPlaying ? serverMs.get() : BEFORE_START_MS));
 
   const [changeTimeStore] = useState(() => createStore(() => BEFORE_START_MS));
-  const { setState: setChangeTime } = changeTimeStore;
+  // The timeout moves React's render out of the frame; in a browser the two share a thread.
+  const setChangeTime = useCallback(
+    (atMs: number) => void setTimeout(() => changeTimeStore.setState(atMs)),
+    [changeTimeStore],
+  );
   useAnimatedReaction(
     () => {
       const { index, phase } = position.get();
       return `${playback.cue.startAtServerMs} ${index} ${phase} ${getCountdownSeconds(playback, serverMs.get())}`;
     },
     (changeKey, previousKey) => {
-      if (changeKey !== previousKey) scheduleOnRN(setChangeTime, serverMs.get(), true);
+      if (changeKey !== previousKey) scheduleOnRN(setChangeTime, serverMs.get());
     },
   );
 

@@ -22,6 +22,7 @@ export function scaleTempo(
   fromMeasure: number,
   toMeasure: number,
 ): number {
+  if (!piece.roadmap.tempos?.length) return tempoBpm;
   const measures = listWrittenMeasures(piece, piece.beatsPerMeasure);
   const getSpeedAt = (measure: number) => measures.find((written) => written.measure === measure)?.speed ?? 1;
   return clampTempo((tempoBpm * getSpeedAt(toMeasure)) / getSpeedAt(fromMeasure));

@@ -7,11 +7,7 @@ import { View } from 'react-native';
 export const viewerMethods = {
   describeDocument: jest.fn(async () => ({ pageCount: 3 })),
   measurePages: jest.fn(async () => Array.from({ length: 3 }, () => ({ width: 595, height: 842 }))),
-  renderPage: jest.fn(async () => ({
-    width: 1800,
-    height: 2547,
-    dataUrl: 'data:image/jpeg;base64,cGFnZQ==',
-  })),
+  renderPage: jest.fn(async () => 'data:image/jpeg;base64,cGFnZQ=='),
   scheduleClicks: jest.fn(async () => true),
 };
 

@@ -1,13 +1,15 @@
 import type { Rotation } from '@tactus/core';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import type { RenderedPage, RenderRequest } from '../protocol';
+import type { RenderRequest } from '../protocol';
 import { createCanvas, releaseCanvas } from './factories';
 
 /** iOS refuses a larger canvas. */
 export const MAX_CANVAS_PIXELS = 16_777_216;
 
 const JPEG_QUALITY = 0.85;
+
+let lastObjectUrl = '';
 
 /** Draws a page `widthPx` wide after rotation, or as wide as the canvas limit allows. The caller releases the canvas. */
 export async function drawPage(page: PDFPageProxy, rotation: Rotation, widthPx: number) {
@@ -23,7 +25,7 @@ export async function drawPage(page: PDFPageProxy, rotation: Rotation, widthPx: 
   return { canvas, context };
 }
 
-export async function renderPageImage(page: PDFPageProxy, request: RenderRequest): Promise<RenderedPage> {
+export async function renderPageImage(page: PDFPageProxy, request: RenderRequest): Promise<string> {
   const { canvas, context } = await drawPage(page, request.rotation, request.widthPx);
   const { width, height } = canvas;
   if (request.isInverted) {
@@ -33,5 +35,9 @@ export async function renderPageImage(page: PDFPageProxy, request: RenderRequest
   }
   const image = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   releaseCanvas(canvas);
-  return { width, height, dataUrl: new FileReaderSync().readAsDataURL(image) };
+  // A host that passes `blob:` URLs can read them too, which spares its main thread megabytes of base64.
+  if (!request.fileUri.startsWith('blob:')) return new FileReaderSync().readAsDataURL(image);
+  URL.revokeObjectURL(lastObjectUrl);
+  lastObjectUrl = URL.createObjectURL(image);
+  return lastObjectUrl;
 }
