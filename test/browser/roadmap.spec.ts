@@ -61,3 +61,12 @@ test('a roadmap that cannot be played is refused with its measure and reason, an
   await submitDialog(page, 'Stay');
   await expect(getButton(page, 'Remove D.S. from measure 24')).toBeAttached();
 });
+
+test('a sign goes to a measure that was typed but not entered', async ({ openApp }) => {
+  const { page } = await openEditor(openApp, { viewport: VIEWPORTS.laptop });
+  await getButton(page, 'Add them').click();
+  await getButton(page, 'Add sign').click();
+  await getField(page, 'Measure').fill('25');
+  await submitDialog(page, 'Segno');
+  await expect(getButton(page, 'Remove Segno from measure 25')).toBeAttached();
+});

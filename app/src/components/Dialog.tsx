@@ -11,11 +11,13 @@ import { IconButton } from './IconButton';
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** For content whose height changes, which would move a centred dialog's controls under the finger. */
+  isTopAligned?: boolean;
   children: ReactNode;
 }
 
 /** A modal card, open for as long as it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps) {
+export function Dialog({ title, onClose, isTopAligned, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -27,7 +29,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isTopAligned && styles.topAligned]}>
         <View style={[styles.card, { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 }]}>
           <FieldScope>
             <View style={styles.header}>
@@ -54,6 +56,7 @@ const useStyles = createStyles((palette) => ({
     paddingHorizontal: 16,
     backgroundColor: palette.scrim,
   },
+  topAligned: { justifyContent: 'flex-start' },
   card: {
     width: '100%',
     maxWidth: 460,

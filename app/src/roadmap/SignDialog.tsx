@@ -58,11 +58,14 @@ function SignChoices({
 }) {
   return Object.entries(SIGN_GROUPS).map(([groupName, types]) => (
     <Row key={groupName} role="group" aria-label={groupName}>
-      {types
-        .filter((type) => isFirstMeasure || type !== 'pickup')
-        .map((type) => (
-          <Chip key={type} label={SIGN_NAMES[type]} onPress={() => onChoose(type)} />
-        ))}
+      {types.map((type) => (
+        <Chip
+          key={type}
+          label={SIGN_NAMES[type]}
+          isDisabled={type === 'pickup' && !isFirstMeasure}
+          onPress={() => onChoose(type)}
+        />
+      ))}
     </Row>
   ));
 }
@@ -100,7 +103,7 @@ export function SignDialog({ piece, initialBar, signs, onAdd, onRemove, onClose 
       ({ measureIndex }) => firstMeasure + measureIndex >= bar.from && firstMeasure + measureIndex <= bar.to,
     );
     return (
-      <Dialog title="Add a sign" onClose={onClose}>
+      <Dialog title="Add a sign" isTopAligned onClose={onClose}>
         <Row>
           <MeasureField
             label="Measure"

@@ -28,14 +28,15 @@ export function JumpDialog({ controls, initialMeasure, onClose }: JumpDialogProp
   }
 
   return (
-    <Dialog title="Jump to" onClose={onClose}>
+    <Dialog title="Jump to" isTopAligned onClose={onClose}>
       <Row>
         <MeasureField label="Measure" piece={controls.piece} measure={measure} onCommit={setMeasure} />
       </Row>
       {indexes.length === 0 && <Notice tone="warning" message="The roadmap skips this measure." />}
       {indexes.map((_, passIndex) => (
         <Button
-          key={passIndex}
+          // A press on Go that commits a repeated measure is cancelled, so that the choice is shown.
+          key={`${passIndex} of ${indexes.length}`}
           label={
             indexes.length === 1 ? 'Go' : `${PASS_NAMES[passIndex] ?? formatOrdinal(passIndex + 1)} time`
           }
