@@ -38,7 +38,7 @@ function createBoundary(x: number, confidence: number): Barline {
   return { start: x, end: x, confidence, isDouble: false, opensRepeat: false, closesRepeat: false };
 }
 
-function isAccepted(barline: Barline): boolean {
+export function isAccepted(barline: Barline): boolean {
   return barline.confidence >= ACCEPTED_CONFIDENCE;
 }
 

@@ -137,3 +137,24 @@ test('reads the printed measure number', async () => {
     42,
   );
 });
+
+test('reads a church-style rest with noise directly above it', async () => {
+  const page = createPage([30, 50])
+    .fillRectangle(40, STAFF_Y, 0.6, 2)
+    .fillRectangle(39.3, STAFF_Y - 1.35, 0.25, 0.25)
+    .drawNumber(4, 40, STAFF_Y - 4);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 4, 1]);
+});
+
+test('ignores an unnumbered block with ink directly above it', async () => {
+  const page = createPage([30, 50])
+    .fillRectangle(40, STAFF_Y, 0.6, 2)
+    .fillRectangle(39.3, STAFF_Y - 1.35, 0.25, 0.25);
+  const { alternatives } = await detectOnlyLine(page);
+  expect(alternatives.map(({ measuresPerBar }) => measuresPerBar)).not.toContainEqual([1, 4, 1]);
+});
+
+test('doubts a line that ends in a black border', async () => {
+  const page = createPage([40, STAFF_RIGHT - 2]).fillRectangle(STAFF_RIGHT + 4, STAFF_Y, 8, 20);
+  expect((await detectOnlyLine(page)).doubtful).toBe(true);
+});

@@ -2,6 +2,7 @@ import { getItem, getMedian, LIMITS, type DetectedPage, type Rotation } from '@t
 
 import { detectLine } from './detectLine';
 import { extractInk, type RgbaImage } from './image/ink';
+import { mergeSplitSystems } from './splitSystems';
 import { findUprightPage, type UprightPage } from './uprightPage';
 
 /** About 190 dots per inch on A4, which gives a part 13 pixels per staff space. */
@@ -25,7 +26,8 @@ export async function detectPage(
 ): Promise<DetectedPage> {
   let page = findUprightPage(extractInk(await drawImage(PIXEL_COUNT)), rotation);
   if (hasSmallStaves(page)) page = findUprightPage(extractInk(await drawImage(FINE_PIXEL_COUNT)), rotation);
-  const lines = page.systems.flatMap((strips) => detectLine(page.bitmap, page.skewAngle, strips) ?? []);
+  const systems = mergeSplitSystems(page.bitmap, page.systems);
+  const lines = systems.flatMap((strips) => detectLine(page.bitmap, page.skewAngle, strips) ?? []);
   // Ruled paper has lines and strokes too, but no clef before the first bar.
   const hasMusic = lines.some((line) => getItem(line.barlines, 0) - line.leftFraction > MIN_CLEF_FRACTION);
   if (!hasMusic) return { rotation: rotation ?? 0, lines: [] };

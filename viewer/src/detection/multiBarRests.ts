@@ -73,10 +73,17 @@ function isConfirmedByNumber({ rest: { impliedCount }, guesses }: NumberedRest):
   return guesses.some(({ value }) => value === impliedCount);
 }
 
+function hasCertainMatchingNumber({ rest, guesses }: NumberedRest): boolean {
+  return guesses.some(
+    ({ value, probability }) => value === rest.impliedCount && probability >= CERTAIN_PROBABILITY,
+  );
+}
+
 function findNumberedRest(page: Bitmap, strip: Strip, columns: Run): NumberedRest | undefined {
   const rest = findRestSymbol(strip, columns);
   if (!rest) return undefined;
   const numbered = { rest, guesses: readRestNumber(page, strip, rest) };
+  if (rest.hasInkAbove) return hasCertainMatchingNumber(numbered) ? numbered : undefined;
   // Notes and beams can pass for a rest that is moved off the middle line, but they have no matching number.
   return rest.shift === 0 || isConfirmedByNumber(numbered) ? numbered : undefined;
 }

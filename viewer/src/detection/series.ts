@@ -1,4 +1,4 @@
-import { sum } from '@tactus/core';
+import { getItem, sum } from '@tactus/core';
 
 /** A range of indexes; `end` is exclusive. */
 export interface Run {
@@ -38,6 +38,11 @@ export function getShare(range: Run, predicate: (index: number) => boolean): num
 /** Returns the arithmetic mean; 0 for an empty list. */
 export function getMean(values: readonly number[]): number {
   return sum(values) / Math.max(1, values.length);
+}
+
+/** Returns each value minus its predecessor. */
+export function listDifferences(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => value - getItem(values, index));
 }
 
 /** Returns the first item with the highest score. */

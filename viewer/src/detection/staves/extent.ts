@@ -70,22 +70,22 @@ function measureColumns(page: Bitmap, path: number[], space: number): ColumnInk 
   return { lineCounts, spaceCounts, contrasts };
 }
 
-function isWorn({ lineCounts, spaceCounts }: ColumnInk): boolean {
+function isWorn({ lineCounts, spaceCounts }: ColumnInk, range: Run): boolean {
   const getBareShare = (lineCount: number) =>
-    getShare(
-      { start: 0, end: lineCounts.length },
-      (x) => (lineCounts[x] ?? 0) >= lineCount && spaceCounts[x] === 0,
-    );
+    getShare(range, (x) => (lineCounts[x] ?? 0) >= lineCount && spaceCounts[x] === 0);
   return (
     getBareShare(4) < MIN_INTACT_SHARE * getBareShare(1) && getBareShare(2) > MIN_WORN_SHARE * getBareShare(1)
   );
 }
 
-/** Returns the columns that a five-line staff along `path` occupies, or null if the path follows no staff. */
-export function findStaffExtent(page: Bitmap, path: number[], space: number): Run | null {
-  const columns = measureColumns(page, path, space);
+function measureExtent(
+  page: Bitmap,
+  path: number[],
+  space: number,
+  columns: ColumnInk,
+  limits: typeof INTACT_STAFF_LIMITS,
+): Run | null {
   const { lineCounts, spaceCounts, contrasts } = columns;
-  const limits = isWorn(columns) ? WORN_STAFF_LIMITS : INTACT_STAFF_LIMITS;
   const isBare = (x: number) => (lineCounts[x] ?? 0) >= limits.lineCount && spaceCounts[x] === 0;
   const isCovered = (x: number) => (lineCounts[x] ?? 0) > limits.lineCount || isBare(x);
   const isStroke = (x: number) =>
@@ -98,7 +98,8 @@ export function findStaffExtent(page: Bitmap, path: number[], space: number): Ru
     getShare(run, isBare) >= MIN_BARE_SHARE &&
     contrasts.subarray(run.start, run.end).reduce((total, contrast) => total + contrast) >=
       limits.contrast * getLength(run) &&
-    findRuns(run, isStroke, MIN_SEGMENT_LENGTH * space).length >= limits.strokeCount;
+    (limits.strokeCount === 0 ||
+      findRuns(run, isStroke, MIN_SEGMENT_LENGTH * space).length >= limits.strokeCount);
 
   const bareRuns = findRuns({ start: 0, end: page.width }, isCovered, limits.dropoutLength * space)
     .filter(isStaffSegment)
@@ -116,4 +117,16 @@ export function findStaffExtent(page: Bitmap, path: number[], space: number): Ru
   return getLength(extent) >= MIN_STAFF_LENGTH * space && getShare(extent, isCovered) >= MIN_COVERED_SHARE
     ? extent
     : null;
+}
+
+/** Returns the columns that a five-line staff along `path` occupies, or null if the path follows no staff. */
+export function findStaffExtent(page: Bitmap, path: number[], space: number): Run | null {
+  const columns = measureColumns(page, path, space);
+  if (!isWorn(columns, { start: 0, end: page.width }))
+    return measureExtent(page, path, space, columns, INTACT_STAFF_LIMITS);
+  const wornExtent = measureExtent(page, path, space, columns, WORN_STAFF_LIMITS);
+  if (wornExtent) return wornExtent;
+  // Noise beside a short, intact staff also satisfies `isWorn`, so it is evaluated again within the extent.
+  const intactExtent = measureExtent(page, path, space, columns, INTACT_STAFF_LIMITS);
+  return intactExtent && !isWorn(columns, intactExtent) ? intactExtent : null;
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { sampleInk } from '../image/bitmap';
-import { SPACE_PX, STAFF_LEFT, STAFF_RIGHT, SyntheticPage } from '../testing/syntheticPage';
+import { PAGE_WIDTH, SPACE_PX, STAFF_LEFT, STAFF_RIGHT, SyntheticPage } from '../testing/syntheticPage';
 import { findStaves } from './findStaves';
 import { getCentreY, getPathY } from './staff';
 import { groupSystems } from './systems';
@@ -68,4 +68,41 @@ test('does not take notes with five ledger lines for a staff', () => {
   const page = new SyntheticPage().drawStaff(20, []);
   for (const y of [24, 25, 26, 27, 28]) page.fillRectangle(40, y, 30, 0.16);
   expect(findStaves(page.bitmap).map(getCentreY).map(roundToSpaces)).toEqual([20]);
+});
+
+test('finds five-line staves on a page without a complete staff', () => {
+  const { bitmap } = new SyntheticPage()
+    .drawStaff(20, [30, 50], [-2, 0, 2])
+    .drawStaff(40, [30, 50], [-2, -1, 1]);
+  expect(findStaves(bitmap)).toMatchObject([{ lineCount: 5 }, { lineCount: 5 }]);
+});
+
+test('does not align an incomplete staff with stems that outnumber its barlines', () => {
+  const page = new SyntheticPage().drawStaff(20, []).drawStaff(40, [30, 50], [-2, 0, 2]);
+  for (const x of [18, 24, 36, 42, 56]) page.fillRectangle(x, 41, 0.16, 4);
+  for (const y of [38, 40, 42]) page.fillRectangle(STAFF_RIGHT + 1, y, 2, 0.12);
+  expect(findStaves(page.bitmap).map(getCentreY).map(roundToSpaces)).toEqual([20, 40]);
+});
+
+test.each([[[]], [[2]]])('locates a faded staff with line offsets %j by its barlines', (lineOffsets) => {
+  const { bitmap } = new SyntheticPage().drawStaff(20, []).drawStaff(40, [30, 50], lineOffsets);
+  expect(findStaves(bitmap).map(getCentreY).map(roundToSpaces)).toEqual([20, 40]);
+});
+
+test('keeps a one-line staff below a five-line staff', () => {
+  const { bitmap } = new SyntheticPage().drawStaff(20, []).drawStaff(40, [30, 50], [0]);
+  expect(findStaves(bitmap)).toMatchObject([{ lineCount: 5 }, { lineCount: 1 }]);
+});
+
+test('finds a short staff with noise beside it', () => {
+  const page = new SyntheticPage();
+  for (const y of [18, 19, 20, 21, 22]) page.fillRectangle(STAFF_LEFT + 8, y, 16, 0.12);
+  for (let x = 28; x < PAGE_WIDTH; x++) page.fillRectangle(x, 18 + (x % 5), 0.3, 0.12);
+  expect(findStaves(page.bitmap).map(({ right }) => roundToSpaces(right))).toEqual([STAFF_LEFT + 16]);
+});
+
+test('does not take the serifs of a text above a staff for a one-line staff', () => {
+  const page = new SyntheticPage().drawStaff(20, []).fillRectangle(STAFF_LEFT + 10, 14.5, 20, 0.16);
+  for (const x of [14, 27]) page.fillRectangle(x, 14.5, 0.16, 2);
+  expect(findStaves(page.bitmap)).toMatchObject([{ lineCount: 5 }]);
 });

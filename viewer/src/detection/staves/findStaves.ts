@@ -1,5 +1,6 @@
 import type { Bitmap } from '../image/bitmap';
 import { findBest } from '../series';
+import { findFadedStaves } from './fadedStaves';
 import { findFiveLineStaves } from './fiveLineStaves';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
@@ -37,7 +38,8 @@ function removeOssias(staves: Staff[]): Staff[] {
 export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
   const fiveLineStaves = removeOssias(removeLedgerStacks(findFiveLineStaves(page, profiles)));
-  return [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)].sort(
+  const trackedStaves = [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)];
+  return [...trackedStaves, ...findFadedStaves(page, trackedStaves)].sort(
     (first, second) => getCentreY(first) - getCentreY(second),
   );
 }

@@ -4,16 +4,14 @@ import type { Bitmap } from '../image/bitmap';
 import { findBest, getShare } from '../series';
 import { hasLineInk } from './extent';
 import { addIncompleteStaves } from './incompleteStaves';
+import { estimateStaffSpace, MAX_WORN_SPACE_PX, MIN_SPACE_PX } from './lineSpacing';
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 import { selectStaves } from './selection';
 import { FIVE_LINE_OFFSETS, getPathY, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
 
-const MIN_SPACE_PX = 4.5;
 const MAX_SPACE_PX = 60;
 
-/** Rows of text are as faint as a worn staff, but farther apart. */
-const MAX_WORN_SPACE_PX = 22;
 const MIN_WORN_LINE_STRENGTH = 5;
 
 /** How far a line may be from its evenly spaced position, in staff spaces. */
@@ -122,12 +120,14 @@ export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staf
     page,
     candidates.filter(({ isClear }) => isClear),
   );
-  const reference = findBest(candidates, ({ score }) => score);
-  if (!reference) return [];
+  const lineYs = findPeaks(meanProfile, MIN_LINE_STRENGTH);
+  const trackedSpace = findBest(candidates, ({ score }) => score)?.space;
+  const space = clearStaves.length > 0 ? trackedSpace : (estimateStaffSpace(lineYs) ?? trackedSpace);
+  if (space === undefined) return [];
   // A weak candidate may be a few lines off, so staves that barlines locate take precedence over it.
   return selectStaves(
     page,
-    candidates,
-    addIncompleteStaves(page, findPeaks(meanProfile, MIN_LINE_STRENGTH), clearStaves, reference),
+    candidates.filter(({ isClear }) => !isClear),
+    addIncompleteStaves(page, lineYs, clearStaves, space),
   );
 }

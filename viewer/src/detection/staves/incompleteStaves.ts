@@ -1,45 +1,53 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findRuns, getShare } from '../series';
-import { selectStaves, type StaffCandidate } from './selection';
-import { FIVE_LINE_OFFSETS, overlapsStaff, type Staff } from './staff';
+import { selectStaves } from './selection';
+import { FIVE_LINE_OFFSETS, getPathY, overlapsStaff, PATH_STEP_PX, type Staff } from './staff';
 
 const MIN_LINE_COUNT = 2;
-const MIN_BARLINE_COUNT = 3;
+export const MIN_BARLINE_COUNT = 3;
 
 // In staff spaces.
 const LINE_TOLERANCE = 0.15;
 const BARLINE_REACH = 1.8;
 const BEYOND_BARLINE = 2.5;
 
-/** Counts the strokes that span exactly a staff whose middle line is at `y`. */
-function countBarlines(page: Bitmap, y: number, space: number): number {
+/** Counts the strokes that span exactly a staff whose middle line follows `path`. */
+export function countBarlines(page: Bitmap, path: number[], space: number): number {
   const hasInk = (x: number, row: number) => getInk(page, x, Math.round(row)) >= FAINT_INK;
-  const rows = { start: y - BARLINE_REACH * space, end: y + BARLINE_REACH * space };
-  const isBarline = (x: number) =>
-    hasInk(x, rows.start) &&
-    !hasInk(x, y - BEYOND_BARLINE * space) &&
-    !hasInk(x, y + BEYOND_BARLINE * space) &&
-    getShare(rows, (row) => hasInk(x, row)) > 0.85;
+  const isBarline = (x: number) => {
+    const y = getPathY(path, x);
+    const top = y - BARLINE_REACH * space;
+    return (
+      hasInk(x, top) &&
+      !hasInk(x, y - BEYOND_BARLINE * space) &&
+      !hasInk(x, y + BEYOND_BARLINE * space) &&
+      getShare({ start: top, end: y + BARLINE_REACH * space }, (row) => hasInk(x, row)) > 0.85
+    );
+  };
   return findRuns({ start: 0, end: page.width }, isBarline, space).length;
 }
 
 /**
- * Adds the staves that lost whole lines in a pale photocopy. They are the size of `reference`, some of
+ * Adds the staves that lost whole lines in a pale photocopy. Their staff space is `space`, some of
  * their lines are among `lineYs`, and their barlines show which lines those are.
  */
 export function addIncompleteStaves(
   page: Bitmap,
   lineYs: number[],
   knownStaves: Staff[],
-  reference: StaffCandidate,
+  space: number,
 ): Staff[] {
-  const { space } = reference;
+  const bandCount = Math.ceil(page.width / PATH_STEP_PX);
   const hasLine = (y: number) => lineYs.some((lineY) => Math.abs(lineY - y) <= LINE_TOLERANCE * space);
+  const countLines = (y: number) => FIVE_LINE_OFFSETS.filter((offset) => hasLine(y + offset * space)).length;
   const candidates = lineYs
     .flatMap((lineY) => FIVE_LINE_OFFSETS.map((offset) => lineY + offset * space))
-    .filter((y) => FIVE_LINE_OFFSETS.filter((offset) => hasLine(y + offset * space)).length >= MIN_LINE_COUNT)
-    .filter((y) => !overlapsStaff([y], space, knownStaves))
-    .map((y) => ({ path: reference.path.map(() => y), space, score: countBarlines(page, y, space) }))
-    .filter(({ score }) => score >= MIN_BARLINE_COUNT);
+    .filter((y) => countLines(y) >= MIN_LINE_COUNT && !overlapsStaff([y], space, knownStaves))
+    .flatMap((y) => {
+      const path = Array.from({ length: bandCount }, () => y);
+      const barlineCount = countBarlines(page, path, space);
+      // Stems can outnumber the barlines at an offset of one line, so the line count weights the score.
+      return barlineCount >= MIN_BARLINE_COUNT ? [{ path, space, score: barlineCount * countLines(y) }] : [];
+    });
   return selectStaves(page, candidates, knownStaves);
 }

@@ -4,7 +4,7 @@ import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasLineInk } from './extent';
 import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
-import { getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
+import { getCentreY, getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 import { trackPath, type Seed } from './tracking';
 
 const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
@@ -23,6 +23,9 @@ const MIN_BARE_SHARE = 0.25;
 const MIN_STAFF_DISTANCE = 4.5;
 const MAX_MISALIGNMENT = 2.5;
 const MAX_COURTESY_WIDTH = 5;
+
+/** The largest distance of a tempo or expression text from its staff's middle line, in staff spaces. */
+const MAX_STAFF_TEXT_DISTANCE = 7;
 
 /** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
 const MAX_SPACE_SHARE = 0.0085;
@@ -82,6 +85,15 @@ function isAligned({ left, space }: Staff, fiveLineStaves: Staff[]): boolean {
   );
 }
 
+/** The serifs of a text can form a line. A real staff that close to another is in its system and ends with it. */
+function isStaffText(candidate: Staff, fiveLineStaves: Staff[]): boolean {
+  return fiveLineStaves.some(
+    (staff) =>
+      Math.abs(getCentreY(candidate) - getCentreY(staff)) < MAX_STAFF_TEXT_DISTANCE * staff.space &&
+      getStaffLength(candidate) < getStaffLength(staff) / 2,
+  );
+}
+
 /** Finds percussion staves in the space that `fiveLineStaves` leave free. */
 export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLineStaves: Staff[]): Staff[] {
   const staves = [...fiveLineStaves];
@@ -102,7 +114,7 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
       (candidate) => traceStaff(page, candidate, fiveLineStaves[0]?.space) ?? [],
     );
     const staff = findBest(traces, getStaffLength);
-    if (staff && isAligned(staff, fiveLineStaves)) staves.push(staff);
+    if (staff && isAligned(staff, fiveLineStaves) && !isStaffText(staff, fiveLineStaves)) staves.push(staff);
   }
   const oneLineStaves = staves.slice(fiveLineStaves.length);
   return oneLineStaves.map((staff) => ({

@@ -18,7 +18,8 @@ function fitLines(profile: RidgeProfile, y: number, lineOffsets: number[]): numb
   const getStrengths = (shift: number) =>
     lineOffsets.map((offset) => sampleProfile(profile, y + shift + offset));
   // Square roots keep one strong ridge, such as a beam, from outweighing the other lines.
-  const getFit = (shift: number) => getStrengths(shift).reduce((total, value) => total + Math.sqrt(value), 0);
+  const getFit = (shift: number) =>
+    lineOffsets.reduce((total, offset) => total + Math.sqrt(sampleProfile(profile, y + shift + offset)), 0);
   const shift = findBest(STEP_OFFSETS_PX, getFit) ?? 0;
   return getMedian(getStrengths(shift)) >= MIN_LINE_STRENGTH ? y + shift : null;
 }

@@ -13,6 +13,8 @@ export interface RestSymbol extends Run {
   top: number;
   /** How far the symbol is moved down from its usual position, in staff spaces. */
   shift: number;
+  /** True for a church-style rest with ink directly above it, which could also be part of a note. */
+  hasInkAbove?: boolean;
 }
 
 const MIN_SOLID_DENSITY = 0.72;
@@ -22,6 +24,7 @@ const MAX_TILT = 0.55;
 const MIN_HORIZONTAL_BAR_LENGTH = 1.9;
 const MIN_BLOCK_WIDTH = 0.25;
 const MAX_BLOCK_WIDTH = 1.4;
+const MIN_NOTEHEAD_WIDTH = 1;
 
 /** Engravers move the rests of an upper or a lower voice by whole staff spaces. */
 const VOICE_SHIFTS = [-2, -1, 1, 2];
@@ -85,21 +88,27 @@ function getBlockValue(strip: Strip, block: Run, shift: number): number {
   return getSymbolDensity(strip, surroundings, getRows(shift + 0.3, shift + 0.7)) < 0.12 ? 2 : 0;
 }
 
-/** Tells whether the rows above and below a block are clear, as they are not around a note. */
-function isIsolated(strip: Strip, { start, end }: Run, shift: number): boolean {
+/** Tells whether `rows` are clear around a block, as they are not around a note. */
+function areRowsClear(strip: Strip, { start, end }: Run, rows: Run): boolean {
   const surroundings = { start: start - 0.7 * SPACE, end: end + 0.7 * SPACE };
-  const isClear = (rows: Run) =>
-    getShare(surroundings, (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, rows) > 0.3) === 0;
-  // On a one-line staff the rest's number stands directly above it.
-  const isClearAbove = strip.staff.lineCount === 1 || isClear(getRows(shift - 1.4, shift - 1.3));
-  return isClearAbove && isClear(getRows(shift + 1.3, shift + 1.8));
+  return getShare(surroundings, (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, rows) > 0.3) === 0;
 }
 
 /** Finds a row of longas, then at most one breve and one whole rest. */
 function findChurchRest(strip: Strip, columns: Run, shift: number): RestSymbol | undefined {
-  const allBlocks = findRuns(columns, (x) => isSolid(strip, x, shift - 0.8, shift - 0.65)).filter(
-    (block) => getLength(block) >= MIN_BLOCK_WIDTH * SPACE && isIsolated(strip, block, shift),
+  const solidRuns = findRuns(columns, (x) => isSolid(strip, x, shift - 0.8, shift - 0.65)).filter(
+    (run) => getLength(run) >= MIN_BLOCK_WIDTH * SPACE,
   );
+  const isClearBelow = (run: Run) => areRowsClear(strip, run, getRows(shift + 1.3, shift + 1.8));
+  // On a one-line staff the rest's number stands directly above it.
+  const isClearAbove = (run: Run) =>
+    strip.staff.lineCount === 1 || areRowsClear(strip, run, getRows(shift - 1.4, shift - 1.3));
+  // Detached ink above a bar's only block can be noise or the rest's own number.
+  const isOnlyBlock = (run: Run) =>
+    solidRuns.length === 1 &&
+    getLength(run) < MIN_NOTEHEAD_WIDTH * SPACE &&
+    !isSolid(strip, Math.floor(getCentre(run)), shift - 1.4, shift - 1.15);
+  const allBlocks = solidRuns.filter((run) => (isOnlyBlock(run) || isClearAbove(run)) && isClearBelow(run));
   const allValues = allBlocks.map((block) => getBlockValue(strip, block, shift));
   // Parts of a signature before the rest can resemble blocks, so the row is matched from its end.
   const firstIndex = allValues.join('').search(/4*2?1?$/);
@@ -109,7 +118,15 @@ function findChurchRest(strip: Strip, columns: Run, shift: number): RestSymbol |
   const last = blocks.at(-1);
   if (!first || !last || sum(values) < 2 || getLength(first) > MAX_BLOCK_WIDTH * SPACE) return undefined;
 
-  return { start: first.start, end: last.end, impliedCount: sum(values), top: shift - 1.1, shift };
+  const hasInkAbove = !isClearAbove(first);
+  return {
+    start: first.start,
+    end: last.end,
+    impliedCount: sum(values),
+    top: shift - 1.1,
+    shift,
+    hasInkAbove,
+  };
 }
 
 function findRestAtShift(strip: Strip, columns: Run, shift: number): RestSymbol | undefined {

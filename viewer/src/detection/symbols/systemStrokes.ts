@@ -14,7 +14,7 @@ const BLANK_STAFF_FACTOR = 0.001;
 const MAX_BLANK_DENSITY = 0.015;
 
 /** In staff spaces, between the strokes of one barline in two staves. */
-const MAX_MISALIGNMENT = 0.6;
+export const MAX_MISALIGNMENT = 0.6;
 
 /** Multiplies the odds of each staff's vote, limited so that no staff decides alone. */
 function combineVotes(votes: number[]): number {
