@@ -22,14 +22,13 @@ function isBarInViewport(viewport: Size, camera: Camera, row: SceneRow, barLeft:
   return barX >= 0 && barX < viewport.width && y >= 0 && y + height <= viewport.height;
 }
 
-/** Lists the parts of the viewport around `frame`: the roomier of above and below first, then the sides. */
+/** Lists the parts of the viewport around `frame`, in order of preference. */
 function listFreeRegions({ width, height }: Size, frame: Rectangle): Rectangle[] {
   const [top, left] = [frame.y - PREVIEW_GAP, frame.x - PREVIEW_GAP];
   const [bottom, right] = [frame.y + frame.height + PREVIEW_GAP, frame.x + frame.width + PREVIEW_GAP];
   return [
-    top > height - bottom
-      ? { x: 0, y: 0, width, height: top }
-      : { x: 0, y: bottom, width, height: height - bottom },
+    { x: 0, y: bottom, width, height: height - bottom },
+    { x: 0, y: 0, width, height: top },
     { x: 0, y: 0, width: left, height },
     { x: right, y: 0, width: width - right, height },
   ];
