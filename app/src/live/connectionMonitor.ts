@@ -1,6 +1,7 @@
 export const HEARTBEAT_INTERVAL_MS = 15_000;
 export const ECHO_TIMEOUT_MS = 4000;
 const PROBE_INTERVAL_MS = 500;
+const RESET_CHECK_INTERVAL_MS = 1000;
 const MAX_RECONNECT_TIMEOUT_MS = 16_000;
 
 export interface MonitoredConnection {
@@ -21,7 +22,9 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
   let state: State = 'connected';
   let stateTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectTimeoutMs = ECHO_TIMEOUT_MS;
+  let isCheckingForReset = false;
   const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  const resetCheckTimer = setInterval(checkForReset, RESET_CHECK_INTERVAL_MS);
 
   function enterState(nextState: State): void {
     clearTimeout(stateTimer);
@@ -43,6 +46,20 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
     if (state === 'stopped' || isRecovering()) return;
     expectEcho();
     connection.sendHeartbeat();
+  }
+
+  /**
+   * Notices a reset between heartbeats, after which the SDK would wait for its retry backoff. Only a probe
+   * that fails at once counts, so that a slow network is left to the heartbeat.
+   */
+  async function checkForReset(): Promise<void> {
+    if (state !== 'connected' || isCheckingForReset) return;
+    isCheckingForReset = true;
+    const startMs = performance.now();
+    await connection.probe().catch(() => {
+      if (state === 'connected' && performance.now() - startMs < RESET_CHECK_INTERVAL_MS) startRecovery();
+    });
+    isCheckingForReset = false;
   }
 
   function startRecovery(): void {
@@ -77,6 +94,7 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
   function stop(): void {
     enterState('stopped');
     clearInterval(heartbeatTimer);
+    clearInterval(resetCheckTimer);
   }
 
   return { sendHeartbeat, expectEcho, recordEcho, startRecovery, stop };
