@@ -34,8 +34,8 @@ test('the next line shows before a page turn, and the next page is already drawn
   const preview = page.getByTestId('next-line');
   await expect(preview).toHaveText('Next: measure 25');
   await expect(preview).toHaveCSS('opacity', '1');
-  const { y, height } = await preview.boundingBox();
-  expect(y + height).toBeLessThan((await page.getByTestId('current-line').boundingBox()).y);
+  const currentLine = await page.getByTestId('current-line').boundingBox();
+  expect((await preview.boundingBox()).y).toBeGreaterThan(currentLine.y + currentLine.height);
   await expect(page.getByTestId('tile').getByAltText('Page 2')).toHaveJSProperty('complete', true);
 });
 
