@@ -21,7 +21,7 @@ export * from './schemas/layout';
 export * from './schemas/records';
 export * from './schemas/roadmap';
 export * from './storageKeys';
-export { compilePlayback, getNextIndex, MINUTE_MS, type Playback } from './timing/playback';
+export { compilePlayback, getNextIndex, type Playback } from './timing/playback';
 export { getPosition, type Position } from './timing/position';
 export { listClicks, type Click } from './timing/schedule';
 export * from './timing/sessionCommands';

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 export const LIMITS = {
   pdfBytes: 50 * 1024 * 1024,

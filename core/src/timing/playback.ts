@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '../limits';
 import { getItem } from '../numbers';
 import { findLoopRange, type IndexRange } from '../roadmap/occurrences';
 import type { Cue } from '../schemas/cue';
 import { buildTimeline, getOffset, type Segment, type Timeline } from './timeline';
-
-export const MINUTE_MS = 60_000;
 
 // "Progress" is an offset that keeps growing when a loop wraps. The two are equal without a loop.
 

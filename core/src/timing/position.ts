@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '../limits';
 import { getItem } from '../numbers';
-import { findPeriod, getLoopedProgress, getProgress, MINUTE_MS, type Playback } from './playback';
+import { findPeriod, getLoopedProgress, getProgress, type Playback } from './playback';
 import { findSegment, getBeatAfter, getSpeed } from './timeline';
 
 /** Absorbs rounding error, so that a time exactly on a barline belongs to the new measure. */

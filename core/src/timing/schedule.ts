@@ -1,12 +1,6 @@
+import { MINUTE_MS } from '../limits';
 import { getItem } from '../numbers';
-import {
-  getLoopedProgress,
-  getNextIndex,
-  getProgress,
-  getServerMs,
-  MINUTE_MS,
-  type Playback,
-} from './playback';
+import { getLoopedProgress, getNextIndex, getProgress, getServerMs, type Playback } from './playback';
 import { getPosition, OFFSET_EPSILON } from './position';
 import { getOffset } from './timeline';
 

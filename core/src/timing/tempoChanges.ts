@@ -1,8 +1,8 @@
 import { UserFacingError } from '../errors';
-import { LIMITS } from '../limits';
+import { LIMITS, MINUTE_MS } from '../limits';
 import { clamp, getItem } from '../numbers';
 import type { Cue, PieceStructure } from '../schemas/cue';
-import { compilePlayback, getServerMs, MINUTE_MS } from './playback';
+import { compilePlayback, getServerMs } from './playback';
 import { findNextBarlineMs } from './schedule';
 import { listWrittenMeasures } from './writtenMeasures';
 
