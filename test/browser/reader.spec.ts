@@ -120,3 +120,13 @@ test('a part that is not set up opens without a read line', async ({ openApp }) 
   await expect(page.getByText("Instructor hasn't set up this part.")).toBeVisible();
   await expect(page.getByTestId('read-line')).toHaveCount(0);
 });
+
+test('a student opens the full score in the reader', async ({ openApp }) => {
+  const { score } = MORNING_MARCH;
+  const piece = { ...selectParts(MORNING_MARCH, ['Flute']), score };
+  const { students, classId } = await createEnsemble({ piece, instruments: ['Flute'] });
+  const page = await openApp(students[0], `/classes/${classId}`);
+  await getButton(page, /^Full score/).click();
+  await getPageImage(page, 1).waitFor();
+  await expectReadLineAt(page, score.layout, 1, 0);
+});
