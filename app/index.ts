@@ -10,7 +10,7 @@ import { callFunction } from './src/data/callables';
 import { deviceFiles } from './src/platform/deviceFiles';
 
 function createRootElement(): ReactElement {
-  const { firebaseOptions, missingNames } = readSettings();
+  const { firebaseOptions, webAppUrl, missingNames } = readSettings();
   if (missingNames.length > 0) {
     return createElement(StartupFailure, {
       message: `This build of Tactus is missing settings: ${missingNames.join(', ')}.`,
@@ -21,7 +21,7 @@ function createRootElement(): ReactElement {
     signUrl: (request) => callFunction(firebase.functions, 'signUrl', request),
     files: deviceFiles,
   });
-  return createElement(App, { services: { ...firebase, mediaStore } });
+  return createElement(App, { services: { ...firebase, mediaStore, webAppUrl } });
 }
 
 const rootElement = createRootElement();
