@@ -2,6 +2,7 @@ import type { ClassRecord } from '@tactus/core';
 import type { Ref } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 
+import { useServices } from '../config/services';
 import { lightPalette as palette } from '../theme/palette';
 import { createQrPath, getJoinLink, wrapClassName } from './invitation';
 
@@ -14,7 +15,8 @@ const QR_SIZE = 480;
 
 /** The QR code of a join link, as SVG elements. It is dark on light in both themes, as scanners expect. */
 export function JoinQrCode({ joinCode, size }: { joinCode: string; size: number }) {
-  const { path, moduleCount } = createQrPath(getJoinLink(joinCode));
+  const { webAppUrl } = useServices();
+  const { path, moduleCount } = createQrPath(getJoinLink(webAppUrl, joinCode));
   return (
     <G transform={`scale(${size / moduleCount})`}>
       <Rect width={moduleCount} height={moduleCount} rx={2} fill={palette.paper} />

@@ -4,15 +4,15 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { CLASS_RECORD, MEMBERSHIP, PIECE, SHEET } from '../../../test/app/support/records';
 import { ServicesContext } from '../config/services';
 import { saveInstrument, savePartPick } from '../data/memberships';
 import { listOwnSheets } from './instrumentChoices';
-import { wrapClassName } from './invitation';
+import { createQrPath, getJoinLink, wrapClassName } from './invitation';
 import { InvitationCard } from './InvitationCard';
-import { ShareDialog } from './InvitationDialogs';
+import { QrDialog, ShareDialog } from './InvitationDialogs';
 import { JoinCodeBar } from './JoinCodeBar';
 import { MemberList } from './MemberSection';
 import { PickInstrumentForm } from './PickInstrumentForm';
@@ -21,7 +21,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn() }));
 jest.mock('../data/memberships', () => ({ saveInstrument: jest.fn(), savePartPick: jest.fn() }));
 
-const SERVICES = { firestore: {} };
+const SERVICES = { firestore: {}, webAppUrl: 'https://tactus.school.example' };
 
 function renderWithProviders(element) {
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
@@ -50,6 +50,21 @@ describe('copying the join code', () => {
     pressButton('Copy code');
     expect(await screen.findByText(/^Couldn't copy/)).toBeOnTheScreen();
   });
+});
+
+describe('the join link', () => {
+  const EXPECTED_LINK = `https://tactus.school.example/join/${CLASS_RECORD.joinCode}`;
+
+  it("is the web app's address in a QR code made on a phone", () => {
+    renderWithProviders(<QrDialog classRecord={CLASS_RECORD} />);
+    const qrPath = screen.getByLabelText(/^QR code/).findByType(Path);
+    expect(qrPath.props.d).toBe(createQrPath(EXPECTED_LINK).path);
+  });
+
+  it.each(['https://tactus.school.example/', 'tactus.school.example'])(
+    'is the same when the setting is %s',
+    (webAppUrl) => expect(getJoinLink(webAppUrl, CLASS_RECORD.joinCode)).toBe(EXPECTED_LINK),
+  );
 });
 
 describe('the invitation card', () => {

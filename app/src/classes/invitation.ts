@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import { encode } from 'uqr';
 
 /** The light margin that the QR standard requires, in modules. */
@@ -7,8 +6,10 @@ const QUIET_ZONE = 4;
 /** A run of up to 20 characters that ends at a space if it can. */
 const NAME_LINE_PATTERN = /\S.{0,19}(?=\s|$)|\S{1,20}/gu;
 
-export function getJoinLink(joinCode: string): string {
-  return createURL(`join/${joinCode}`);
+/** @param webAppUrl may end in a slash. Without a scheme it is taken as HTTPS. */
+export function getJoinLink(webAppUrl: string, joinCode: string): string {
+  const baseUrl = webAppUrl.includes('://') ? webAppUrl : `https://${webAppUrl}`;
+  return new URL(`/join/${joinCode}`, baseUrl).href;
 }
 
 /** Returns an SVG path of the dark modules, one unit each, on a square of `moduleCount` units. */

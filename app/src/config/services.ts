@@ -6,6 +6,8 @@ import type { MediaStore } from './mediaStore';
 /** Everything that reaches outside the device. An entry point builds it and passes it to `App`. */
 export interface Services extends FirebaseServices {
   mediaStore: MediaStore;
+  /** The address of the web app. Invitations link to it, because every device can open it. */
+  webAppUrl: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
