@@ -32,7 +32,6 @@ export function NumberField(options: NumberDraftOptions) {
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
-
         onChangeText={changeText}
         onBlur={commitDraft}
         style={styles.input}

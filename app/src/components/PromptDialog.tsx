@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
 
 import { AppText } from './AppText';
@@ -32,6 +34,7 @@ export function PromptDialog({
   onSubmit,
   onClose,
 }: PromptDialogProps) {
+  const inputRef = useRef<TextInput>(null);
   const form = useForm({
     schema: z.object({ text: schema }),
     initialValues: { text: initialText },
@@ -41,9 +44,10 @@ export function PromptDialog({
     },
   });
   return (
-    <Dialog title={title} onClose={onClose}>
+    // `autoFocus` runs before the modal is shown, which then takes the focus from the input.
+    <Dialog title={title} onShow={() => inputRef.current?.focus()} onClose={onClose}>
       {message !== undefined && <AppText>{message}</AppText>}
-      <TextField label={label} autoFocus {...form.getFieldProps('text')} />
+      <TextField ref={inputRef} label={label} {...form.getFieldProps('text')} />
       <ErrorNotice error={form.submitError} />
       <Button
         label={submitLabel}

@@ -23,7 +23,7 @@ export function ScreenFrame({ hasHero, footer, hasWideFooter, children }: Screen
   return (
     <FieldScope>
       {useIsFocused() && <StatusBar style={hasHero || isDark ? 'light' : 'dark'} />}
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.frame}>
+      <KeyboardAvoidingView role="main" tabIndex={-1} behavior="padding" style={styles.frame}>
         <SafeAreaView edges={['top']} style={hasHero ? styles.heroInset : styles.barInset} />
         <SafeAreaView edges={footer ? ['left', 'right'] : ['left', 'right', 'bottom']} style={styles.frame}>
           {children}
@@ -56,7 +56,7 @@ export function ScrollArea({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((palette) => ({
-  frame: { flex: 1, backgroundColor: palette.page },
+  frame: { flex: 1, outlineStyle: 'solid', outlineWidth: 0, backgroundColor: palette.page },
   heroInset: { backgroundColor: palette.heroTop },
   barInset: { backgroundColor: palette.surface },
   footer: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.surface },

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { getSpaceKeyProps } from '../platform/focus';
 import { useCommitFields } from './FieldScope';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -9,12 +10,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** The base of every control. It commits pending field edits on touch-down, so `onPress` sees their values. */
-export function Touchable({ style, disabled, onPress, ...pressableProps }: TouchableProps) {
+export function Touchable({ role = 'button', style, disabled, onPress, ...pressableProps }: TouchableProps) {
   const commitFields = useCommitFields();
   return (
     <Pressable
-      role="button"
+      role={role}
       onPressIn={commitFields}
+      {...(role !== 'button' && !disabled && getSpaceKeyProps(onPress))}
       {...pressableProps}
       disabled={disabled}
       onPress={() => onPress()}

@@ -1,8 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL, getLinkingURL } from 'expo-linking';
+import { useEffect } from 'react';
 
 import { AccountGate } from '../account/AccountGate';
+import { restoreFocus, trackFocus } from '../platform/focus';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AddMusicScreen } from '../screens/AddMusicScreen';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
@@ -20,21 +22,21 @@ import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RoadmapScreen } from '../screens/RoadmapScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { useIsDark } from '../theme';
-import { LINKING_CONFIG, type RouteParams } from './routes';
+import { SIGNED_IN_LINKING_CONFIG, SIGNED_OUT_LINKING_CONFIG, type RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  useEffect(() => trackFocus(), []);
   return (
     <NavigationContainer
       theme={useIsDark() ? DarkTheme : DefaultTheme}
       documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Tactus` : 'Tactus') }}
-      // A link opened while signed out stays unhandled until the signed-in navigator mounts.
-      // Unlike the default, `getLinkingURL` also returns a link that arrived after the launch.
+      onStateChange={restoreFocus}
+      // Unlike the default, `getLinkingURL` also returns a link that arrived while signed out.
       linking={{
-        enabled: isSignedIn,
         prefixes: [createURL('/')],
-        config: LINKING_CONFIG,
+        config: isSignedIn ? SIGNED_IN_LINKING_CONFIG : SIGNED_OUT_LINKING_CONFIG,
         getInitialURL: getLinkingURL,
       }}
     >

@@ -29,7 +29,18 @@ declare global {
   }
 }
 
-export const LINKING_CONFIG: LinkingOptions<RouteParams>['config'] = {
+type LinkingConfig = LinkingOptions<RouteParams>['config'];
+
+export const SIGNED_OUT_LINKING_CONFIG: LinkingConfig = {
+  initialRouteName: 'SignIn',
+  screens: {
+    // The wildcard keeps any other link in the address bar, for the signed-in navigator to open.
+    SignIn: { path: '', alias: ['*'] },
+    Privacy: 'privacy',
+  },
+};
+
+export const SIGNED_IN_LINKING_CONFIG: LinkingConfig = {
   initialRouteName: 'Classes',
   screens: {
     Classes: '',
