@@ -12,13 +12,21 @@ export interface PickedFile {
   byteSize: number;
 }
 
+/**
+ * Android's picker makes its cached copy on the main thread, which freezes the app for a large or remote
+ * file. There, the picked URI is the user's original document.
+ */
+const USES_CACHED_COPY = Platform.OS !== 'android';
+
 const getPickedDirectory = () => new Directory(getViewerDirectory(), 'files', 'picked');
 
-/** Moves the picker's cached copy under the viewer's directory, outside which an iOS WebView cannot read. */
-async function moveToViewerDirectory(asset: DocumentPickerAsset): Promise<PickedFile> {
+/** Stores a picked file under the viewer's directory, outside which an iOS WebView cannot read. */
+async function storePickedFile(asset: DocumentPickerAsset): Promise<PickedFile> {
   getPickedDirectory().create({ intermediates: true, idempotent: true });
   const destination = new File(getPickedDirectory(), `${randomUUID()}.pdf`);
-  await new File(asset.uri).move(destination);
+  const source = new File(asset.uri);
+  if (USES_CACHED_COPY) await source.move(destination);
+  else await source.copy(destination);
   return { name: asset.name, uri: destination.uri, byteSize: destination.size };
 }
 
@@ -27,11 +35,12 @@ export async function pickPdfFiles(allowsMultiple: boolean): Promise<PickedFile[
   const { assets } = await getDocumentAsync({
     type: 'application/pdf',
     multiple: allowsMultiple,
+    copyToCacheDirectory: USES_CACHED_COPY,
     base64: false,
   });
   if (!assets) return [];
   if (Platform.OS === 'web') return assets.map(({ name, uri, size = 0 }) => ({ name, uri, byteSize: size }));
-  return Promise.all(assets.map(moveToViewerDirectory));
+  return Promise.all(assets.map(storePickedFile));
 }
 
 export function releasePickedFile({ uri }: PickedFile): void {
