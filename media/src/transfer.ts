@@ -2,6 +2,7 @@ import type { TransferOptions } from '@tactus/app/src/config/mediaStore';
 import { UserFacingError } from '@tactus/core';
 
 const STALL_TIMEOUT_MS = 20_000;
+const STALL_CHECK_INTERVAL_MS = 1000;
 
 /**
  * Runs a transfer, aborting it when it makes no progress for `STALL_TIMEOUT_MS` or the caller cancels.
@@ -15,13 +16,17 @@ export async function runTransfer(
 ): Promise<number> {
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  // Counted in ticks: iOS continues an upload while the app is suspended, and a timeout would expire on resume.
+  let idleMs = 0;
+  const stallTimer = setInterval(() => {
+    idleMs += STALL_CHECK_INTERVAL_MS;
+    if (idleMs >= STALL_TIMEOUT_MS) abortTransfer();
+  }, STALL_CHECK_INTERVAL_MS);
   if (signal?.aborted) abortTransfer();
   signal?.addEventListener('abort', abortTransfer);
 
   function handleProgress(fraction: number): void {
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+    idleMs = 0;
     onProgress?.(fraction);
   }
 
@@ -33,7 +38,7 @@ export async function runTransfer(
     const outcome = controller.signal.aborted ? 'stalled' : 'failed';
     throw new UserFacingError(`The ${action} ${outcome}. Check your connection and try again.`, { cause });
   } finally {
-    clearTimeout(stallTimer);
+    clearInterval(stallTimer);
     signal?.removeEventListener('abort', abortTransfer);
   }
 }

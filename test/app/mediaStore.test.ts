@@ -126,6 +126,30 @@ describe('over HTTP', () => {
     ]);
   });
 
+  test('a download whose body never ends fails as stalled', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    expoFetch.mockResolvedValueOnce({
+      ok: true,
+      status: 200,
+      headers: new Headers(),
+      body: new ReadableStream(),
+    });
+    await Promise.all([
+      expect(store.getLocal(KEY)).rejects.toThrow('The download stalled.'),
+      jest.advanceTimersByTimeAsync(20_000),
+    ]);
+  });
+
+  test('an upload survives a suspension of the app, after which every pending timer is overdue', async () => {
+    jest.useFakeTimers();
+    upload.mockImplementation(async (_url, { signal }) => {
+      jest.runOnlyPendingTimers();
+      signal.throwIfAborted();
+      return { status: 200 };
+    });
+    await expect(store.put(KEY, pickedFile)).resolves.toBeUndefined();
+  });
+
   test("the server's refusal of an upload is reported with its status", async () => {
     upload.mockResolvedValue({ status: 403 });
     await expect(store.put(KEY, pickedFile)).rejects.toThrow('error 403');

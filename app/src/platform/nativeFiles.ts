@@ -51,8 +51,9 @@ export const nativeFiles: DeviceFiles = {
   async download(url, path, { onProgress, signal }) {
     const response = await fetch(url, { signal });
     if (response.ok) {
+      // expo/fetch never ends or aborts a body whose connection failed before its first read.
       await writeAtomically(path, (file) =>
-        streamWithProgress(response, onProgress)?.pipeTo(file.writableStream()),
+        streamWithProgress(response, onProgress)?.pipeTo(file.writableStream(), { signal }),
       );
     }
     return response.status;
