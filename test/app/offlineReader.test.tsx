@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deleteApp } from 'firebase/app';
+import { StyleSheet } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -36,6 +37,8 @@ jest.mock('react-native-reanimated', () => {
 });
 
 const getViewer = () => screen.getByTestId('viewer', { includeHiddenElements: true });
+/** expo-image passes its native view a list of sources. */
+const getImageUri = (image) => [image.props.source].flat()[0].uri;
 const pressControl = (name) => fireEvent.press(screen.getByLabelText(name));
 const expectMeasure = (measure) =>
   waitFor(() => expect(screen.getByTestId('measure-readout')).toHaveTextContent(measure));
@@ -65,7 +68,7 @@ describe('a saved part', () => {
   });
 
   test('is drawn from pictures kept in the file system', () => {
-    expect(new File(screen.getByLabelText('Page 1').props.source.uri).textSync()).toBe('page');
+    expect(new File(getImageUri(screen.getByLabelText('Page 1'))).textSync()).toBe('page');
   });
 
   test('is drawn by a WebView that loads a local page from the directory it may read', () => {
@@ -87,7 +90,7 @@ describe('a saved part', () => {
       getViewer(),
       process.env.EXPO_OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone',
     );
-    expect((await screen.findByLabelText('Page 2')).props.source.uri).toContain('dark');
+    expect(getImageUri(await screen.findByLabelText('Page 2'))).toContain('dark');
     await expectMeasure('9');
   });
 
@@ -95,6 +98,12 @@ describe('a saved part', () => {
     expect(requestFocus).toHaveBeenCalled();
     await act(() => hostClient.current.notifyKeyDown('PageDown'));
     expect(await screen.findByLabelText('Page 2')).toBeOnTheScreen();
+  });
+
+  test('leaves user interaction enabled around the WebView, which iOS requires for key events', () => {
+    for (let view = getViewer(); view; view = view.parent) {
+      expect(StyleSheet.flatten(view.props.style)?.pointerEvents).not.toBe('none');
+    }
   });
 
   test('sends its clicks to the WebView', async () => {

@@ -1,4 +1,4 @@
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 
 import { focusViewer, viewerKeyListeners } from '../viewer/viewerClient';
 
@@ -30,11 +30,17 @@ function subscribeInBrowser(listener: KeyListener): () => void {
   return () => subscription.abort();
 }
 
+function handleKeyboardHide(): void {
+  // An iPad also reports a floating or undocked keyboard as hidden, while its field is still being edited.
+  const isEditing = Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput() !== null;
+  if (!isEditing) focusViewer();
+}
+
 /** React Native has no hardware key events, so the viewer's WebView takes the focus and forwards them. */
 function subscribeOnPhone(listener: KeyListener): () => void {
   viewerKeyListeners.add(listener);
   focusViewer();
-  const keyboardSubscription = Keyboard.addListener('keyboardDidHide', focusViewer);
+  const keyboardSubscription = Keyboard.addListener('keyboardDidHide', handleKeyboardHide);
   return () => {
     viewerKeyListeners.delete(listener);
     keyboardSubscription.remove();

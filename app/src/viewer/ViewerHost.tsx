@@ -26,12 +26,12 @@ export function ViewerHost() {
 }
 
 const styles = StyleSheet.create({
+  // `pointerEvents: 'none'` would make iOS drop the WebView's key events as well as its touches.
   host: {
     position: 'absolute',
     width: 1,
     height: 1,
     opacity: 0.01,
     overflow: 'hidden',
-    pointerEvents: 'none',
   },
 });
