@@ -1,0 +1,15 @@
+import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { PageImage } from './PageImage';
+
+test('the native view is configured to share one full-size bitmap', () => {
+  render(<PageImage uri="file:///pages/0.jpg" label="Page 1" style={{ width: 390, height: 552 }} />);
+
+  expect(screen.getByLabelText('Page 1').props).toMatchObject(
+    Platform.select({
+      ios: { cachePolicy: 'memory', allowDownscaling: false },
+      android: { resizeMethod: 'none' },
+    }),
+  );
+});

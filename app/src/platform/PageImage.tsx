@@ -1,0 +1,46 @@
+import { Image as ExpoImage } from 'expo-image';
+import { Image, Platform, type ImageStyle, type StyleProp } from 'react-native';
+
+/** Room for seven decoded A4 pages. expo-image's memory cache has no limit by default. */
+const IOS_MEMORY_CACHE_BYTES = 128 * 1024 * 1024;
+
+if (Platform.OS === 'ios') ExpoImage.configureCache({ maxMemoryCost: IOS_MEMORY_CACHE_BYTES });
+
+interface PageImageProps {
+  uri: string;
+  label: string;
+  style: StyleProp<ImageStyle>;
+}
+
+/** React Native's `Image` on iOS decodes a separate bitmap for each view, at no more than the view's size. */
+function IosPageImage({ uri, label, style }: PageImageProps) {
+  return (
+    <ExpoImage
+      accessibilityLabel={label}
+      source={{ uri }}
+      contentFit="fill"
+      cachePolicy="memory"
+      allowDownscaling={false}
+      style={style}
+    />
+  );
+}
+
+function DefaultPageImage({ uri, label, style }: PageImageProps) {
+  return (
+    <Image
+      aria-label={label}
+      source={{ uri }}
+      fadeDuration={0}
+      resizeMode="stretch"
+      resizeMethod="none"
+      style={style}
+    />
+  );
+}
+
+/**
+ * Stretches a page image over its frame. All views of one `uri` share a full-size bitmap, so that the slices
+ * of line view do not multiply its memory and zooming does not blur it.
+ */
+export const PageImage = Platform.OS === 'ios' ? IosPageImage : DefaultPageImage;
