@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+const DATABASE_SIZE_MB = 200;
+
+/** Raises Android's 6 MB limit on AsyncStorage, past which saved layouts and markings cannot be written. */
+module.exports = function withAsyncStorageSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(DATABASE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+};
