@@ -122,7 +122,7 @@ test('background detection leaves a layout that was saved while it ran', async (
     piece: { title: 'March', parts: { Flute: { pdf: FLUTE.pdf } } },
   });
   const manualPages = [{ rotation: 0, lines: createEvenLines(2, 4, 'portrait') }];
-  const page = await openApp(instructor, '/', { serviceWorkers: 'block' });
+  const page = await openApp(instructor);
   // The detected layout's transaction starts with this read.
   await page.route(/documents:batchGet/, async (route) => {
     await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, manualPages);

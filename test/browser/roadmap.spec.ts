@@ -37,7 +37,7 @@ test('a roadmap entered on the music reaches the next cue but not the one that i
   await addEnding(page, 31, '1.');
   await addEnding(page, 33, '2.');
   await expect(page.getByTestId('played-order')).toHaveText(
-    'Play from 1 to 32. Go back to 25 and play to 30. Skip to 33 and play to 40. 46 measures in all.',
+    'Play from 1 to 32. Go back to 25 and play to 30. Skip to 33 and play to 40. That makes 46 measures.',
   );
   await getButton(page, 'Save').click();
   await getButton(page, 'Saved').waitFor();

@@ -14,7 +14,7 @@ import type { SignInStep, SignInStepProps } from './signInSteps';
 
 const schema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
 
-export function PasswordStep({ email, onChangeStep }: SignInStepProps) {
+export function PasswordStep({ email, isInvited, onChangeStep }: SignInStepProps) {
   const services = useServices();
   const form = useForm({
     schema,
@@ -22,8 +22,11 @@ export function PasswordStep({ email, onChangeStep }: SignInStepProps) {
     onSubmit: (credentials) => signInWithPassword(services, credentials),
   });
   const openStep = (step: SignInStep) => onChangeStep(step, form.values.email);
+  const subtitle = isInvited
+    ? 'Sign in or create an account to join your class.'
+    : 'Every part, the same beat';
   return (
-    <AuthLayout title="Sign in to Tactus" subtitle="Every part, the same beat">
+    <AuthLayout title="Sign in to Tactus" subtitle={subtitle}>
       <EmailField {...form.getFieldProps('email')} />
       <PasswordField label="Password" {...form.getFieldProps('password')} />
       <SubmitButton label="Sign in" form={form} />

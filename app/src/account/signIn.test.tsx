@@ -78,7 +78,19 @@ it('opens a link that arrived while signed out', async () => {
   expect(await screen.findByLabelText('Join code')).toHaveDisplayValue('K7M2QX');
 });
 
-it('does not reopen that link after a sign-out', async () => {
+it('says why to sign in when a join link opened the app', async () => {
+  getLinkingURL.mockReturnValue('tactus://join/K7M2QX');
+  await startSignedOut();
+  expect(screen.getByText(/to join your class/)).toBeOnTheScreen();
+});
+
+it('does not submit on Enter in the email field while the password is empty', async () => {
+  await startSignedOut();
+  await act(async () => fireEvent(screen.getByLabelText('Email'), 'submitEditing'));
+  expect(screen.queryByText('Enter your password.')).toBeNull();
+});
+
+it('does not reopen a link after a sign-out', async () => {
   getLinkingURL.mockReturnValue('tactus://account');
   await startSignedOut();
   await submitCredentials();

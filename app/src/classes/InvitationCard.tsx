@@ -4,7 +4,7 @@ import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-nati
 
 import { useServices } from '../config/services';
 import { lightPalette as palette } from '../theme/palette';
-import { createQrPath, getJoinLink, wrapClassName } from './invitation';
+import { createQrPath, getJoinLink, parseWebAppUrl, wrapClassName } from './invitation';
 
 export const CARD_SIZE = { width: 900, height: 1200 };
 
@@ -12,6 +12,9 @@ const CENTER_X = CARD_SIZE.width / 2;
 const NAME_AREA = { centerY: 250, width: 820, height: 200, maxFontSize: 72 };
 const LINE_SPACING = 1.2;
 const QR_SIZE = 480;
+const MAX_HOST_FONT_SIZE = 44;
+/** The mean width of a lower-case Latin glyph, as a fraction of the font size. */
+const HOST_GLYPH_WIDTH = 0.65;
 
 /** The QR code of a join link, as SVG elements. It is dark on light in both themes, as scanners expect. */
 export function JoinQrCode({ joinCode, size }: { joinCode: string; size: number }) {
@@ -48,6 +51,8 @@ function ClassName({ name }: { name: string }) {
 }
 
 export function InvitationCard({ classRecord, ref }: { classRecord: ClassRecord; ref: Ref<Svg> }) {
+  const { host } = parseWebAppUrl(useServices().webAppUrl);
+  const hostFontSize = Math.min(MAX_HOST_FONT_SIZE, NAME_AREA.width / host.length / HOST_GLYPH_WIDTH);
   return (
     <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${CARD_SIZE.width} ${CARD_SIZE.height}`}>
       <Defs>
@@ -65,10 +70,13 @@ export function InvitationCard({ classRecord, ref }: { classRecord: ClassRecord;
           Join us on Tactus
         </Text>
         <ClassName name={classRecord.name} />
-        <Text x={CENTER_X} y={955} fontSize={36} fill={palette.heroMuted}>
-          Scan, or choose Join Class and enter
+        <Text x={CENTER_X} y={920} fontSize={36} fill={palette.heroMuted}>
+          Scan, or enter the code at
         </Text>
-        <Text x={CENTER_X} y={1095} fontSize={120} letterSpacing={12} fill={palette.gold}>
+        <Text x={CENTER_X} y={980} fontSize={hostFontSize} fill={palette.onFill}>
+          {host}
+        </Text>
+        <Text x={CENTER_X} y={1125} fontSize={120} letterSpacing={12} fill={palette.gold}>
           {classRecord.joinCode}
         </Text>
       </G>

@@ -7,10 +7,10 @@ import { EmptyState } from '../components/StateView';
 import { SubmitButton } from '../components/SubmitButton';
 import { useForm } from '../components/useForm';
 import { useServices } from '../config/services';
-import type { ClassMusic } from '../data/classMusic';
+import { listPieceParts, type ClassMusic } from '../data/classMusic';
 import { saveInstrument, savePartPick } from '../data/memberships';
 import { FormIntro } from './FormIntro';
-import { listInstrumentChoices, listPieceParts } from './instrumentChoices';
+import { listInstrumentChoices } from './instrumentChoices';
 import { InstrumentPicker } from './InstrumentPicker';
 
 const schema = z.object({ partId: z.string().min(1, 'Choose an instrument from the list.') });

@@ -1,4 +1,4 @@
-import { pieceTitleSchema, type Piece } from '@tactus/core';
+import type { Piece } from '@tactus/core';
 import { useMutation } from '@tanstack/react-query';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -9,48 +9,13 @@ import { useState } from 'react';
 
 import { AppText } from '../components/AppText';
 import { ListCard } from '../components/Card';
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Dialog } from '../components/Dialog';
 import { ErrorNotice } from '../components/Notice';
-import { PromptDialog } from '../components/PromptDialog';
 import { useServices } from '../config/services';
-import { useCallable } from '../data/callables';
-import { renamePiece, savePieceOrder } from '../data/pieces';
+import { savePieceOrder } from '../data/pieces';
 import { ActionRow } from './ActionRow';
 import { CopyPieceDialog } from './CopyPieceDialog';
-
-interface PieceDialogProps {
-  piece: Piece;
-  onClose: () => void;
-}
-
-function RenamePieceDialog({ piece, onClose }: PieceDialogProps) {
-  const { firestore } = useServices();
-  return (
-    <PromptDialog
-      title="Rename piece"
-      label="Title"
-      initialText={piece.title}
-      schema={pieceTitleSchema}
-      submitLabel="Save"
-      onSubmit={(title) => renamePiece(firestore, piece.id, title)}
-      onClose={onClose}
-    />
-  );
-}
-
-function DeletePieceDialog({ piece, onClose }: PieceDialogProps) {
-  const deletePiece = useCallable('deletePiece');
-  return (
-    <ConfirmDialog
-      title={`Delete ${piece.title}?`}
-      message="Its score, parts, roadmap and markings are deleted for everyone. Students keep their instruments."
-      confirmLabel="Delete piece"
-      onConfirm={() => deletePiece({ pieceId: piece.id })}
-      onClose={onClose}
-    />
-  );
-}
+import { DeletePieceDialog, RenamePieceDialog, type PieceDialogProps } from './PieceDialogs';
 
 const ACTION_DIALOGS = { rename: RenamePieceDialog, copy: CopyPieceDialog, delete: DeletePieceDialog };
 

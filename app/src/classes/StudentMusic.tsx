@@ -10,12 +10,12 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
 import { EmptyState } from '../components/StateView';
-import { findOwnSheet, listPieceSheets } from '../data/classMusic';
+import { findOwnSheet, listPieceParts, listPieceSheets } from '../data/classMusic';
 import type { Sheet } from '../data/sheets';
 import { savedSheets } from '../offline/tables';
 import { ActionRow } from './ActionRow';
 import type { ClassDetailProps } from './classDetail';
-import { isPickNeeded, listPieceParts } from './instrumentChoices';
+import { isPickNeeded } from './instrumentChoices';
 import { PieceChips } from './PieceChips';
 
 const OWN_APPEARANCE = { icon: Music, badge: { label: 'Your part', tone: 'info' } } as const;

@@ -10,7 +10,7 @@ import { CLASS_RECORD, MEMBERSHIP, PIECE, SHEET } from '../../../test/app/suppor
 import { ServicesContext } from '../config/services';
 import { saveInstrument, savePartPick } from '../data/memberships';
 import { listOwnSheets } from './instrumentChoices';
-import { createQrPath, getJoinLink, wrapClassName } from './invitation';
+import { createQrPath, formatTypedCode, getJoinLink, wrapClassName } from './invitation';
 import { InvitationCard } from './InvitationCard';
 import { QrDialog, ShareDialog } from './InvitationDialogs';
 import { JoinCodeBar } from './JoinCodeBar';
@@ -59,6 +59,17 @@ describe('the join link', () => {
     renderWithProviders(<QrDialog classRecord={CLASS_RECORD} />);
     const qrPath = screen.getByLabelText(/^QR code/).findByType(Path);
     expect(qrPath.props.d).toBe(createQrPath(EXPECTED_LINK).path);
+  });
+
+  it('is copied from the invitation', async () => {
+    renderWithProviders(<ShareDialog classRecord={CLASS_RECORD} />);
+    pressButton('Copy link');
+    await screen.findByText('Link copied');
+    expect(setStringAsync).toHaveBeenCalledWith(EXPECTED_LINK);
+  });
+
+  it('is reduced to its code when pasted into the code field', () => {
+    expect(formatTypedCode(`Join us: ${EXPECTED_LINK}.`)).toBe(CLASS_RECORD.joinCode);
   });
 
   it.each(['https://tactus.school.example/', 'tactus.school.example'])(

@@ -1,12 +1,8 @@
 import { getInstrumentKey } from '@tactus/core';
 
-import { findOwnSheet, listPieceSheets, type ClassMusic } from '../data/classMusic';
+import { findOwnSheet, listPieceParts, type ClassMusic } from '../data/classMusic';
 import type { Sheet } from '../data/sheets';
 import { compareNames } from '../data/sorting';
-
-export function listPieceParts(music: Pick<ClassMusic, 'sheets'>, pieceId: string): Sheet[] {
-  return listPieceSheets(music, pieceId).filter((sheet) => sheet.kind === 'part');
-}
 
 /** Returns one part for each instrument of the class, from the first piece that has it. */
 export function listInstrumentChoices(music: Pick<ClassMusic, 'pieces' | 'sheets'>): Sheet[] {

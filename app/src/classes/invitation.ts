@@ -6,10 +6,19 @@ const QUIET_ZONE = 4;
 /** A run of up to 20 characters that ends at a space if it can. */
 const NAME_LINE_PATTERN = /\S.{0,19}(?=\s|$)|\S{1,20}/gu;
 
-/** @param webAppUrl may end in a slash. Without a scheme it is taken as HTTPS. */
+/** A `webAppUrl` without a scheme is taken as HTTPS. */
+export function parseWebAppUrl(webAppUrl: string): URL {
+  return new URL(webAppUrl.includes('://') ? webAppUrl : `https://${webAppUrl}`);
+}
+
 export function getJoinLink(webAppUrl: string, joinCode: string): string {
-  const baseUrl = webAppUrl.includes('://') ? webAppUrl : `https://${webAppUrl}`;
-  return new URL(`/join/${joinCode}`, baseUrl).href;
+  return `${parseWebAppUrl(webAppUrl).origin}/join/${joinCode}`;
+}
+
+/** Reduces a typed code, or a pasted join link, to upper-case characters without spaces. */
+export function formatTypedCode(text: string): string {
+  const linkCode = /\/join\/(\w+)/i.exec(text)?.[1];
+  return (linkCode ?? text).replace(/\s/g, '').toUpperCase();
 }
 
 /** Returns an SVG path of the dark modules, one unit each, on a square of `moduleCount` units. */

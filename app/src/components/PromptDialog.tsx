@@ -1,11 +1,8 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import * as z from 'zod';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { ErrorNotice } from './Notice';
+import { SubmitButton } from './SubmitButton';
 import { TextField } from './TextField';
 import { useForm } from './useForm';
 
@@ -34,7 +31,6 @@ export function PromptDialog({
   onSubmit,
   onClose,
 }: PromptDialogProps) {
-  const inputRef = useRef<TextInput>(null);
   const form = useForm({
     schema: z.object({ text: schema }),
     initialValues: { text: initialText },
@@ -45,16 +41,10 @@ export function PromptDialog({
   });
   return (
     // `autoFocus` runs before the modal is shown, which then takes the focus from the input.
-    <Dialog title={title} onShow={() => inputRef.current?.focus()} onClose={onClose}>
+    <Dialog title={title} onShow={() => form.focusField('text')} onClose={onClose}>
       {message !== undefined && <AppText>{message}</AppText>}
-      <TextField ref={inputRef} label={label} {...form.getFieldProps('text')} />
-      <ErrorNotice error={form.submitError} />
-      <Button
-        label={submitLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <TextField label={label} selectTextOnFocus={!form.isDirty} {...form.getFieldProps('text')} />
+      <SubmitButton label={submitLabel} variant={isDestructive ? 'danger' : 'primary'} form={form} />
     </Dialog>
   );
 }

@@ -12,6 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control. It commits pending field edits on touch-down, so `onPress` sees their values. */
 export function Touchable({ role = 'button', style, disabled, onPress, ...pressableProps }: TouchableProps) {
   const commitFields = useCommitFields();
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role={role}
@@ -20,12 +21,12 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...pressa
       {...pressableProps}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });

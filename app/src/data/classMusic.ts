@@ -40,7 +40,10 @@ export function listPieceSheets({ sheets }: Pick<ClassMusic, 'sheets'>, pieceId:
   return sheets.filter((sheet) => sheet.pieceId === pieceId);
 }
 
+export function listPieceParts(music: Pick<ClassMusic, 'sheets'>, pieceId: string): Sheet[] {
+  return listPieceSheets(music, pieceId).filter((sheet) => sheet.kind === 'part');
+}
+
 export function findOwnSheet(music: ClassMusic, pieceId: string): Sheet | undefined {
-  const parts = listPieceSheets(music, pieceId).filter((sheet) => sheet.kind === 'part');
-  return findOwnPart(parts, music.membership, music.picks);
+  return findOwnPart(listPieceParts(music, pieceId), music.membership, music.picks);
 }

@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RouteParams = {
-  SignIn: undefined;
+  SignIn: { joinCode: string } | undefined;
   Privacy: undefined;
   Classes: undefined;
   Practice: undefined;
@@ -34,8 +34,8 @@ type LinkingConfig = LinkingOptions<RouteParams>['config'];
 export const SIGNED_OUT_LINKING_CONFIG: LinkingConfig = {
   initialRouteName: 'SignIn',
   screens: {
-    // The wildcard keeps any other link in the address bar, for the signed-in navigator to open.
-    SignIn: { path: '', alias: ['*'] },
+    // An alias keeps its link in the address bar, for the signed-in navigator to open.
+    SignIn: { path: '', alias: ['join/:joinCode', '*'] },
     Privacy: 'privacy',
   },
 };

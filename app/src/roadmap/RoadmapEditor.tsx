@@ -1,4 +1,4 @@
-import { getFirstMeasure, getItem, type MeasureRange, type Piece } from '@tactus/core';
+import { getFirstMeasure, type MeasureRange, type Piece } from '@tactus/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
@@ -19,6 +19,7 @@ import { createStyles, useHasTwoPanes } from '../theme';
 import { isSameSlot } from './barSigns';
 import { listDetectedSigns } from './listSigns';
 import { RoadmapMusic } from './RoadmapMusic';
+import { getDefaultSheet } from './roadmapSheets';
 import { RoadmapSummary } from './RoadmapSummary';
 import { SignDialog } from './SignDialog';
 import { useRoadmapDraft, type RoadmapDraft } from './useRoadmapDraft';
@@ -47,9 +48,9 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
   const styles = useStyles();
   const hasTwoPanes = useHasTwoPanes();
   const draft = useRoadmapDraft(piece);
-  const [shownSheetId, setShownSheetId] = useState(sheets.find(({ kind }) => kind === 'part')?.id);
+  const [shownSheetId, setShownSheetId] = useState<string>();
   const [editedBar, setEditedBar] = useState<MeasureRange>();
-  const sheet = sheets.find(({ id }) => id === shownSheetId) ?? getItem(sheets, 0);
+  const sheet = sheets.find(({ id }) => id === shownSheetId) ?? getDefaultSheet(sheets);
   const savedSheet = useDeviceCopy(sheet.id);
   const table = useBarTable(savedSheet, draft.numbering);
   const firstMeasure = getFirstMeasure(draft.numbering);

@@ -44,7 +44,6 @@ function SignLabels({ tile, table, signs }: Pick<RoadmapMusicProps, 'table' | 's
         <AppText
           variant="badge"
           color="onFill"
-
           allowFontScaling={false}
           style={[styles.label, { backgroundColor: action }]}
         >

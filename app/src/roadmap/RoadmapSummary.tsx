@@ -17,6 +17,12 @@ interface RoadmapSummaryProps {
 export function RoadmapSummary({ draft, sheets, shownSheet, onShowSheet }: RoadmapSummaryProps) {
   return (
     <>
+      {draft.signs.length === 0 && (
+        <AppText color="muted">
+          Tap a bar to add a pickup, a repeat, a jump, a fermata, a mark or a change of meter or tempo. Every
+          part follows it.
+        </AppText>
+      )}
       <Section title="Played order">
         <Card>
           <AppText testID="played-order" color={draft.description ? 'text' : 'muted'}>
@@ -24,16 +30,11 @@ export function RoadmapSummary({ draft, sheets, shownSheet, onShowSheet }: Roadm
           </AppText>
         </Card>
       </Section>
-      <Section title="Signs">
-        {draft.signs.length === 0 ? (
-          <AppText color="muted">
-            Tap a bar to add a repeat, a jump, a fermata, a mark or a change of meter or tempo. Every part
-            follows it.
-          </AppText>
-        ) : (
+      {draft.signs.length > 0 && (
+        <Section title="Signs">
           <SignList numbering={draft.numbering} signs={draft.signs} onRemove={draft.removeSign} />
-        )}
-      </Section>
+        </Section>
+      )}
       {sheets.length > 1 && (
         <Section title="Show on">
           <Row role="radiogroup" aria-label="Show on">

@@ -1,16 +1,13 @@
 import { getFirstMeasure, getPrintedNumber, type MeasureRange, type PieceStructure } from '@tactus/core';
 import { useState } from 'react';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { Dialog } from '../components/Dialog';
 import { Row } from '../components/Row';
-import { TextField } from '../components/TextField';
-import { useForm } from '../components/useForm';
 import { MeasureField } from '../transport/MeasureField';
 import { CLOSING_SIGNS, SIGN_NAMES, type BarSign, type SignDetails, type SignType } from './barSigns';
-import { SIGN_FORMS, type SignForm } from './signForms';
+import { SignDetailsForm } from './SignDetailsForm';
 import { SignList } from './SignList';
 
 const SIGN_GROUPS: Record<string, SignType[]> = {
@@ -19,35 +16,6 @@ const SIGN_GROUPS: Record<string, SignType[]> = {
   Time: ['pickup', 'meter', 'shortBar', 'tempo', 'ramp', 'fermata'],
   Labels: ['mark', 'number'],
 };
-
-function SignFields({ signForm, onAdd }: { signForm: SignForm; onAdd: (details: SignDetails) => void }) {
-  const { fields, hint, schema } = signForm;
-  const form = useForm({
-    schema,
-    initialValues: Object.fromEntries(fields.map(({ name, initialText }) => [name, initialText])),
-    onSubmit: onAdd,
-  });
-  return (
-    <>
-      {fields.map(({ name, label, inputMode }, index) => (
-        <TextField
-          key={name}
-          label={label}
-          inputMode={inputMode}
-          autoFocus={index === 0}
-          selectTextOnFocus
-          {...form.getFieldProps(name)}
-        />
-      ))}
-      {hint !== undefined && (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      )}
-      <Button label="Add" onPress={form.submit} />
-    </>
-  );
-}
 
 function SignChoices({
   isFirstMeasure,
@@ -117,23 +85,13 @@ export function SignDialog({ piece, initialBar, signs, onAdd, onRemove, onClose 
       </Dialog>
     );
   }
-  const signForm = SIGN_FORMS[chosenType];
   return (
     <Dialog
       title={`${SIGN_NAMES[chosenType]} in measure ${getPrintedNumber(piece.roadmap, getMeasure(chosenType))}`}
       onClose={onClose}
     >
-      {signForm && <SignFields signForm={signForm} onAdd={addSign} />}
-      {(chosenType === 'daCapo' || chosenType === 'dalSegno') && (
-        <>
-          <Button label="Without repeats" onPress={() => addSign({ type: chosenType, withRepeats: false })} />
-          <Button
-            label="With repeats"
-            variant="secondary"
-            onPress={() => addSign({ type: chosenType, withRepeats: true })}
-          />
-        </>
-      )}
+      <SignDetailsForm type={chosenType} onAdd={addSign} />
+      <Button label="Choose another sign" variant="link" onPress={() => setChosenType(undefined)} />
     </Dialog>
   );
 }

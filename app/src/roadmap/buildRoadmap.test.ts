@@ -69,7 +69,7 @@ test('the played order is described with printed numbers', () => {
     numbering: [{ measure: 5, printed: 101 }],
   };
   expect(describePlayedOrder(roadmap, playedOrder(roadmap, 6))).toBe(
-    'Play from the pickup to 4. Go back to the pickup and play to 102. 12 measures in all.',
+    'Play from the pickup to 4. Go back to the pickup and play to 102. That makes 12 measures.',
   );
 });
 

@@ -12,5 +12,5 @@ export function describePlayedOrder(roadmap: Roadmap, order: number[]): string {
     const move = `${from <= previous.to ? 'Go back' : 'Skip'} to ${nameMeasure(from)}`;
     return from === to ? `${move}.` : `${move} and play to ${nameMeasure(to)}.`;
   });
-  return [...steps, `${formatCount(order.length, 'measure')} in all.`].join(' ');
+  return [...steps, `That makes ${formatCount(order.length, 'measure')}.`].join(' ');
 }

@@ -1,25 +1,13 @@
-import type { Piece } from '@tactus/core';
 import FileX from 'lucide-react-native/icons/file-x';
 
 import { ClassGate } from '../components/ClassGate';
-import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
 import { EmptyState } from '../components/StateView';
-import { UnsavedChangesGuard } from '../components/UnsavedChangesGuard';
 import { listPieceSheets, type ClassMusic } from '../data/classMusic';
 import type { Sheet } from '../data/sheets';
 import type { RouteParams, ScreenProps } from '../navigation/routes';
-import type { PickedFile } from '../platform/pickedFiles';
-import { useDetectionPrefetch } from '../setup/detection/pieceDetection';
-import { PendingSetup } from '../setup/PendingSetup';
-import { FileChooser } from '../upload/FileChooser';
-import { listEditedOutputs } from '../upload/formValidation';
-import { OutputList } from '../upload/OutputList';
+import { AddMusicForm } from '../upload/AddMusicForm';
 import type { FixedTarget } from '../upload/outputs';
-import { UploadCard } from '../upload/UploadCard';
-import { UploadFooter } from '../upload/UploadFooter';
-import { useUploadQueue } from '../upload/useUploadQueue';
 
 const TEXTS = {
   part: {
@@ -49,73 +37,6 @@ function findFixedTarget(
   if (replacesPartId === undefined) return null;
   const part = sheets.find((sheet) => sheet.id === replacesPartId);
   return part && { kind: part.kind, instrument: part.instrument, replacesSheetId: part.id };
-}
-
-interface AddMusicFormProps {
-  music: ClassMusic;
-  piece: Piece;
-  target: FixedTarget | null;
-  title: string;
-  introduction: string;
-}
-
-function AddMusicForm({ music, piece, target, title, introduction }: AddMusicFormProps) {
-  const { queue, items } = useUploadQueue(piece);
-  const sheets = listPieceSheets(music, piece.id);
-  const allOutputs = listEditedOutputs(items);
-  const hasUploaded = items.some(({ status }) => status === 'uploaded');
-  const isUploading = items.some(({ status }) => status === 'uploading' || status === 'finalizing');
-  const hasUnfinishedItems = items.some(({ status }) => status !== 'uploaded' && status !== 'refused');
-  const isPieceReady = sheets.length > 0 && sheets.every((sheet) => sheet.setupComplete);
-  useDetectionPrefetch(sheets, isUploading);
-
-  function addFiles(files: PickedFile[]): void {
-    if (target) queue.removeAllItems();
-    void queue.addFiles(files, target);
-  }
-
-  return (
-    <Screen
-      // Remounting when the uploads end scrolls back to the top, where the next step is shown.
-      key={isUploading ? 'uploading' : 'idle'}
-      title={title}
-      footer={
-        items.length > 0 && <UploadFooter items={items} pieceSheets={sheets} onUpload={queue.uploadItems} />
-      }
-    >
-      <Section title={piece.title}>
-        {hasUploaded && !isUploading && <PendingSetup music={music} piece={piece} />}
-        {hasUploaded && !hasUnfinishedItems && isPieceReady && (
-          <Notice tone="success" message="Everything is set up and ready to play." />
-        )}
-        {items.map((item) => (
-          <UploadCard
-            key={item.requestId}
-            item={item}
-            onCancel={() => queue.cancelUpload(item)}
-            onRemove={() => queue.removeItem(item)}
-          >
-            <OutputList
-              item={item}
-              allOutputs={allOutputs}
-              pieceSheets={sheets}
-              isTargetFixed={target !== null}
-              onChange={(outputs) => queue.setOutputs(item, outputs)}
-            />
-          </UploadCard>
-        ))}
-        {(target === null || !(hasUploaded || isUploading)) && (
-          <FileChooser
-            introduction={introduction}
-            allowsMultiple={target === null}
-            hasFiles={items.length > 0}
-            onChoose={addFiles}
-          />
-        )}
-      </Section>
-      <UnsavedChangesGuard hasChanges={hasUnfinishedItems} message="Some files haven't been uploaded yet." />
-    </Screen>
-  );
 }
 
 export function AddMusicScreen({ route: { params } }: ScreenProps<'AddMusic'>) {

@@ -4,22 +4,28 @@ import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
 import { FormIntro } from '../classes/FormIntro';
+import { formatTypedCode } from '../classes/invitation';
+import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { SubmitButton } from '../components/SubmitButton';
 import { TextField } from '../components/TextField';
 import { useForm } from '../components/useForm';
 import { useCallable } from '../data/callables';
-import { useMembershipWaits } from '../data/ownClasses';
+import { useMembershipWaits, useOwnClasses } from '../data/ownClasses';
 import { useRequestIds } from '../data/requestIds';
 import type { ScreenProps } from '../navigation/routes';
 
 const schema = z.object({ code: joinCodeSchema });
 
-function formatTypedCode(text: string): string {
-  return text.replace(/\s/g, '').toUpperCase();
+interface JoinFormProps {
+  initialCode: string;
+  onJoined: (classId: string) => void;
+  /** Opens a class that the user is already a member of. */
+  onOpenClass: (classId: string) => void;
 }
 
-function JoinForm({ initialCode, onJoined }: { initialCode: string; onJoined: (classId: string) => void }) {
+function JoinForm({ initialCode, onJoined, onOpenClass }: JoinFormProps) {
+  const { ownClasses } = useOwnClasses();
   const joinClass = useCallable('joinClass');
   const addRequestId = useRequestIds();
   const { waitUntilMember } = useMembershipWaits();
@@ -33,6 +39,9 @@ function JoinForm({ initialCode, onJoined }: { initialCode: string; onJoined: (c
     },
   });
   const codeProps = form.getFieldProps('code');
+  const joinedClass = ownClasses.find(
+    ({ classRecord }) => classRecord.joinCode === form.values.code,
+  )?.classRecord;
   return (
     <>
       <TextField
@@ -46,6 +55,13 @@ function JoinForm({ initialCode, onJoined }: { initialCode: string; onJoined: (c
         style={styles.code}
       />
       <SubmitButton label="Join Class" form={form} />
+      {joinedClass && !form.isSubmitting && (
+        <Button
+          label={`Open ${joinedClass.name}`}
+          variant="secondary"
+          onPress={() => onOpenClass(joinedClass.id)}
+        />
+      )}
     </>
   );
 }
@@ -69,7 +85,12 @@ export function JoinClassScreen({ navigation, route }: ScreenProps<'JoinClass'>)
             : 'Ask your instructor for the six-character code.'
         }
       />
-      <JoinForm key={linkCode} initialCode={linkCode} onJoined={openPicker} />
+      <JoinForm
+        key={linkCode}
+        initialCode={linkCode}
+        onJoined={openPicker}
+        onOpenClass={(classId) => navigation.replace('ClassDetail', { classId })}
+      />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useSavedSheet } from '../offline/savedSheets';
 import type { SavedSheet } from '../offline/tables';
 import { SheetEditor } from '../setup/editor/SheetEditor';
+import { getInitialBeatsPerMeasure } from '../setup/inheritedMeter';
 import { usePendingSheets } from '../setup/usePendingSheets';
 
 const TITLE = 'Part Setup';
@@ -34,7 +35,10 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   const isCurrent =
     savedSheet?.sheet.storageKey === sheet.storageKey &&
     savedSheet.sheet.layoutVersion === sheet.layoutVersion;
-  if (!openedSheet && isCurrent) setOpenedSheet({ ...savedSheet, sheet, piece: pieceSheets.piece });
+  if (!openedSheet && isCurrent) {
+    const beatsPerMeasure = getInitialBeatsPerMeasure(sheet, pieceSheets.sheets);
+    setOpenedSheet({ ...savedSheet, sheet: { ...sheet, beatsPerMeasure }, piece: pieceSheets.piece });
+  }
 
   if (!openedSheet) {
     return (

@@ -6,6 +6,7 @@ import { EmptyState } from '../components/StateView';
 import { listPieceSheets } from '../data/classMusic';
 import type { ScreenProps } from '../navigation/routes';
 import { RoadmapEditor } from '../roadmap/RoadmapEditor';
+import { listRoadmapSheets } from '../roadmap/roadmapSheets';
 
 export function RoadmapScreen({ route }: ScreenProps<'Roadmap'>) {
   const { classId, pieceId } = route.params;
@@ -13,9 +14,7 @@ export function RoadmapScreen({ route }: ScreenProps<'Roadmap'>) {
     <ClassGate classId={classId} title="Roadmap" isInstructorOnly>
       {(music) => {
         const piece = music.pieces.find(({ id }) => id === pieceId);
-        const sheets = listPieceSheets(music, pieceId).filter(
-          (sheet) => sheet.setupComplete && sheet.lineCount > 0,
-        );
+        const sheets = listRoadmapSheets(listPieceSheets(music, pieceId));
         if (piece && sheets.length > 0) return <RoadmapEditor key={pieceId} piece={piece} sheets={sheets} />;
         return (
           <Screen title="Roadmap">

@@ -5,6 +5,7 @@ import { PasswordStep } from '../account/PasswordStep';
 import { ResetPasswordStep } from '../account/ResetPasswordStep';
 import type { SignInStep, SignInStepProps } from '../account/signInSteps';
 import { SignUpStep } from '../account/SignUpStep';
+import type { ScreenProps } from '../navigation/routes';
 
 const STEPS: Record<SignInStep, ComponentType<SignInStepProps>> = {
   password: PasswordStep,
@@ -14,8 +15,14 @@ const STEPS: Record<SignInStep, ComponentType<SignInStepProps>> = {
   resetPassword: ResetPasswordStep,
 };
 
-export function SignInScreen() {
+export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const [state, setState] = useState<{ step: SignInStep; email: string }>({ step: 'password', email: '' });
   const Step = STEPS[state.step];
-  return <Step email={state.email} onChangeStep={(step, email) => setState({ step, email })} />;
+  return (
+    <Step
+      email={state.email}
+      isInvited={route.params?.joinCode !== undefined}
+      onChangeStep={(step, email) => setState({ step, email })}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_BEATS_PER_MEASURE, LIMITS } from '@tactus/core';
+import { getItem, LIMITS } from '@tactus/core';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ import { Row } from '../components/Row';
 import { useServices } from '../config/services';
 import { confirmLayouts, type PieceSheets } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
+import { getInitialBeatsPerMeasure } from './inheritedMeter';
 
 interface ConfirmSheetsProps {
   label: string;
@@ -21,7 +22,7 @@ interface ConfirmSheetsProps {
 export function ConfirmSheets({ label, pieceSheets, sheets }: ConfirmSheetsProps) {
   const { firestore } = useServices();
   const [beatsPerMeasure, setBeatsPerMeasure] = useState(
-    pieceSheets.sheets.find((sheet) => sheet.setupComplete)?.beatsPerMeasure ?? DEFAULT_BEATS_PER_MEASURE,
+    getInitialBeatsPerMeasure(getItem(sheets, 0), pieceSheets.sheets),
   );
   const confirmation = useMutation({
     mutationFn: () => confirmLayouts(firestore, pieceSheets, sheets, beatsPerMeasure),

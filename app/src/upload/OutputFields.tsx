@@ -1,3 +1,4 @@
+import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
@@ -82,6 +83,7 @@ export function OutputFields({
           <Chip
             role="switch"
             label="This is the score"
+            icon={Square}
             isSelected={isScore}
             onPress={() => onChange({ kind: isScore ? 'part' : 'score', replacesSheetId: null })}
           />
@@ -90,6 +92,7 @@ export function OutputFields({
           <Chip
             role="switch"
             label={`Replace ${existingSheet.instrument}`}
+            icon={Square}
             isSelected={isReplacement}
             onPress={() => onChange({ replacesSheetId: isReplacement ? null : existingSheet.id })}
           />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sum } from '@tactus/core';
+import { getItem, sum } from '@tactus/core';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
@@ -15,6 +15,11 @@ interface UploadFooterProps {
   items: UploadItem[];
   pieceSheets: NamedSheet[];
   onUpload: () => void;
+}
+
+/** Formats one item as its file name, and several as "3 files". */
+function formatItems(items: UploadItem[]): string {
+  return items.length === 1 ? getItem(items, 0).file.name : formatCount(items.length, 'file');
 }
 
 export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps) {
@@ -38,13 +43,22 @@ export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps
       </>
     );
   }
+  const refusedItems = listItems('refused');
+  const refusalNotice = refusedItems.length > 0 && items.length > 1 && (
+    <Notice tone="warning" message={`${formatItems(refusedItems)} can't be uploaded.`} />
+  );
   const editedItems = listItems('editing');
-  if (editedItems.length === 0)
-    return <Button label="Done" variant="secondary" onPress={navigation.goBack} />;
+  if (editedItems.length === 0) {
+    return (
+      <>
+        {refusalNotice}
+        <Button label="Done" variant="secondary" onPress={navigation.goBack} />
+      </>
+    );
+  }
 
   const formError = findFormError(items, pieceSheets);
-  const failedCount = editedItems.filter((item) => item.error).length;
-  const refusedCount = listItems('refused').length;
+  const failedItems = editedItems.filter((item) => item.error);
   const uploadLabel = editedItems.length === 1 ? 'Upload' : `Upload ${editedItems.length} files`;
 
   function submitForm(): void {
@@ -55,14 +69,12 @@ export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps
   return (
     <>
       {isValidated && formError !== undefined && <Notice tone="danger" message={formError} />}
-      {refusedCount > 0 && (
-        <Notice tone="warning" message={`${formatCount(refusedCount, 'file')} will be skipped.`} />
-      )}
-      {failedCount > 0 && items.length > 1 && (
-        <Notice tone="warning" message={`${formatCount(failedCount, 'file')} didn't upload.`} />
+      {refusalNotice}
+      {failedItems.length > 0 && items.length > 1 && (
+        <Notice tone="warning" message={`${formatItems(failedItems)} didn't upload.`} />
       )}
       <Button
-        label={failedCount > 0 ? 'Try again' : uploadLabel}
+        label={failedItems.length > 0 ? 'Try again' : uploadLabel}
         icon={Upload}
         requiresValidFields
         onPress={submitForm}

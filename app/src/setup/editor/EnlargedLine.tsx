@@ -4,13 +4,13 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useViewSize } from '../../reader/useViewSize';
 import { createStyles, RADIUS, SIZE } from '../../theme';
 import { getEditableBars, moveBarline, removeBarline } from '../draft/barEdits';
 import type { DraftLine } from '../draft/draft';
 import { BarlineHandle } from './BarlineHandle';
 import { EnlargedStaff } from './EnlargedStaff';
 import type { LayoutEditor } from './useLayoutEditor';
-import { useMeasuredSize } from './useMeasuredSize';
 
 // The page's width before zooming, in points. It grows with the bar count, to keep the handles apart.
 const PAGE_WIDTH_PER_BAR = 90;
@@ -30,11 +30,11 @@ export function EnlargedLine({ editor, line, zoomScale, selectedBarIndex, onSele
   const styles = useStyles();
   const { barlines, measuresPerBar } = getEditableBars(line);
   const scrollRef = useRef<ScrollView>(null);
-  const [viewport, handleLayout] = useMeasuredSize();
+  const { size: viewport, handleLayout } = useViewSize();
   const [baseWidth] = useState(
     clamp(measuresPerBar.length * PAGE_WIDTH_PER_BAR, MIN_PAGE_WIDTH, MAX_PAGE_WIDTH),
   );
-  const pageWidth = Math.max(viewport.width, baseWidth * zoomScale);
+  const pageWidth = Math.max(viewport?.width ?? 0, baseWidth * zoomScale);
   const getLeft = (barlineIndex: number) => getItem(barlines, barlineIndex) * pageWidth;
 
   function scrollToSelectedBar(): void {

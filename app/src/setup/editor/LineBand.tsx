@@ -1,10 +1,10 @@
 import type { StaffLine } from '@tactus/core';
 import { View } from 'react-native';
 
+import type { Size } from '../../reader/scene/geometry';
 import { createStyles } from '../../theme';
 import { getEditableBars } from '../draft/barEdits';
 import { DOUBT_MARKER_SIZE, DoubtMarker } from './DoubtMarker';
-import type { Size } from './useMeasuredSize';
 
 /** Points by which a band extends above and below its staff, so that a one-line staff has a visible band. */
 const BAND_PADDING = 3;

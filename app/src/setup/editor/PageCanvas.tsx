@@ -5,6 +5,8 @@ import { formatCount } from '../../components/format';
 import { PendingState } from '../../components/StateView';
 import { Touchable } from '../../components/Touchable';
 import { getAspectRatio } from '../../offline/savedSheets';
+import type { Size } from '../../reader/scene/geometry';
+import { useViewSize } from '../../reader/useViewSize';
 import { createStyles, RADIUS } from '../../theme';
 import { getSkewAngle } from '../draft/lineGeometry';
 import type { LineEntry } from '../draft/lineList';
@@ -12,7 +14,6 @@ import { DraftPageImage, useDraftPageImage } from './DraftPageImage';
 import { getBandFrame, LineBand } from './LineBand';
 import { SelectedLineBand } from './SelectedLineBand';
 import type { LayoutEditor } from './useLayoutEditor';
-import { useMeasuredSize, type Size } from './useMeasuredSize';
 
 /** A line's touch area extends this page-height fraction above and below its band. */
 const TOUCH_PADDING = 0.02;
@@ -42,17 +43,17 @@ function LineButton({ editor, entry, pageSize }: { editor: LayoutEditor; entry: 
 /** The selected page with its lines drawn over it, as large as the pane allows. */
 export function PageCanvas({ editor }: { editor: LayoutEditor }) {
   const styles = useStyles();
-  const [area, handleLayout] = useMeasuredSize();
+  const { size: area, viewRef, handleLayout } = useViewSize();
   const { draft, storageKey, pageIndex, selectedEntry } = editor;
   const { rotation } = getItem(draft.pages, pageIndex);
   const imageRequest = { storageKey, pageIndex, rotation, size: 'full' } as const;
   const image = useDraftPageImage(imageRequest);
   const aspectRatio = getAspectRatio(getItem(draft.pageSizes, pageIndex), rotation);
-  const width = Math.min(area.width, area.height * aspectRatio);
+  const width = area ? Math.min(area.width, area.height * aspectRatio) : 0;
   const pageSize = { width, height: width / aspectRatio };
 
   return (
-    <View testID="page-area" onLayout={handleLayout} style={styles.area}>
+    <View ref={viewRef} testID="page-area" onLayout={handleLayout} style={styles.area}>
       {image.isError && <PendingState queries={[image]} />}
       {!image.isError && width > 0 && (
         <View role="group" aria-label={`Lines of page ${pageIndex + 1}`} style={[styles.page, pageSize]}>

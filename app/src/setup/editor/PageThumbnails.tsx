@@ -5,13 +5,13 @@ import { FlatList, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import type { Size } from '../../reader/scene/geometry';
 import { createStyles, SIZE } from '../../theme';
 import { getOrientation, type DraftPage } from '../draft/draft';
 import { rotatePage } from '../draft/pageEdits';
 import { DoubtMarker } from './DoubtMarker';
 import { DraftPageImage } from './DraftPageImage';
 import type { LayoutEditor } from './useLayoutEditor';
-import type { Size } from './useMeasuredSize';
 
 const ASPECT_RATIOS = { portrait: 3 / 4, landscape: 4 / 3 };
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Size } from '../../reader/scene/geometry';
 import { createStyles, RADIUS, SIZE } from '../../theme';
 import {
   getSkewAngle,
@@ -15,7 +16,6 @@ import {
 import type { LineEdit } from '../draft/pageEdits';
 import { getBandFrame, LineBand } from './LineBand';
 import { useDrag } from './useDrag';
-import type { Size } from './useMeasuredSize';
 
 /** The view extends this far beyond the band, so that it contains the touch areas of both handles. */
 const MARGIN = SIZE.target / 2;

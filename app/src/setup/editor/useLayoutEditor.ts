@@ -24,7 +24,8 @@ export function useLayoutEditor(savedSheet: SavedSheet, otherMeasureCounts: read
   const [editError, setEditError] = useState<UserFacingError>();
 
   const lineEntries = listLineEntries(draft, getFirstMeasure(savedSheet.piece.roadmap));
-  const selection = chosenSelection ?? findNextDoubtful(lineEntries) ?? { pageIndex: 0, lineId: null };
+  const firstPageWithLines = { pageIndex: lineEntries[0]?.pageIndex ?? 0, lineId: null };
+  const selection = chosenSelection ?? findNextDoubtful(lineEntries) ?? firstPageWithLines;
   const pageEntries = lineEntries.filter(({ pageIndex }) => pageIndex === selection.pageIndex);
   const selectedEntry = pageEntries.find(({ lineId }) => lineId === selection.lineId);
 
