@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ViewerFrame } from '../platform/ViewerFrame';
@@ -13,6 +14,8 @@ function scheduleRestart(): void {
 /** Hosts the viewer page. It stays attached and on screen, because iOS suspends a WebView that is not. */
 export function ViewerHost() {
   const restartCount = useViewerRestartCount();
+  // Android remounts the app in the same JavaScript runtime when it recreates the activity.
+  useEffect(() => () => restartViewer(), []);
   return (
     <View style={styles.host} aria-hidden>
       <ViewerFrame
