@@ -127,7 +127,9 @@ test('check 9: a part opened before renders and plays offline, and Join live is 
 }) => {
   const ensemble = await createStudyClass();
   await startControlledSession(ensemble);
-  const page = await openApp(ensemble.students[0], `/classes/${ensemble.classId}`);
+  const page = await openApp(ensemble.students[0], `/classes/${ensemble.classId}`, {
+    serviceWorkers: 'allow',
+  });
   await getButton(page, /^Join live/).waitFor();
   await getButton(page, /^Flute/).click();
   await getPageImage(page, 1).waitFor();

@@ -56,7 +56,7 @@ test('Chromium finds the app installable', async () => {
 });
 
 test('after one visit, a link opens the app with no network', async ({ openApp }) => {
-  const page = await openApp(null);
+  const page = await openApp(null, '/', { serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
 
   await page.context().setOffline(true);
@@ -67,7 +67,7 @@ test('after one visit, a link opens the app with no network', async ({ openApp }
 });
 
 test('an update waits and does not reload the open page', async ({ openApp, deployment }) => {
-  const page = await openApp(null, deployment.url);
+  const page = await openApp(null, deployment.url, { serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
   await page.getByLabel('Email', { exact: true }).fill('typed@tactus.test');
 
@@ -79,7 +79,7 @@ test('an update waits and does not reload the open page', async ({ openApp, depl
 });
 
 test('an update applies once the app has been closed', async ({ openApp, deployment }) => {
-  const page = await openApp(null, deployment.url);
+  const page = await openApp(null, deployment.url, { serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
   await deployment.publishUpdate();
   const [updatedWorker] = await Promise.all([

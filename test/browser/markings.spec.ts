@@ -66,7 +66,7 @@ test('a marking stays on its notes in line view and after the page is rotated', 
 
 test("a marking made offline survives a restart and merges with another device's", async ({ openApp }) => {
   const ensemble = await createEnsemble({ instruments: ['Flute'] });
-  const offlineDevice = await openPractice(openApp, ensemble);
+  const offlineDevice = await openPractice(openApp, ensemble, { serviceWorkers: 'allow' });
   const onlineDevice = await openPractice(openApp, ensemble);
   await waitForServiceWorker(offlineDevice);
   await offlineDevice.context().setOffline(true);

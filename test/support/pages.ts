@@ -48,5 +48,5 @@ export async function openAppPage(
 
 /** Waits until the service worker has cached the app and controls `page`. */
 export async function waitForServiceWorker(page: Page): Promise<void> {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }

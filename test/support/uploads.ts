@@ -11,10 +11,7 @@ import { createUser, type UserClient } from './users';
 export async function openAddParts(openApp: OpenApp) {
   const instructor = await createUser();
   const { classId, pieceId } = await createClass(instructor);
-  const page = await openApp(instructor, `/classes/${classId}/pieces/${pieceId}/add/part`, {
-    // Requests that pass through a service worker cannot be routed.
-    serviceWorkers: 'block',
-  });
+  const page = await openApp(instructor, `/classes/${classId}/pieces/${pieceId}/add/part`);
   return { page, instructor, classId };
 }
 
