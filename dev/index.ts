@@ -23,5 +23,6 @@ const mediaStore = createHttpMediaStore({
   files: deviceFiles,
 });
 const firestoreOrigin = `http://${host}:${process.env.EXPO_PUBLIC_FIRESTORE_PORT}`;
-const rootElement = createElement(App, { services: { ...firebase, firestoreOrigin, mediaStore } });
+const webAppUrl = String(process.env.EXPO_PUBLIC_WEB_APP_URL);
+const rootElement = createElement(App, { services: { ...firebase, firestoreOrigin, mediaStore, webAppUrl } });
 registerRootComponent(() => rootElement);

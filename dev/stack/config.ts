@@ -68,6 +68,7 @@ export function getAppEnvironment({ host, ports }: StackConfig): Record<string, 
     EXPO_PUBLIC_AUTH_PORT: String(ports.auth),
     EXPO_PUBLIC_FIRESTORE_PORT: String(ports.firestore),
     EXPO_PUBLIC_FUNCTIONS_PORT: String(ports.functions),
+    EXPO_PUBLIC_WEB_APP_URL: `http://${host}:${DEV_APP_PORT}`,
   };
 }
 
