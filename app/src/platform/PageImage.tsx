@@ -10,10 +10,12 @@ interface PageImageProps {
   uri: string;
   label: string;
   style: StyleProp<ImageStyle>;
+  /** Called when the image has loaded or failed to load. */
+  onLoadEnd?: () => void;
 }
 
 /** React Native's `Image` on iOS decodes a separate bitmap for each view, at no more than the view's size. */
-function IosPageImage({ uri, label, style }: PageImageProps) {
+function IosPageImage({ uri, label, ...imageProps }: PageImageProps) {
   return (
     <ExpoImage
       accessibilityLabel={label}
@@ -21,12 +23,12 @@ function IosPageImage({ uri, label, style }: PageImageProps) {
       contentFit="fill"
       cachePolicy="memory"
       allowDownscaling={false}
-      style={style}
+      {...imageProps}
     />
   );
 }
 
-function DefaultPageImage({ uri, label, style }: PageImageProps) {
+function DefaultPageImage({ uri, label, ...imageProps }: PageImageProps) {
   return (
     <Image
       aria-label={label}
@@ -34,7 +36,7 @@ function DefaultPageImage({ uri, label, style }: PageImageProps) {
       fadeDuration={0}
       resizeMode="stretch"
       resizeMethod="none"
-      style={style}
+      {...imageProps}
     />
   );
 }
