@@ -33,6 +33,8 @@ const host = createBirpc<HostMethods, Omit<ViewerMethods, keyof DocumentMethods>
 
 // On a phone this page holds the keyboard focus on behalf of the app, to receive page-turner pedals.
 window.addEventListener('keydown', (event) => {
+  // Android's WebView passes the focus to another native view when an arrow key is not handled.
+  if (event.key.startsWith('Arrow')) event.preventDefault();
   if (!event.repeat) void host.notifyKeyDown(event.key);
 });
 window.addEventListener('load', () => void host.notifyReady());
