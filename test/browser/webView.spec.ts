@@ -32,3 +32,28 @@ test("an arrow key is marked as handled, so that Android's WebView keeps the foc
 
   expect(isDefaultPrevented).toBe(true);
 });
+
+test('a pending click moves to a new audio context when the clock of the first one freezes', async () => {
+  const { page, viewer } = webView;
+  await page.evaluate(() => {
+    window.clickContexts = new Set();
+    window.OscillatorNode = class extends OscillatorNode {
+      constructor(context, options) {
+        super(context, options);
+        window.clickContexts.add(context);
+      }
+    };
+  });
+  const clicks = [{ id: 1, atEpochMs: Date.now() + 600_000, isDownbeat: true }];
+  await expect.poll(() => viewer.scheduleClicks(clicks)).toBe(true);
+
+  await page.evaluate(() => {
+    const [context] = window.clickContexts;
+    Object.defineProperty(context, 'currentTime', { value: 1 });
+  });
+
+  await expect(async () => {
+    await viewer.scheduleClicks(clicks);
+    expect(await page.evaluate(() => window.clickContexts.size)).toBeGreaterThan(1);
+  }).toPass();
+});

@@ -1,4 +1,5 @@
 import type { ScheduledClick } from '../protocol';
+import { resumeContext } from './audioContext';
 
 const CLICK_SECONDS = 0.05;
 const DOWNBEAT = { frequencyHz: 1760, gain: 1 };
@@ -7,21 +8,7 @@ const OTHER_BEAT = { frequencyHz: 1175, gain: 0.55 };
 /** A pending click is moved when the clock estimate has shifted it by more than this. */
 const RESCHEDULE_THRESHOLD_SECONDS = 0.004;
 
-/** `AudioContext.resume` stays pending while autoplay is blocked, so it is awaited for at most this long. */
-const RESUME_TIMEOUT_MS = 300;
-
-let sharedContext: AudioContext | undefined;
 const scheduledClicks = new Map<number, { oscillator: OscillatorNode; startTime: number }>();
-
-async function resumeContext(): Promise<AudioContext> {
-  // The "playback" session type sounds even when an iPhone's silent switch is on.
-  if (navigator.audioSession) navigator.audioSession.type = 'playback';
-  const context = (sharedContext ??= new AudioContext());
-  if (context.state !== 'running') {
-    await Promise.race([context.resume(), new Promise((resolve) => setTimeout(resolve, RESUME_TIMEOUT_MS))]);
-  }
-  return context;
-}
 
 function startOscillator(context: AudioContext, startTime: number, isDownbeat: boolean): OscillatorNode {
   const { frequencyHz, gain } = isDownbeat ? DOWNBEAT : OTHER_BEAT;
@@ -59,7 +46,7 @@ export async function scheduleClicks(clicks: ScheduledClick[]): Promise<boolean>
   for (const { id, atEpochMs, isDownbeat } of latestClicks) {
     const startTime = Math.max(context.currentTime, atEpochMs / 1000 + epochToContextSeconds);
     const existing = scheduledClicks.get(id);
-    if (existing) {
+    if (existing?.oscillator.context === context) {
       const isImminent = existing.startTime < context.currentTime + CLICK_SECONDS;
       if (isImminent || Math.abs(existing.startTime - startTime) < RESCHEDULE_THRESHOLD_SECONDS) continue;
       existing.oscillator.stop();
