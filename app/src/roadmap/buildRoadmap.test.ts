@@ -81,3 +81,7 @@ test.each([
 ])('the ending number %j means passes %j', (passes, expectedPasses) => {
   expect(SIGN_FORMS.ending.schema.parse({ passes, measureCount: '1' }).passes).toEqual(expectedPasses);
 });
+
+test.each(['3/4', '1½'])('the fraction %j is refused with an example of what to type', (beats) => {
+  expect(SIGN_FORMS.meter.schema.safeParse({ beats }).error.issues[0].message).toMatch(/^Type one number/);
+});

@@ -37,9 +37,12 @@ function createField(
 }
 
 const typedNumber = z.string().transform(parseTypedNumber);
-const beats = typedNumber.pipe(beatCountSchema);
-const optionalBeats = z
+// "3/4" could be a time signature or three quarters of a beat.
+const beatsText = z
   .string()
+  .regex(/^[^/¼½¾]*$/, 'Type one number, such as 3 for 3/4 time or 0.5 for half a beat.');
+const beats = beatsText.transform(parseTypedNumber).pipe(beatCountSchema);
+const optionalBeats = beatsText
   .transform((text) => (text.trim() === '' ? undefined : parseTypedNumber(text)))
   .pipe(beatCountSchema.optional());
 const bpm = typedNumber.pipe(tempoSchema);

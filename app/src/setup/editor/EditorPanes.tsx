@@ -33,7 +33,7 @@ export function EditorPanes({ editor }: { editor: LayoutEditor }) {
   return (
     <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
       {!isSideBySide && notice}
-      <View style={[styles.pagePane, isSideBySide && styles.pagePaneBeside]}>
+      <View style={[styles.pagePane, isSideBySide ? styles.pagePaneBeside : styles.pagePaneAbove]}>
         <PageCanvas editor={editor} />
         <PageThumbnails editor={editor} width={isSideBySide ? WIDE_THUMBNAIL_WIDTH : SIZE.target} />
       </View>
@@ -59,9 +59,10 @@ const useStyles = createStyles((palette) => ({
   // Reversed, so that the page mounts, and is therefore drawn, before its thumbnails.
   pagePane: { flex: 6, flexDirection: 'row-reverse', gap: 10, paddingHorizontal: PADDING, paddingBottom: 10 },
   pagePaneBeside: { flex: 7, paddingTop: 10 },
+  pagePaneAbove: { flexBasis: 180, flexShrink: 1 },
   controlPane: { flex: 5, borderColor: palette.border },
   controlPaneBeside: { borderLeftWidth: 1 },
-  // The minimum height keeps a field visible when the keyboard opens.
-  controlPaneBelow: { minHeight: 150, borderTopWidth: 1 },
+  // The basis keeps a field visible when the keyboard opens. Yoga would add a `minHeight` to the flex share.
+  controlPaneBelow: { flexBasis: 150, flexShrink: 0, borderTopWidth: 1 },
   controls: { gap: 12, padding: PADDING, paddingTop: 6 },
 }));
