@@ -22,6 +22,11 @@ service cloud.firestore {
         || !exists(getPath('revocations', request.auth.uid));
     }
 
+    // A deleted account's ID tokens also last up to an hour. Only a user record can be created without a membership.
+    function isActiveAccount() {
+      return !exists(getPath('deletedAccounts', hashing.sha256(request.auth.uid).toHexString().lower()));
+    }
+
     function isUser(userId) {
       return request.auth.uid == userId && hasValidToken();
     }
@@ -57,8 +62,9 @@ service cloud.firestore {
       return value is list && isNumberInRange(value.size(), minSize, maxSize);
     }
 
+    // Counts code points, as the schemas do. size() would count an emoji as two.
     function isBoundedString(value, minSize, maxSize) {
-      return value is string && isNumberInRange(value.size(), minSize, maxSize);
+      return value.matches('(?s).{' + string(minSize) + ',' + string(maxSize) + '}');
     }
 
     function isName(value) {
@@ -79,7 +85,7 @@ service cloud.firestore {
         && isIntegerInRange(sheet.beatsPerMeasure, 1, 24)
         && sheet.setupComplete is bool
         && (isBoundedString(sheet.layoutVersion, 1, 128) || (sheet.layoutVersion == null && !sheet.setupComplete))
-        && isIntegerInRange(sheet.lineCount, 0, 6000)
+        && isIntegerInRange(sheet.lineCount, 0, 12000)
         // 5,000 measures and a pickup.
         && isIntegerInRange(sheet.measureCount, 0, 5001)
         && sheet.updatedAt == request.time;
@@ -116,7 +122,7 @@ service cloud.firestore {
           'barlines', 'measuresPerBar', 'repeatStarts', 'repeatEnds', 'source', 'doubtful'
         ])
         && rowId == string(row.pageIndex) + '_' + string(row.lineIndex)
-        && isIntegerInRange(row.lineIndex, 0, 19)
+        && isIntegerInRange(row.lineIndex, 0, 39)
         && isIntegerInRange(row.measures, 1, 5000)
         && isNumberInRange(row.topFraction, 0, 1)
         && isNumberInRange(row.bottomFraction, 0, 1)
@@ -134,6 +140,7 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow create: if isUser(userId)
+        && isActiveAccount()
         && hasOnlyFields(['displayName', 'createdAt'])
         && isName(request.resource.data.displayName)
         && request.resource.data.createdAt == request.time;

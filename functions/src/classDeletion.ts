@@ -12,9 +12,10 @@ import { defineCallable } from './common/callable';
 import { collections, deleteDocuments, listReferences, runTransaction } from './common/database';
 import { firestore } from './common/firebase';
 import { Refusal } from './common/refusal';
+import { runForEach } from './common/tasks';
 import { purgeDetachedFiles } from './files/detachedFiles';
 import { deleteFile, FILE_JOB_OPTIONS } from './files/fileServer';
-import { LAYOUT_COLLECTIONS } from './sheets';
+import { LAYOUT_COLLECTIONS } from './layoutRows';
 import { deleteUploads } from './uploads';
 
 const DELETE_CONCURRENCY = 16;
@@ -74,7 +75,7 @@ export async function purgeDeletedClasses(ownerId?: string): Promise<void> {
   const query = ownerId
     ? collections.deletedClasses.where('ownerId', '==', ownerId)
     : collections.deletedClasses;
-  for (const tombstone of await listReferences(query)) await purgeClass(tombstone.id);
+  await runForEach(await listReferences(query), (tombstone) => purgeClass(tombstone.id));
 }
 
 export const deleteClass = defineCallable('deleteClass', FILE_JOB_OPTIONS, async (request, caller) => {

@@ -4,6 +4,7 @@ import { LIMITS } from '@tactus/core';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { readOwnedClass } from './common/access';
+import { assertAccountNotDeleted } from './common/accountTombstones';
 import { defineCallable } from './common/callable';
 import { collections, deriveDocumentId, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
@@ -14,6 +15,7 @@ import { createEmptyPiece } from './pieces';
 export const createClass = defineCallable('createClass', {}, async ({ requestId, name }, caller) => {
   const classId = deriveDocumentId(caller.uid, requestId);
   await runTransaction(async (transaction) => {
+    await assertAccountNotDeleted(transaction, caller.uid);
     const reference = collections.classes.doc(classId);
     if ((await transaction.get(reference)).exists) return;
     const ownedClasses = await transaction.get(
@@ -25,7 +27,7 @@ export const createClass = defineCallable('createClass', {}, async ({ requestId,
         `You can have ${LIMITS.classesPerOwner} classes at most. Delete one to make room.`,
       );
     }
-    const displayName = await readDisplayName(transaction, caller);
+    const displayName = await readDisplayName(transaction, caller.uid);
     const joinCode = await reserveJoinCode(transaction, classId);
 
     transaction.create(reference, {

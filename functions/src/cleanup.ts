@@ -1,13 +1,20 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import pMap from 'p-map';
 
+import { purgeDeletedAccounts } from './accountDeletion';
 import { purgeDeletedClasses } from './classDeletion';
 import { purgeDetachedFiles } from './files/detachedFiles';
 import { FILE_JOB_OPTIONS } from './files/fileServer';
 import { endIdleSessions } from './sessions';
 import { deleteExpiredUploads } from './uploads';
 
-const CLEANUP_TASKS = [purgeDeletedClasses, purgeDetachedFiles, deleteExpiredUploads, endIdleSessions];
+const CLEANUP_TASKS = [
+  purgeDeletedAccounts,
+  purgeDeletedClasses,
+  purgeDetachedFiles,
+  deleteExpiredUploads,
+  endIdleSessions,
+];
 
 /** Finishes interrupted deletions, and clears abandoned uploads and sessions. */
 export const cleanUpExpiredData = onSchedule(

@@ -1,14 +1,13 @@
-import { createHash, randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
+import { randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
 
 import { LIMITS, MINUTE_MS } from '@tactus/core';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 
 import { claimAccount } from './accountClaim';
 import { defineCallableWithAuth } from './common/callable';
-import { collections, parseDocument, runTransaction } from './common/database';
-import { auth } from './common/firebase';
+import { collections, createExpiry, hashDocumentId, parseDocument, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
 import type { Mailer, MailMessage } from './mail/mailer';
 import { createSmtpMailer, MAIL_SECRETS } from './mail/smtpMailer';
@@ -23,7 +22,7 @@ const emailCodeRecordSchema = z.object({
 });
 
 export function getEmailCodeReference(email: string) {
-  return collections.emailCodes.doc(createHash('sha256').update(email).digest('hex'));
+  return collections.emailCodes.doc(hashDocumentId(email));
 }
 
 /** A slow hash, because a fast one over a million possible codes is reversed within the code's lifetime. */
@@ -60,8 +59,11 @@ function reserveSend(email: string, nowMs: number): Promise<void> {
         'We just sent you a code. Wait a minute before asking for another.',
       );
     }
-    const expiresAt = Timestamp.fromMillis(nowMs + DAY_MS);
-    transaction.set(reference, { sendTimesMs: [...sendTimesMs, nowMs], expiresAt }, { merge: true });
+    transaction.set(
+      reference,
+      { sendTimesMs: [...sendTimesMs, nowMs], ...createExpiry(DAY_MS) },
+      { merge: true },
+    );
   });
 }
 
@@ -123,7 +125,6 @@ export const emailCode = defineCallableWithAuth(
     if (!(await consumeCode(email, code))) {
       throw new Refusal('invalid-argument', "That code isn't right. Check the email and try again.");
     }
-    const { uid, passwordRevoked } = await claimAccount(email);
-    return { signIn: { customToken: await auth.createCustomToken(uid), passwordRevoked } };
+    return { signIn: await claimAccount(email) };
   },
 );

@@ -13,14 +13,9 @@ import { readClassPiece, readOwnedClass } from './common/access';
 import { defineCallable } from './common/callable';
 import { collections, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
-import {
-  attachFile,
-  detachFile,
-  purgeDetachedFiles,
-  runWithReservedFiles,
-  transferFiles,
-} from './files/detachedFiles';
-import { deleteFile, downloadFile, PDF_JOB_OPTIONS, uploadFile } from './files/fileServer';
+import { runForEach } from './common/tasks';
+import { attachFile, detachFile, purgeDetachedFiles, runWithReservedFiles } from './files/detachedFiles';
+import { deleteFile, downloadFile, FILE_CONCURRENCY, PDF_JOB_OPTIONS, uploadFile } from './files/fileServer';
 import { createStorageKey } from './files/storageKeys';
 import { parsePdf } from './pdf/parsePdf';
 import type { ParsedPdf } from './pdf/protocol';
@@ -102,7 +97,7 @@ async function createSheets(request: FinalizeRequest, upload: Upload) {
   });
   const newSheets = files.map(({ sheet }) => sheet);
   return runWithReservedFiles(newSheets, async () => {
-    await transferFiles(files, ({ sheet, pdf }) => uploadFile(sheet.storageKey, pdf.bytes));
+    await runForEach(files, ({ sheet, pdf }) => uploadFile(sheet.storageKey, pdf.bytes), FILE_CONCURRENCY);
     return commitSheets(request, upload.userId, newSheets);
   });
 }

@@ -1,4 +1,5 @@
-export { deleteAccount, saveDisplayName } from './accounts';
+export { deleteAccount } from './accountDeletion';
+export { saveDisplayName } from './accounts';
 export { deleteClass } from './classDeletion';
 export { createClass, renewJoinCode } from './classes';
 export { cleanUpExpiredData } from './cleanup';
@@ -8,6 +9,7 @@ export { joinClass } from './joinClass';
 export { removeMember } from './memberships';
 export { copyPiece } from './pieceCopy';
 export { createPiece, deletePiece, saveRoadmap } from './pieces';
+export { saveLayout } from './saveLayout';
 export {
   sessionPlay,
   sessionSeek,

@@ -5,6 +5,7 @@ import { LIMITS, type ParsedRequest } from '@tactus/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getMembershipReference } from './common/access';
+import { assertAccountNotDeleted } from './common/accountTombstones';
 import { defineCallable } from './common/callable';
 import type { Caller } from './common/caller';
 import { collections, runTransaction } from './common/database';
@@ -34,6 +35,7 @@ async function addStudent(
   { requestId, code }: ParsedRequest<'joinClass'>,
   caller: Caller,
 ): Promise<string | null> {
+  await assertAccountNotDeleted(transaction, caller.uid);
   const classRecord = await findClassByCode(transaction, code, caller.uid);
   if (!classRecord) return null;
   const classId = classRecord.id;
@@ -42,7 +44,7 @@ async function addStudent(
     transaction.get(reference),
     transaction.get(collections.enrollments.doc(reference.id)),
     transaction.get(reference.collection('picks')),
-    readDisplayName(transaction, caller),
+    readDisplayName(transaction, caller.uid),
   ]);
   if (membership.exists && enrollment.get('requestId') === requestId) return classId;
   if (membership.exists) throw new Refusal('already-exists', "You're already in this class.");

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 
 import { generateJoinCode, LIMITS, MINUTE_MS, type ClassRecord } from '@tactus/core';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { findClass } from './common/access';
-import { collections, parseDocument } from './common/database';
+import { collections, createExpiry, parseDocument } from './common/database';
 import { Refusal } from './common/refusal';
 
 const MAX_GENERATION_ATTEMPTS = 5;
@@ -55,7 +55,7 @@ export async function findClassByCode(
 
   transaction.set(attemptsReference, {
     failureTimesMs: [...failureTimesMs, nowMs],
-    expiresAt: Timestamp.fromMillis(nowMs + LIMITS.wrongJoinCodeWindowMs),
+    ...createExpiry(LIMITS.wrongJoinCodeWindowMs),
   });
   return null;
 }

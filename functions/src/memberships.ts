@@ -1,9 +1,8 @@
-import { displayNameSchema, getMembershipId, LIMITS, userSchema, type Membership } from '@tactus/core';
+import { displayNameSchema, getMembershipId, userSchema, type Membership } from '@tactus/core';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { assertOwner, findClass, getMembershipReference } from './common/access';
 import { defineCallable } from './common/callable';
-import type { Caller } from './common/caller';
 import { collections, deleteDocuments, parseDocument, runTransaction } from './common/database';
 import { Refusal } from './common/refusal';
 import { getPresenceCollection } from './sessions';
@@ -15,10 +14,9 @@ export function getPickReference(membershipId: string, pieceId: string) {
 }
 
 /** Never falls back to the email address, which the instructor must not see. */
-export async function readDisplayName(transaction: Transaction, caller: Caller): Promise<string> {
-  const user = parseDocument(userSchema, await transaction.get(collections.users.doc(caller.uid)));
-  const displayName = user?.displayName ?? caller.displayName?.slice(0, LIMITS.nameLength);
-  return displayNameSchema.catch('New member').parse(displayName);
+export async function readDisplayName(transaction: Transaction, userId: string): Promise<string> {
+  const user = parseDocument(userSchema, await transaction.get(collections.users.doc(userId)));
+  return displayNameSchema.catch('New member').parse(user?.displayName);
 }
 
 export function createMembership(transaction: Transaction, membership: NewMembership): void {

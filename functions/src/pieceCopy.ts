@@ -5,36 +5,40 @@ import { defineCallable } from './common/callable';
 import { collections, deriveDocumentId, runTransaction } from './common/database';
 import { firestore } from './common/firebase';
 import { Refusal } from './common/refusal';
-import { attachFile, runWithReservedFiles, transferFiles } from './files/detachedFiles';
-import { downloadFile, PDF_JOB_OPTIONS, uploadFile } from './files/fileServer';
+import { runForEach } from './common/tasks';
+import { attachFile, runWithReservedFiles } from './files/detachedFiles';
+import { downloadFile, FILE_CONCURRENCY, PDF_JOB_OPTIONS, uploadFile } from './files/fileServer';
 import { createStorageKey } from './files/storageKeys';
+import { LAYOUT_COLLECTIONS } from './layoutRows';
 import { readNewPieceOrder } from './pieces';
-import { getSheetReference, LAYOUT_COLLECTIONS, readPieceSheets, writeSheet, type Sheet } from './sheets';
+import { getSheetName, getSheetReference, readPieceSheets, writeSheet, type Sheet } from './sheets';
 
 async function copyLayoutRows(source: Sheet, target: Sheet): Promise<void> {
   if (source.layoutVersion === null) return;
   const snapshots = await Promise.all(
-    LAYOUT_COLLECTIONS.map((name) =>
-      getSheetReference(source).collection(name).where('layoutVersion', '==', source.layoutVersion).get(),
-    ),
+    LAYOUT_COLLECTIONS.map((name) => getSheetReference(source).collection(name).get()),
   );
-  const rows = snapshots.flatMap((snapshot) => snapshot.docs);
+  const rows = snapshots
+    .flatMap((snapshot) => snapshot.docs)
+    .filter((row) => row.get('layoutVersion') === source.layoutVersion);
   if (rows.length !== source.pageCount + source.lineCount) {
     throw new Refusal('aborted', 'The piece changed while it was being copied. Try again.');
   }
-  const writer = firestore.bulkWriter();
-  const writes = rows.map((row) => {
+  const batch = firestore.batch();
+  for (const row of rows) {
     const reference = getSheetReference(target).collection(row.ref.parent.id).doc(row.id);
-    return writer.set(reference, { ...row.data(), partId: target.id });
-  });
-  await Promise.all([...writes, writer.close()]);
+    batch.set(reference, { ...row.data(), partId: target.id });
+  }
+  await batch.commit();
 }
 
 async function copySheetContents({ source, target }: { source: Sheet; target: Sheet }): Promise<void> {
   const bytes = await downloadFile(source.storageKey);
   if (!bytes) {
-    const sheetName = source.kind === 'part' ? source.instrument : 'the full score';
-    throw new Refusal('not-found', `The PDF for ${sheetName} is missing. Replace it, then copy again.`);
+    throw new Refusal(
+      'not-found',
+      `The PDF for ${getSheetName(source)} is missing. Replace it, then copy again.`,
+    );
   }
   await uploadFile(target.storageKey, bytes);
   await copyLayoutRows(source, target);
@@ -57,7 +61,7 @@ export const copyPiece = defineCallable('copyPiece', PDF_JOB_OPTIONS, async (req
   }));
   const targets = copies.map(({ target }) => target);
   await runWithReservedFiles(targets, async () => {
-    await transferFiles(copies, copySheetContents);
+    await runForEach(copies, copySheetContents, FILE_CONCURRENCY);
     await runTransaction(async (transaction) => {
       const order = await readNewPieceOrder(transaction, { id: pieceId, classId }, caller.uid);
       if (order === null) return;

@@ -1,20 +1,13 @@
-import {
-  getInstrumentKey,
-  membershipSchema,
-  partSchema,
-  scoreFileSchema,
-  type Part,
-  type SheetKind,
-} from '@tactus/core';
+import { getInstrumentKey, membershipSchema, partSchema, type Part, type SheetKind } from '@tactus/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readOwnedPiece } from './common/access';
 import { defineCallable } from './common/callable';
-import { collections, parseDocument, parseDocuments, runTransaction } from './common/database';
+import { collections, parseDocuments, runTransaction } from './common/database';
 import { detachFile, purgeDetachedFiles } from './files/detachedFiles';
 import { FILE_JOB_OPTIONS } from './files/fileServer';
 import { getPickReference } from './memberships';
-import { getSheetReference, readPieceSheets, updateLastMeasure } from './sheets';
+import { findSheet, getSheetReference, readPieceSheets, updateLastMeasure } from './sheets';
 
 async function readOtherInstrumentKeys(transaction: Transaction, part: Part): Promise<Set<string>> {
   const snapshot = await transaction.get(collections.parts.where('classId', '==', part.classId));
@@ -46,19 +39,15 @@ async function unassignPart(transaction: Transaction, part: Part): Promise<void>
 
 async function deleteSheet(kind: SheetKind, id: string, userId: string) {
   await runTransaction(async (transaction) => {
-    const reference = getSheetReference({ kind, id });
-    const snapshot = await transaction.get(reference);
-    const sheetFields = parseDocument(scoreFileSchema, snapshot);
-    if (!sheetFields) return;
-    const piece = await readOwnedPiece(transaction, sheetFields.pieceId, userId);
-    const sheets = await readPieceSheets(transaction, piece.id);
-    const sheet = sheets.find((candidate) => candidate.id === id);
-    const remainingSheets = sheets.filter((candidate) => candidate !== sheet);
+    const sheet = await findSheet(transaction, { kind, id });
+    if (!sheet) return;
+    const piece = await readOwnedPiece(transaction, sheet.pieceId, userId);
+    const otherSheets = (await readPieceSheets(transaction, piece.id)).filter((other) => other.id !== id);
 
-    if (sheet?.kind === 'part') await unassignPart(transaction, sheet);
-    updateLastMeasure(transaction, piece, remainingSheets);
-    detachFile(transaction, { ...sheetFields, kind });
-    transaction.delete(reference);
+    if (sheet.kind === 'part') await unassignPart(transaction, sheet);
+    updateLastMeasure(transaction, piece, otherSheets);
+    detachFile(transaction, sheet);
+    transaction.delete(getSheetReference(sheet));
   });
   await purgeDetachedFiles({ field: 'id', value: id });
   return {};

@@ -8,17 +8,33 @@ import {
   type Piece,
   type Roadmap,
   type ScoreFile,
+  type SheetKind,
 } from '@tactus/core';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
-import { collections, parseDocuments } from './common/database';
+import { collections } from './common/database';
 
 export type Sheet = (Part & { kind: 'part' }) | (ScoreFile & { kind: 'score' });
 
-export const LAYOUT_COLLECTIONS = ['pageSettings', 'lineSettings'];
+export type SheetKey = Pick<Sheet, 'kind' | 'id'>;
 
-export function getSheetReference({ kind, id }: Pick<Sheet, 'kind' | 'id'>) {
+export function getSheetReference({ kind, id }: SheetKey) {
   return collections[SHEET_COLLECTIONS[kind]].doc(id);
+}
+
+/** Returns the name by which a message refers to `sheet` in mid-sentence. */
+export function getSheetName(sheet: Sheet): string {
+  return sheet.kind === 'part' ? sheet.instrument : 'the full score';
+}
+
+function parseSheet(kind: SheetKind, snapshot: DocumentSnapshot): Sheet {
+  const fields = { ...snapshot.data(), id: snapshot.id };
+  return kind === 'part' ? { ...partSchema.parse(fields), kind } : { ...scoreFileSchema.parse(fields), kind };
+}
+
+export async function findSheet(transaction: Transaction, key: SheetKey): Promise<Sheet | null> {
+  const snapshot = await transaction.get(getSheetReference(key));
+  return snapshot.exists ? parseSheet(key.kind, snapshot) : null;
 }
 
 /** Returns a piece's parts, followed by its score if it has one. */
@@ -28,8 +44,8 @@ export async function readPieceSheets(transaction: Transaction, pieceId: string)
     transaction.get(collections.scoreFiles.where('pieceId', '==', pieceId)),
   ]);
   return [
-    ...parseDocuments(partSchema, parts).map((part): Sheet => ({ ...part, kind: 'part' })),
-    ...parseDocuments(scoreFileSchema, scores).map((score): Sheet => ({ ...score, kind: 'score' })),
+    ...parts.docs.map((part) => parseSheet('part', part)),
+    ...scores.docs.map((score) => parseSheet('score', score)),
   ];
 }
 
@@ -46,11 +62,7 @@ export function computeLastMeasure(roadmap: Roadmap, sheets: readonly Sheet[]): 
   return getLastMeasure(roadmap, measureCounts);
 }
 
-export function updateLastMeasure(
-  transaction: Transaction,
-  piece: Piece,
-  remainingSheets: readonly Sheet[],
-): void {
-  const lastMeasure = Math.min(computeLastMeasure(piece.roadmap, remainingSheets), LIMITS.measuresPerPiece);
+export function updateLastMeasure(transaction: Transaction, piece: Piece, sheets: readonly Sheet[]): void {
+  const lastMeasure = Math.min(computeLastMeasure(piece.roadmap, sheets), LIMITS.measuresPerPiece);
   transaction.update(collections.pieces.doc(piece.id), { lastMeasure });
 }

@@ -63,7 +63,7 @@ function findGesture(testId) {
 async function saveAndGetPages() {
   await pressControl('Save');
   await waitFor(() => expect(saveLayout).toHaveBeenCalled());
-  return saveLayout.mock.calls[0][3].pages;
+  return saveLayout.mock.calls[0][2].pages;
 }
 
 afterEach(() => {

@@ -123,15 +123,14 @@ test('background detection leaves a layout that was saved while it ran', async (
   });
   const manualPages = [{ rotation: 0, lines: createEvenLines(2, 4, 'portrait') }];
   const page = await openApp(instructor);
-  // The detected layout's transaction starts with this read.
-  await page.route(/documents:batchGet/, async (route) => {
+  await page.route(/saveLayout/, async (route) => {
     await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, manualPages);
     await route.continue();
   });
-  const commit = page.waitForResponse(/documents:commit/, { timeout: 60_000 });
+  const detectedLayoutSave = page.waitForResponse(/saveLayout/, { timeout: 60_000 });
 
   await getButton(page, /^Concert Band/).click();
-  await commit;
+  await detectedLayoutSave;
 
   expect((await readPartLayout(instructor, partIds.Flute)).pages).toEqual(manualPages);
 });

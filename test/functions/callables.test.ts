@@ -4,7 +4,14 @@ import { callableRequestSchemas, type CallableName } from '@tactus/core';
 import { describe, expect, test } from 'vitest';
 
 import { auth, callSignedOut, createUser, expectRefusal, functions } from './harness';
-import { createClass, createRehearsingClass, FLUTE_OUTPUT, seedSheet, stageFile } from './records';
+import {
+  createClass,
+  createLayoutRequest,
+  createRehearsingClass,
+  FLUTE_OUTPUT,
+  seedSheet,
+  stageFile,
+} from './records';
 
 const callableNames = Object.keys(callableRequestSchemas) as CallableName[];
 
@@ -66,6 +73,7 @@ describe("only a class's owner can call", async () => {
       pieceId,
       outputs: [FLUTE_OUTPUT],
     },
+    saveLayout: createLayoutRequest(band.flute, []),
     deletePart: { partId: band.flute.id },
     deleteScore: { scoreId: (await seedSheet(band, 'score')).id },
     sessionStart: { classId, pieceId },

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 
 import { LIMITS, MINUTE_MS } from '@tactus/core';
 import { SMTPServer } from 'smtp-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { LOOPBACK_HOST } from '../../dev/servers';
 import { listMail } from '../support/mail';
@@ -17,7 +17,7 @@ import {
   raceCalls,
   restoreSettings,
 } from './harness';
-import { findDocumentsContaining } from './records';
+import { createRehearsingClass, findDocumentsContaining, readDocument } from './records';
 
 async function requestCode(email = createEmailAddress()) {
   await callSignedOut('emailCode', { email });
@@ -123,6 +123,20 @@ describe('submitting a code', () => {
     const { uid, email } = await createUser({ phoneNumber: '+15555550100' });
     await (await requestCode(email)).submitCode();
     expect((await auth.getUser(uid)).phoneNumber).toBeUndefined();
+  });
+
+  test("deletes the presence of an unverified account's devices", async () => {
+    const { student, sessionId } = await createRehearsingClass();
+    await (await requestCode(student.email)).submitCode();
+    expect(await readDocument(`liveSessions/${sessionId}/presence/phone`)).toBeUndefined();
+  });
+
+  test('revokes nothing if the custom token cannot be signed', async () => {
+    const { uid, email } = await createUser({ password: 'test-password' });
+    const expectedAccount = await auth.getUser(uid);
+    vi.spyOn(auth, 'createCustomToken').mockRejectedValue(new Error('Permission denied'));
+    await expect((await requestCode(email)).submitCode()).rejects.toThrow('Permission denied');
+    expect(await auth.getUser(uid)).toEqual(expectedAccount);
   });
 
   test('works once, also concurrently', async () => {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { liveSessionSchema } from '@tactus/core';
 import { signInWithCustomToken, signInWithEmailAndPassword, updatePassword } from 'firebase/auth';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 
 import { createClass } from '../support/classes';
@@ -27,6 +27,14 @@ test("a refusal's code and message reach the client", async () => {
     code: 'functions/not-found',
     details: { userMessage: 'No class with that code' },
   });
+});
+
+test("the rules refuse a user record from a deleted account's ID token", async () => {
+  const { call, firestore, uid } = await createUser();
+  await call('deleteAccount', {});
+  await expect(
+    setDoc(doc(firestore, 'users', uid), { displayName: 'Name', createdAt: serverTimestamp() }),
+  ).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
 describe('after an email code signs in to an unverified account', async () => {

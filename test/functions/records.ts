@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { getItem, getMembershipId, SHEET_COLLECTIONS, type SheetKind, type UploadOutput } from '@tactus/core';
+import {
+  getItem,
+  getMembershipId,
+  SHEET_COLLECTIONS,
+  type PageLayout,
+  type SheetKind,
+  type UploadOutput,
+} from '@tactus/core';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { expect } from 'vitest';
 
@@ -81,10 +88,18 @@ export async function seedSheet({ classId, pieceId }: TestClass, kind: SheetKind
     .set(firestore.doc(`${path}/pageSettings/0`), createPageRow(id))
     .set(firestore.doc(`${path}/lineSettings/0_0`), createLineRow(id))
     .commit();
-  return { id, path, classId, pieceId, storageKey };
+  return { kind, id, path, classId, pieceId, storageKey };
 }
 
-type SeededSheet = Awaited<ReturnType<typeof seedSheet>>;
+export type SeededSheet = Awaited<ReturnType<typeof seedSheet>>;
+
+export function createLayoutRequest(
+  { kind, id, storageKey }: Pick<SeededSheet, 'kind' | 'id' | 'storageKey'>,
+  pages: PageLayout[],
+) {
+  const settings = { orientation: 'landscape', linesPerPage: 2, beatsPerMeasure: 3 } as const;
+  return { kind, sheetId: id, storageKey, settings, pages, isConfirmed: true };
+}
 
 async function seedMarking({ id, classId, storageKey }: SeededSheet, author: TestUser) {
   return (

@@ -38,7 +38,7 @@ const OWNER: Actor[] = ['owner'];
 const STUDENT: Actor[] = ['student'];
 const MEMBERS: Actor[] = ['student', 'classmate', 'owner'];
 const VALID_USERS: Actor[] = [...MEMBERS, 'stranger', 'otherInstructor'];
-const TOKEN_HOLDERS: Actor[] = [...VALID_USERS, 'revokedOwner'];
+const TOKEN_HOLDERS: Actor[] = [...VALID_USERS, 'revokedOwner', 'deletedUser'];
 
 const BAND = { classId: 'band' };
 const FLUTE = { classId: 'band', partId: 'flute' };
@@ -58,6 +58,11 @@ const userRows: Row[] = [
   ['get a user', STUDENT, getDocument('users/student')],
   ['list users', NOBODY, listDocuments('users')],
   ['create a user', OWNER, setDocument('users/owner', { displayName: 'Name', createdAt: serverTimestamp() })],
+  [
+    "create a deleted account's user",
+    NOBODY,
+    setDocument('users/deletedUser', { displayName: 'Name', createdAt: serverTimestamp() }),
+  ],
   ['rename a user', STUDENT, updateDocument('users/student', { displayName: 'Name' })],
   ['delete a user', NOBODY, deleteDocument('users/student')],
 ];
@@ -82,7 +87,11 @@ const membershipRows: Row[] = [
     bindUserId((userId) => setDocument(`memberships/new_${userId}`, createMembership('new', userId))),
   ],
   ['get a membership', ['student', 'owner'], getDocument('memberships/band_student')],
-  ['list own memberships', VALID_USERS, bindUserId((userId) => listDocuments('memberships', { userId }))],
+  [
+    'list own memberships',
+    [...VALID_USERS, 'deletedUser'],
+    bindUserId((userId) => listDocuments('memberships', { userId })),
+  ],
   ["list a student's memberships", STUDENT, listDocuments('memberships', { userId: 'student' })],
   ["list a class's memberships", OWNER, listDocuments('memberships', BAND)],
   [

@@ -50,7 +50,7 @@ runScript(async () => {
   Object.assign(process.env, getAdminEnvironment(TEST_STACK));
   const stack = await ensureStack(TEST_STACK);
   try {
-    const environment = await createRulesEnvironment('demo-rules-mutation');
+    const environment = await createRulesEnvironment();
     await checkMutants(environment).finally(environment.close);
   } finally {
     await stack.stop();

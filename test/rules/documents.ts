@@ -1,6 +1,8 @@
 // The documents that exist before each rules case. `owner` teaches `band`, which `student` and `classmate`
 // have joined. `otherInstructor` teaches `choir`.
 
+import { createHash } from 'node:crypto';
+
 const createdAt = new Date(0);
 
 const sheet = {
@@ -73,6 +75,7 @@ export const SERVER_COLLECTIONS = [
   'uploads',
   'detachedFiles',
   'deletedClasses',
+  'deletedAccounts',
 ];
 
 export const DOCUMENTS: Record<string, object> = {
@@ -98,5 +101,6 @@ export const DOCUMENTS: Record<string, object> = {
   'liveSessions/ended': { classId: 'band', startedBy: 'owner', state: 'ended', tempoBpm: 100 },
   'markings/private': createMarking('student'),
   'markings/shared': { ...createMarking('owner'), shared: true },
+  [`deletedAccounts/${createHash('sha256').update('deletedUser').digest('hex')}`]: { expiresAt: createdAt },
   ...Object.fromEntries(SERVER_COLLECTIONS.map((name) => [`${name}/owner`, { userId: 'owner' }])),
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
@@ -18,6 +19,8 @@ const IDENTITIES = {
   owner: { uid: 'owner', isVerified: true },
   /** A token for the owner's account that was issued before an email code revoked its sign-ins. */
   revokedOwner: { uid: 'owner', isVerified: false },
+  /** An unexpired token of a deleted account. */
+  deletedUser: { uid: 'deletedUser', isVerified: true },
 };
 
 export type Actor = keyof typeof IDENTITIES;
@@ -32,7 +35,9 @@ export interface RulesCase {
   isAllowed: boolean;
 }
 
-export async function createRulesEnvironment(projectId: string) {
+export async function createRulesEnvironment() {
+  // A project of its own, so that concurrent runs on one emulator do not clear each other's documents.
+  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
   setLogLevel('silent');
   const loadRules = (rules: string) => initializeTestEnvironment({ projectId, firestore: { rules } });
   const environment = await loadRules(RULES);

@@ -29,7 +29,7 @@ function forbidValues(...invalid: unknown[]): Samples {
 }
 
 const NAMES: Samples = {
-  valid: ['A', 'é'.repeat(LIMITS.nameLength)],
+  valid: ['A', 'é'.repeat(LIMITS.nameLength), '🎺'.repeat(LIMITS.nameLength)],
   invalid: ['', '  ', 'a'.repeat(LIMITS.nameLength + 1), 1],
 };
 const BOOLEANS: Samples = { valid: [true, false], invalid: ['true'] };
@@ -146,7 +146,7 @@ const sheetCases = SHEETS.flatMap(({ sheetPath, sheetId }) => {
       beatsPerMeasure: sampleIntegers(1, LIMITS.beatsPerMeasure),
       setupComplete: BOOLEANS,
       layoutVersion: { valid: ['version-2'], invalid: [null, '', 'a'.repeat(129)] },
-      lineCount: sampleIntegers(0, LIMITS.pdfPages * LIMITS.linesPerPage),
+      lineCount: sampleIntegers(0, LIMITS.pdfPages * LIMITS.linesPerPdfPage),
       measureCount: sampleIntegers(0, LIMITS.measuresPerPiece + 1),
       instrument: forbidValues(sheetId === 'score' ? 'Flute' : null),
       updatedAt: CLIENT_TIME,
@@ -163,7 +163,7 @@ const sheetCases = SHEETS.flatMap(({ sheetPath, sheetId }) => {
     }),
     listCases(`set a line of ${sheetPath}`, 'owner', setLineRow, {
       ...rowSamples,
-      lineIndex: sampleIntegers(0, LIMITS.linesPerPage - 1),
+      lineIndex: sampleIntegers(0, LIMITS.linesPerPdfPage - 1),
       measures: sampleIntegers(1, LIMITS.measuresPerPiece),
       topFraction: FRACTIONS,
       bottomFraction: FRACTIONS,
@@ -209,7 +209,7 @@ const markingCases = ['markings/new', 'markings/private'].map((path) =>
       tool: { valid: ['pen', 'highlighter', 'text'], invalid: ['eraser'] },
       points: sampleLists(2, LIMITS.markingCoordinates),
       text: {
-        valid: ['a'.repeat(LIMITS.markingTextLength)],
+        valid: ['a'.repeat(LIMITS.markingTextLength), '𝄐'.repeat(LIMITS.markingTextLength)],
         invalid: ['a'.repeat(LIMITS.markingTextLength + 1), []],
       },
     },

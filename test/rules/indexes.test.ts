@@ -12,14 +12,13 @@ const FILTERED_FIELDS = {
   pieces: ['classId'],
   parts: ['classId', 'pieceId'],
   scoreFiles: ['classId', 'pieceId'],
-  pageSettings: ['layoutVersion'],
-  lineSettings: ['layoutVersion'],
   liveSessions: ['classId'],
   presence: ['userId'],
   markings: ['classId', 'authorId', 'storageKey'],
   uploads: ['classId', 'startedAtMs'],
   detachedFiles: ['sheet.id', 'sheet.pieceId', 'sheet.classId'],
   deletedClasses: ['ownerId'],
+  deletedAccounts: ['userId'],
 };
 
 function findOverride(collectionGroup: string, fieldPath: string) {
@@ -39,6 +38,13 @@ test.each(Object.entries(FILTERED_FIELDS))(
   },
 );
 
+test('presence has a collection group index on userId', () => {
+  expect(findOverride('presence', 'userId')?.indexes).toContainEqual({
+    order: 'ASCENDING',
+    queryScope: 'COLLECTION_GROUP',
+  });
+});
+
 test.each([
   ['liveSessions', ['state', 'updatedAt']],
   ['markings', ['classId', 'partId', 'authorId']],
@@ -48,7 +54,7 @@ test.each([
   expect(indexes).toContainEqual({ collectionGroup, queryScope: 'COLLECTION', fields });
 });
 
-test.each(['emailCodes', 'joinAttempts', 'revocations', 'liveSessions'])(
+test.each(['emailCodes', 'joinAttempts', 'revocations', 'deletedAccounts', 'liveSessions'])(
   '%s has a TTL policy',
   (collectionGroup) => {
     expect(findOverride(collectionGroup, 'expiresAt')).toMatchObject({ ttl: true });

@@ -8,7 +8,7 @@ import { createRulesEnvironment, type Actor } from './environment';
 import { FIELD_CASES } from './fieldCases';
 import { setDocument } from './operations';
 
-const environment = await createRulesEnvironment('demo-rules');
+const environment = await createRulesEnvironment();
 afterAll(environment.close);
 
 describe('operations', () => {

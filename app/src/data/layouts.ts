@@ -1,39 +1,32 @@
 import {
   assembleLayout,
-  countMeasures,
   createBlankPages,
-  createLayoutRows,
   getLastMeasure,
-  getLineSettingId,
-  getPageSettingId,
-  LIMITS,
   lineSettingSchema,
   pageSettingSchema,
-  UserFacingError,
   type LayoutSettings,
   type PageLayout,
   type Piece,
 } from '@tactus/core';
 import { queryOptions } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import {
   collection,
   doc,
   getDocsFromServer,
-  runTransaction,
   serverTimestamp,
   writeBatch,
   type Firestore,
-  type Transaction,
 } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
 import type * as z from 'zod';
 
+import { callFunction } from './callables';
 import { runOnline } from './connection';
 import { parseSnapshot } from './liveQueries';
 import { getSheetReference, type Sheet } from './sheets';
 
-const COMMIT_TIMEOUT_MS = 20_000;
-const TIMEOUT_PER_ROW_MS = 20;
+const BASE_TIMEOUT_MS = 30_000;
+const TIMEOUT_PER_PAGE_MS = 200;
 
 export interface Layout {
   settings: LayoutSettings;
@@ -46,13 +39,18 @@ export interface PieceSheets {
   sheets: Sheet[];
 }
 
+function getTransferTimeoutMs(sheet: Sheet): number {
+  return BASE_TIMEOUT_MS + sheet.pageCount * TIMEOUT_PER_PAGE_MS;
+}
+
 /** Reads the layout that `sheet` names. Throws if a newer save has replaced its rows; the caller's query retries. */
 export async function fetchLayout(firestore: Firestore, sheet: Sheet): Promise<PageLayout[]> {
   if (sheet.layoutVersion === null) return createBlankPages(sheet.pageCount);
 
   async function fetchRows<Row>(collectionName: string, schema: z.ZodType<Row>): Promise<Row[]> {
-    const snapshot = await runOnline(() =>
-      getDocsFromServer(collection(getSheetReference(firestore, sheet), collectionName)),
+    const snapshot = await runOnline(
+      () => getDocsFromServer(collection(getSheetReference(firestore, sheet), collectionName)),
+      getTransferTimeoutMs(sheet),
     );
     return snapshot.docs.map((document) => parseSnapshot(schema, document));
   }
@@ -75,95 +73,30 @@ export function createLayoutQuery(firestore: Firestore, sheet: Sheet) {
   });
 }
 
-/** Builds the sheet's fields and the rows of a new layout version. Throws if the layout exceeds a limit. */
-function createLayoutWrites(firestore: Firestore, piece: Piece, sheet: Sheet, { settings, pages }: Layout) {
-  const measureCount = countMeasures(pages);
-  if (getLastMeasure(piece.roadmap, [measureCount]) > LIMITS.measuresPerPiece) {
-    throw new UserFacingError(
-      `A piece can have ${LIMITS.measuresPerPiece} measures at most. ${sheet.instrument} has ${measureCount}.`,
-    );
-  }
-  const sheetReference = getSheetReference(firestore, sheet);
-  const layoutVersion = randomUUID();
-  const { pageSettings, lineSettings } = createLayoutRows(pages, sheet.id, layoutVersion);
-  const lineCount = lineSettings.length;
-  return {
-    sheetReference,
-    sheetFields: { ...settings, layoutVersion, lineCount, measureCount, updatedAt: serverTimestamp() },
-    rows: [
-      ...pageSettings.map((row) => ({
-        row,
-        reference: doc(sheetReference, 'pageSettings', getPageSettingId(row)),
-      })),
-      ...lineSettings.map((row) => ({
-        row,
-        reference: doc(sheetReference, 'lineSettings', getLineSettingId(row)),
-      })),
-    ],
+async function sendLayout(
+  functions: Functions,
+  sheet: Sheet,
+  layout: Layout,
+  isConfirmed: boolean,
+): Promise<void> {
+  const request = {
+    ...layout,
+    kind: sheet.kind,
+    sheetId: sheet.id,
+    storageKey: sheet.storageKey,
+    isConfirmed,
   };
-}
-
-/**
- * Commits a layout's writes atomically. A `WriteBatch` would first be applied to the SDK's local cache, which
- * blocks the JavaScript thread for a time that is quadratic in `rowCount`.
- */
-function commitLayout(
-  firestore: Firestore,
-  rowCount: number,
-  write: (transaction: Transaction) => Promise<void>,
-) {
-  return runOnline(() => runTransaction(firestore, write), COMMIT_TIMEOUT_MS + rowCount * TIMEOUT_PER_ROW_MS);
-}
-
-/** Returns the piece's last measure once `changedSheets` have replaced their earlier versions. */
-function computeLastMeasure({ piece, sheets }: PieceSheets, changedSheets: Sheet[]): number {
-  const measureCounts = sheets
-    .map((sheet) => changedSheets.find(({ id }) => id === sheet.id) ?? sheet)
-    .filter((sheet) => sheet.setupComplete)
-    .map((sheet) => sheet.measureCount);
-  return getLastMeasure(piece.roadmap, measureCounts);
+  await callFunction(functions, 'saveLayout', request, getTransferTimeoutMs(sheet));
 }
 
 /** Saves the instructor's layout. One without lines stores its rotations and leaves `setupComplete` false. */
-export async function saveLayout(
-  firestore: Firestore,
-  pieceSheets: PieceSheets,
-  sheet: Sheet,
-  layout: Layout,
-): Promise<void> {
-  const { piece } = pieceSheets;
-  const { sheetReference, sheetFields, rows } = createLayoutWrites(firestore, piece, sheet, layout);
-  const { measureCount } = sheetFields;
-  const setupComplete = measureCount > 0;
-  const lastMeasure = computeLastMeasure(pieceSheets, [{ ...sheet, setupComplete, measureCount }]);
-
-  const storedLines = await runOnline(() => getDocsFromServer(collection(sheetReference, 'lineSettings')));
-  const rowPaths = new Set(rows.map(({ reference }) => reference.path));
-  const staleLines = storedLines.docs.filter(({ ref }) => !rowPaths.has(ref.path));
-
-  await commitLayout(firestore, rows.length, async (transaction) => {
-    transaction.update(sheetReference, { ...sheetFields, setupComplete });
-    for (const { reference, row } of rows) transaction.set(reference, row);
-    for (const { ref } of staleLines) transaction.delete(ref);
-    transaction.update(doc(firestore, 'pieces', piece.id), { lastMeasure });
-  });
+export function saveLayout(functions: Functions, sheet: Sheet, layout: Layout): Promise<void> {
+  return sendLayout(functions, sheet, layout, true);
 }
 
 /** Saves an unconfirmed layout, unless the sheet has received a layout or another file since it was read. */
-export async function saveDetectedLayout(
-  firestore: Firestore,
-  piece: Piece,
-  sheet: Sheet,
-  layout: Layout,
-): Promise<void> {
-  const { sheetReference, sheetFields, rows } = createLayoutWrites(firestore, piece, sheet, layout);
-  await commitLayout(firestore, rows.length, async (transaction) => {
-    const storedSheet = await transaction.get(sheetReference);
-    if (storedSheet.get('layoutVersion') !== null || storedSheet.get('storageKey') !== sheet.storageKey)
-      return;
-    transaction.update(sheetReference, sheetFields);
-    for (const { reference, row } of rows) transaction.set(reference, row);
-  });
+export function saveDetectedLayout(functions: Functions, sheet: Sheet, layout: Layout): Promise<void> {
+  return sendLayout(functions, sheet, layout, false);
 }
 
 /** Marks the saved layouts of `sheets` as set up, and gives `beatsPerMeasure` to every sheet that was not. */
@@ -173,13 +106,15 @@ export async function confirmLayouts(
   sheets: Sheet[],
   beatsPerMeasure: number,
 ): Promise<void> {
-  const confirmedSheets = sheets.map((sheet) => ({ ...sheet, setupComplete: true }));
-  const lastMeasure = computeLastMeasure(pieceSheets, confirmedSheets);
+  const isConfirmed = (sheet: Sheet) => sheets.some(({ id }) => id === sheet.id);
+  const measureCounts = pieceSheets.sheets
+    .filter((sheet) => sheet.setupComplete || isConfirmed(sheet))
+    .map((sheet) => sheet.measureCount);
+  const lastMeasure = getLastMeasure(pieceSheets.piece.roadmap, measureCounts);
   const batch = writeBatch(firestore);
   for (const sheet of pieceSheets.sheets.filter(({ setupComplete }) => !setupComplete)) {
-    const setupComplete = sheets.some(({ id }) => id === sheet.id);
     batch.update(getSheetReference(firestore, sheet), {
-      setupComplete,
+      setupComplete: isConfirmed(sheet),
       beatsPerMeasure,
       updatedAt: serverTimestamp(),
     });

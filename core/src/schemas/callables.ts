@@ -15,7 +15,8 @@ import {
   storageKeySchema,
   tempoSchema,
 } from './fields';
-import type { LiveSession, SheetKind } from './records';
+import { layoutSettingsSchema, rotationSchema, staffLineSchema } from './layout';
+import { sheetKindSchema, type LiveSession, type SheetKind } from './records';
 import { roadmapSchema } from './roadmap';
 
 /** Random ID of one user action. A repeated call with the same ID returns the first call's result. */
@@ -37,6 +38,13 @@ const uploadOutputSchema = z.discriminatedUnion('kind', [
   /** Replaces the piece's score if it has one. */
   z.strictObject({ kind: z.literal('score'), pageRange }),
 ]);
+
+const pageLayoutSchema = z.object({
+  rotation: rotationSchema,
+  lines: z
+    .array(staffLineSchema)
+    .max(LIMITS.linesPerPdfPage, `A page can have ${LIMITS.linesPerPdfPage} lines at most.`),
+});
 
 /** `sequence` is one more than the highest that the console has seen or sent; see `applySessionCommand`. */
 const command = {
@@ -76,6 +84,16 @@ export const callableRequestSchemas = {
       .array(uploadOutputSchema)
       .min(1)
       .max(LIMITS.partsPerPiece + 1, `A piece can have ${LIMITS.partsPerPiece} parts at most.`),
+  }),
+  /** Replaces the layout of the sheet whose file has `storageKey`. */
+  saveLayout: z.strictObject({
+    kind: sheetKindSchema,
+    sheetId: id,
+    storageKey: storageKeySchema,
+    settings: layoutSettingsSchema,
+    pages: z.array(pageLayoutSchema).max(LIMITS.pdfPages),
+    /** False for a detected layout, which is stored only if the file has none and does not complete the set-up. */
+    isConfirmed: z.boolean(),
   }),
   deletePart: z.strictObject({ partId: id }),
   deleteScore: z.strictObject({ scoreId: id }),
@@ -122,6 +140,7 @@ export interface CallableResponses {
   signUrl: { url: string };
   /** One entry per output, in order. */
   finalizeUpload: { sheets: { kind: SheetKind; id: string; storageKey: string; pageCount: number }[] };
+  saveLayout: EmptyResponse;
   deletePart: EmptyResponse;
   deleteScore: EmptyResponse;
   sessionStart: SessionResponse;

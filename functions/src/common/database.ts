@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import {
   GrpcStatus,
+  Timestamp,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -30,6 +33,7 @@ export const collections = {
   uploads: firestore.collection('uploads'),
   detachedFiles: firestore.collection('detachedFiles'),
   deletedClasses: firestore.collection('deletedClasses'),
+  deletedAccounts: firestore.collection('deletedAccounts'),
 };
 
 /**
@@ -61,6 +65,16 @@ export function parseDocuments<Value>(schema: z.ZodType<Value>, snapshot: QueryS
 /** Returns the same UUID for each retry of a request, without letting the caller choose a document ID. */
 export function deriveDocumentId(parentId: string, requestId: string): string {
   return createNameBasedUuid(parentId, requestId);
+}
+
+/** Returns a document ID for `value` that does not contain it. */
+export function hashDocumentId(value: string): string {
+  return createHash('sha256').update(value).digest('hex');
+}
+
+/** Returns the field by which a TTL policy deletes a document `durationMs` from now. */
+export function createExpiry(durationMs: number) {
+  return { expiresAt: Timestamp.fromMillis(Date.now() + durationMs) };
 }
 
 export async function listReferences(query: Query): Promise<DocumentReference[]> {

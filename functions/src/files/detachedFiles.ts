@@ -9,7 +9,7 @@ import * as z from 'zod';
 
 import { collections, deleteDocuments, parseDocument, parseDocuments } from '../common/database';
 import { firestore } from '../common/firebase';
-import { getSheetReference, LAYOUT_COLLECTIONS } from '../sheets';
+import { deleteStaleRows } from '../layoutRows';
 import { deleteFile, FILE_CONCURRENCY } from './fileServer';
 import { getFileId } from './storageKeys';
 
@@ -22,7 +22,6 @@ const sheetFileSchema = z.object({
   classId: z.string(),
   pieceId: z.string(),
   storageKey: z.string(),
-  layoutVersion: z.string().nullable(),
 });
 const detachedFileSchema = z.object({ sheet: sheetFileSchema, purgeAtMs: z.number() });
 
@@ -42,17 +41,8 @@ export function attachFile(transaction: Transaction, sheet: SheetFile): void {
   transaction.delete(getRecordReference(sheet));
 }
 
-async function deleteLayoutRows(sheet: SheetFile): Promise<void> {
-  const reference = getSheetReference(sheet);
-  if (!(await reference.get()).exists) return firestore.recursiveDelete(reference);
-  // The sheet has another file now, and may already have a layout for it.
-  for (const name of LAYOUT_COLLECTIONS) {
-    await deleteDocuments(reference.collection(name).where('layoutVersion', '==', sheet.layoutVersion));
-  }
-}
-
 async function purgeFile(sheet: SheetFile): Promise<void> {
-  await deleteLayoutRows(sheet);
+  await deleteStaleRows(sheet);
   await deleteDocuments(collections.markings.where('storageKey', '==', sheet.storageKey));
   await deleteFile(sheet.storageKey);
   await getRecordReference(sheet).delete();
@@ -76,7 +66,10 @@ async function purgeIfDetached(sheet: SheetFile): Promise<void> {
   if (record) await purgeFile(record.sheet);
 }
 
-/** Reserves the files of `sheets`, runs `storeSheets`, then purges each file that it did not attach. */
+/**
+ * Reserves the files of `sheets`, runs `storeSheets`, then purges each file that it did not attach.
+ * `storeSheets` must not settle while an upload is running, or that file would outlive the purge.
+ */
 export async function runWithReservedFiles<Result>(
   sheets: readonly SheetFile[],
   storeSheets: () => Promise<Result>,
@@ -91,17 +84,5 @@ export async function runWithReservedFiles<Result>(
     return await storeSheets();
   } finally {
     await pMap(sheets, purgeIfDetached, { concurrency: FILE_CONCURRENCY });
-  }
-}
-
-/** Runs `transferFile` on each item. Rejects only after all have settled, so no upload outlives a purge. */
-export async function transferFiles<Item>(
-  items: readonly Item[],
-  transferFile: (item: Item) => Promise<void>,
-): Promise<void> {
-  try {
-    await pMap(items, transferFile, { concurrency: FILE_CONCURRENCY, stopOnError: false });
-  } catch (error) {
-    throw error instanceof AggregateError ? error.errors[0] : error;
   }
 }

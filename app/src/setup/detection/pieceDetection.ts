@@ -25,10 +25,7 @@ async function detectSheet(context: DetectionContext, sheet: Sheet) {
 }
 
 /** Detects, reconciles and saves each sheet without a layout. Throws the first failure after trying them all. */
-async function detectPiece(
-  context: DetectionContext & Services,
-  { piece, sheets }: PieceSheets,
-): Promise<null> {
+async function detectPiece(context: DetectionContext & Services, { sheets }: PieceSheets): Promise<null> {
   // The viewer holds one document open, so interleaving two sheets would reload both for every page.
   const runDetection = pLimit(1);
   const detections = await Promise.allSettled(
@@ -49,7 +46,7 @@ async function detectPiece(
         const otherSheets = sheets.filter((other) => other !== sheet);
         const otherCounts = otherSheets.map((other) => detectedCounts.get(other) ?? other.measureCount);
         const layout = createLayout(mergeDetection(draft, detectedPages, otherCounts));
-        return saveDetectedLayout(context.firestore, piece, sheet, layout);
+        return saveDetectedLayout(context.functions, sheet, layout);
       }),
     ),
   );

@@ -35,7 +35,7 @@ interface SaveRequest {
 }
 
 export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: SheetEditorProps) {
-  const { firestore } = useServices();
+  const { functions } = useServices();
   const { sheet } = savedSheet;
   const otherTotals = useMemo(
     () => listOtherTotals(pieceSheets.sheets, sheet.id),
@@ -46,7 +46,7 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: She
   const { draft, revision, detection } = editor;
   const layoutVersion = pieceSheets.sheets.find(({ id }) => id === sheet.id)?.layoutVersion;
   const save = useMutation({
-    mutationFn: ({ layout }: SaveRequest) => saveLayout(firestore, pieceSheets, sheet, layout),
+    mutationFn: ({ layout }: SaveRequest) => saveLayout(functions, sheet, layout),
   });
   // An edit made while the save was in flight keeps the editor open.
   const isSaved = save.isSuccess && save.variables.revision === revision;
