@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { viewerMethods } from '../../../test/app/support/webView';
 import { viewer } from './viewerClient';
@@ -23,8 +23,9 @@ test('a call waits for the new page when the host is mounted a second time', asy
 test('a call in flight fails at once when the host is unmounted', async () => {
   render(<ViewerHost />);
   await waitForWebView();
-  viewerMethods.describeDocument.mockReturnValueOnce(new Promise(() => {}));
+  viewerMethods.describeDocument.mockClear().mockReturnValueOnce(new Promise(() => {}));
   const description = viewer.describeDocument(FILE_URI);
+  await waitFor(() => expect(viewerMethods.describeDocument).toHaveBeenCalled());
 
   screen.unmount();
 

@@ -12,6 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => jest.requireActual('./webView'));
+jest.mock('../../../app/src/platform/PageImage', () => jest.requireActual('./pageImage'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `tactus://${path.replace(/^\//, '')}` }));
 jest.mock('expo-keep-awake', () => ({

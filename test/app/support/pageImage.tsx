@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+
+const { PageImage: ActualPageImage } = jest.requireActual('../../../app/src/platform/PageImage');
+
+/** Adds the load event that a native image view sends and its jest double does not. */
+export function PageImage({ onLoadEnd, ...props }) {
+  useEffect(() => {
+    onLoadEnd?.();
+  }, [onLoadEnd, props.uri]);
+  return <ActualPageImage {...props} />;
+}
