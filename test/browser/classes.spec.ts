@@ -125,14 +125,14 @@ test('archiving ends the session and lists the class apart until it is restored'
 });
 
 test('deleting a class requires its name', async ({ openApp }) => {
-  const { instructor, classId } = await createEmptyClass('Children’s Band');
+  const { instructor, classId } = await createEmptyClass('Children’s Band – Year 7');
   const page = await openApp(instructor, `/classes/${classId}/settings`);
   await getButton(page, /^Delete class/).click();
 
   await getField(page, 'Class name').fill('Band');
   await getButton(page, 'Delete class').click();
   await expect(page.getByRole('alert')).toHaveText("That isn't the name of this class.");
-  await getField(page, 'Class name').fill("children's band");
+  await getField(page, 'Class name').fill("children's band - year 7");
   await submitDialog(page, 'Delete class');
 
   await expect(page.getByText('No classes yet')).toBeVisible();

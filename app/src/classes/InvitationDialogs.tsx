@@ -87,7 +87,7 @@ export function QrDialog({ classRecord: { joinCode }, onClose }: InvitationDialo
 const styles = StyleSheet.create({
   card: {
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 280,
     alignSelf: 'center',
     aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
     borderRadius: RADIUS.tile,

@@ -1,12 +1,13 @@
 import type { Membership } from '@tactus/core';
 
-/** Removes the differences that keyboards introduce: letter case, diacritics and curly quotes. */
+/** Removes the differences that keyboards introduce: letter case, diacritics, curly quotes and dashes. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
+    .replace(/[\u2010-\u2015]/g, '-')
     .toLowerCase();
 }
 

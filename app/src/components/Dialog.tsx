@@ -87,6 +87,8 @@ const useStyles = createStyles((palette) => ({
     maxWidth: 460,
     flexShrink: 1,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.border,
     overflow: 'hidden',
     backgroundColor: palette.page,
   },

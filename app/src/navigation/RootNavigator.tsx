@@ -46,21 +46,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       >
         {isSignedIn ? (
           <>
-            <Stack.Screen
-              name="Classes"
-              component={ClassesScreen}
-              options={{ title: 'Classes', animation: 'none' }}
-            />
-            <Stack.Screen
-              name="Practice"
-              component={PracticeScreen}
-              options={{ title: 'Practice', animation: 'none' }}
-            />
-            <Stack.Screen
-              name="Account"
-              component={AccountScreen}
-              options={{ title: 'Account', animation: 'none' }}
-            />
+            <Stack.Group screenOptions={{ animation: 'none' }}>
+              <Stack.Screen name="Classes" component={ClassesScreen} options={{ title: 'Classes' }} />
+              <Stack.Screen name="Practice" component={PracticeScreen} options={{ title: 'Practice' }} />
+              <Stack.Screen name="Account" component={AccountScreen} options={{ title: 'Account' }} />
+            </Stack.Group>
             <Stack.Screen
               name="CreateClass"
               component={CreateClassScreen}
@@ -79,31 +69,22 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
               options={{ title: 'Pick Instrument' }}
             />
             <Stack.Screen name="AddMusic" component={AddMusicScreen} options={{ title: 'Add music' }} />
-            <Stack.Screen
-              name="PartSetup"
-              component={PartSetupScreen}
-              options={{ title: 'Part Setup', gestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="Roadmap"
-              component={RoadmapScreen}
-              options={{ title: 'Roadmap', gestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="LiveConsole"
-              component={LiveConsoleScreen}
-              options={{ title: 'Live Console', gestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="LiveReader"
-              component={LiveReaderScreen}
-              options={{ title: 'Live', gestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="PracticeReader"
-              component={PracticeReaderScreen}
-              options={{ title: 'Practice', gestureEnabled: false }}
-            />
+            {/* On these screens a swipe belongs to the music. */}
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen name="PartSetup" component={PartSetupScreen} options={{ title: 'Part Setup' }} />
+              <Stack.Screen name="Roadmap" component={RoadmapScreen} options={{ title: 'Roadmap' }} />
+              <Stack.Screen
+                name="LiveConsole"
+                component={LiveConsoleScreen}
+                options={{ title: 'Live Console' }}
+              />
+              <Stack.Screen name="LiveReader" component={LiveReaderScreen} options={{ title: 'Live' }} />
+              <Stack.Screen
+                name="PracticeReader"
+                component={PracticeReaderScreen}
+                options={{ title: 'Practice' }}
+              />
+            </Stack.Group>
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
