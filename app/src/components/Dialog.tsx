@@ -40,7 +40,7 @@ function DiscardQuestion({ onKeep, onDiscard }: { onKeep: () => void; onDiscard:
 export function Dialog({ title, onShow, onClose, isTopAligned, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { editedInputs, isConfirming, requestClose, resumeEditing } = useDiscardConfirmation(onClose);
+  const { registerEditedInput, isConfirming, requestClose, resumeEditing } = useDiscardConfirmation(onClose);
   // Deferred until the modal has released the focus. The control that opened it may have been removed.
   useEffect(() => () => queueMicrotask(restoreFocus), []);
   return (
@@ -63,7 +63,7 @@ export function Dialog({ title, onShow, onClose, isTopAligned, children }: Dialo
               <IconButton label="Close" icon={X} color="muted" onPress={requestClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <EditedInputsContext value={editedInputs}>{children}</EditedInputsContext>
+              <EditedInputsContext value={registerEditedInput}>{children}</EditedInputsContext>
             </ScrollView>
             {isConfirming && <DiscardQuestion onKeep={resumeEditing} onDiscard={onClose} />}
           </FieldScope>

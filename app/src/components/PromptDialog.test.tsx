@@ -43,3 +43,10 @@ it('closes when the user discards typed text', async () => {
   await pressButton('Discard');
   expect(onClose).toHaveBeenCalled();
 });
+
+it('hides the question when no typed text is left', async () => {
+  await enterTitle('Waltz');
+  await pressButton('Close');
+  await enterTitle('March');
+  expect(screen.queryByText('Discard what you typed?')).toBeNull();
+});

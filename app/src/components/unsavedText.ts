@@ -1,29 +1,27 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useEffect, useState, type RefObject } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { warnBeforeUnload } from '../platform/location';
 
 type InputRef = RefObject<TextInput | null>;
 
-/** The inputs of the enclosing dialog that hold typed text. Null outside a dialog. */
-export const EditedInputsContext = createContext<Set<InputRef> | null>(null);
+/** Registers an input that holds typed text, and returns the function that unregisters it. */
+type RegisterEditedInput = (inputRef: InputRef) => () => void;
+
+/** Null outside a dialog. */
+export const EditedInputsContext = createContext<RegisterEditedInput | null>(null);
 
 /** Registers `inputRef` with the enclosing dialog while `text` is neither blank nor its initial value. */
 export function useEditedInputRegistration(inputRef: InputRef, text: string): void {
-  const editedInputs = use(EditedInputsContext);
+  const registerEditedInput = use(EditedInputsContext);
   const [initialText] = useState(text);
   const isEdited = text !== initialText && text.trim() !== '';
 
-  useEffect(() => {
-    if (!editedInputs || !isEdited) return undefined;
-    editedInputs.add(inputRef);
-    const removeUnloadWarning = warnBeforeUnload();
-    return () => {
-      editedInputs.delete(inputRef);
-      removeUnloadWarning?.();
-    };
-  }, [editedInputs, inputRef, isEdited]);
+  useEffect(
+    () => (isEdited ? registerEditedInput?.(inputRef) : undefined),
+    [inputRef, isEdited, registerEditedInput],
+  );
 }
 
 /** Makes a dialog ask before `onClose`, or the browser's Back button, discards typed text. */
@@ -31,6 +29,19 @@ export function useDiscardConfirmation(onClose: () => void) {
   const navigation = use(NavigationContext);
   const [editedInputs] = useState(() => new Set<InputRef>());
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const registerEditedInput = useCallback<RegisterEditedInput>(
+    (inputRef) => {
+      editedInputs.add(inputRef);
+      const removeUnloadWarning = warnBeforeUnload();
+      return () => {
+        editedInputs.delete(inputRef);
+        removeUnloadWarning?.();
+        if (editedInputs.size === 0) setIsConfirming(false);
+      };
+    },
+    [editedInputs],
+  );
 
   useEffect(
     () =>
@@ -53,5 +64,5 @@ export function useDiscardConfirmation(onClose: () => void) {
     setIsConfirming(false);
   }
 
-  return { editedInputs, isConfirming, requestClose, resumeEditing };
+  return { registerEditedInput, isConfirming, requestClose, resumeEditing };
 }

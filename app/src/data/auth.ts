@@ -11,7 +11,7 @@ import {
 import { create } from 'zustand';
 
 import type { FirebaseServices } from '../config/firebase';
-import { translateAuthError } from './authErrors';
+import { translateAuthError, translateReauthenticationError } from './authErrors';
 import { callFunction } from './callables';
 import { runOnline } from './connection';
 import { hasErrorCode } from './errors';
@@ -81,7 +81,9 @@ export function savePassword(
     if (!user) throw new Error('savePassword was called while no user is signed in');
     if (currentCredentials) {
       const { email, password } = currentCredentials;
-      await reauthenticateWithCredential(user, EmailAuthProvider.credential(email, password));
+      await reauthenticateWithCredential(user, EmailAuthProvider.credential(email, password)).catch((error) =>
+        Promise.reject(translateReauthenticationError(error)),
+      );
     }
     await updatePassword(user, newPassword);
   });

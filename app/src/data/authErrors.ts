@@ -24,6 +24,13 @@ const MESSAGES_BY_CODE = {
   'auth/requires-recent-login': 'You signed in a while ago, so use an emailed link to set your password.',
 };
 
+/** Rewords a refused re-authentication, whose form has no email field. Any other error is returned unchanged. */
+export function translateReauthenticationError(error: unknown): unknown {
+  const isWrongPassword =
+    hasErrorCode(error, 'auth/invalid-credential') || hasErrorCode(error, 'auth/wrong-password');
+  return isWrongPassword ? new UserFacingError("That isn't your current password.", { cause: error }) : error;
+}
+
 /** Converts an Auth SDK error to a `UserFacingError`. Any other error is returned unchanged. */
 export function translateAuthError(error: unknown): unknown {
   if (hasErrorCode(error, 'auth/network-request-failed')) return new ConnectionError();
