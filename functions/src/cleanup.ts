@@ -1,8 +1,8 @@
 import { onSchedule } from 'firebase-functions/scheduler';
-import pMap from 'p-map';
 
 import { purgeDeletedAccounts } from './accountDeletion';
 import { purgeDeletedClasses } from './classDeletion';
+import { runForEach } from './common/tasks';
 import { purgeDetachedFiles } from './files/detachedFiles';
 import { FILE_JOB_OPTIONS } from './files/fileServer';
 import { endIdleSessions } from './sessions';
@@ -17,9 +17,6 @@ const CLEANUP_TASKS = [
 ];
 
 /** Finishes interrupted deletions, and clears abandoned uploads and sessions. */
-export const cleanUpExpiredData = onSchedule(
-  { ...FILE_JOB_OPTIONS, schedule: 'every 60 minutes' },
-  async () => {
-    await pMap(CLEANUP_TASKS, (runTask) => runTask(), { concurrency: 1, stopOnError: false });
-  },
+export const cleanUpExpiredData = onSchedule({ ...FILE_JOB_OPTIONS, schedule: 'every 60 minutes' }, () =>
+  runForEach(CLEANUP_TASKS, (runTask) => runTask()),
 );

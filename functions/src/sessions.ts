@@ -7,6 +7,7 @@ import {
   isSessionOpen,
   LIMITS,
   liveSessionSchema,
+  MINUTE_MS,
   RoadmapError,
   type ClassRecord,
   type LiveSession,
@@ -21,7 +22,7 @@ import { collections, listReferences, parseDocument, runTransaction } from './co
 import { Refusal } from './common/refusal';
 import { readPieceSheets } from './sheets';
 
-const ENDED_SESSION_RETENTION_MS = 24 * 60 * 60_000;
+const ENDED_SESSION_RETENTION_MS = 24 * 60 * MINUTE_MS;
 
 export function getPresenceCollection(sessionId: string) {
   return collections.liveSessions.doc(sessionId).collection('presence');

@@ -1,4 +1,4 @@
-import { isStagingKey, sheetKindSchema } from '@tactus/core';
+import { isStagingKey, MINUTE_MS, sheetKindSchema } from '@tactus/core';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import * as z from 'zod';
@@ -17,10 +17,10 @@ import { createSignedUrl, deleteFile, FILE_CONCURRENCY, FILE_SERVER_SECRETS } fr
 import { findClassId, getFileId, getStagingKey } from './files/storageKeys';
 
 /** How long after `beginUpload` the staging key can be signed and finalized. */
-const UPLOAD_LIFETIME_MS = 2 * 60 * 60_000;
+const UPLOAD_LIFETIME_MS = 2 * 60 * MINUTE_MS;
 
 /** Exceeds the lifetime, so that a PUT that began just before the expiry has ended. */
-const UPLOAD_RETENTION_MS = UPLOAD_LIFETIME_MS + 60 * 60_000;
+const UPLOAD_RETENTION_MS = UPLOAD_LIFETIME_MS + 60 * MINUTE_MS;
 
 const uploadSchema = z.object({
   id: z.string(),

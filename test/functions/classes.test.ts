@@ -114,6 +114,15 @@ describe('deleteClass', () => {
     expect(listClassFiles(choir)).toEqual([choir.flute.storageKey]);
   });
 
+  test("a file server outage delays no class's deletion of personal data", async () => {
+    const bands = [await createRehearsingClass(), await createRehearsingClass()];
+    for (const { classId, owner } of bands)
+      await firestore.doc(`deletedClasses/${classId}`).set({ ownerId: owner.uid });
+    startFileServerOutage();
+    await expectRefusal(runCleanup(), 'unavailable');
+    for (const { markingPath } of bands) expect(await readDocument(markingPath)).toBeUndefined();
+  });
+
   test.each([
     ['a retry', deleteClass],
     ['the scheduled cleanup', runCleanup],

@@ -14,5 +14,5 @@ export function getTombstoneReference(userId: string) {
 /** Needed by each transaction that creates a record of `userId` without reading a class that they own. */
 export async function assertAccountNotDeleted(transaction: Transaction, userId: string): Promise<void> {
   const tombstone = await transaction.get(getTombstoneReference(userId));
-  if (tombstone.exists) throw new Refusal('unauthenticated', 'This account is being deleted.');
+  if (tombstone.exists) throw new Refusal('unauthenticated', 'This account has been deleted.');
 }

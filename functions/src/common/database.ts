@@ -14,6 +14,9 @@ import type * as z from 'zod';
 
 import { firestore } from './firebase';
 
+/** Conflicting transactions can collide again on a retry. The backoff of 8 attempts fits a 60 s timeout. */
+const MAX_TRANSACTION_ATTEMPTS = 8;
+
 export const collections = {
   users: firestore.collection('users'),
   classes: firestore.collection('classes'),
@@ -50,7 +53,9 @@ function rethrowAsRetryable(error: unknown): never {
 export function runTransaction<Result>(
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return firestore.runTransaction((transaction) => update(transaction).catch(rethrowAsRetryable));
+  return firestore.runTransaction((transaction) => update(transaction).catch(rethrowAsRetryable), {
+    maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+  });
 }
 
 /** Returns null if the document does not exist. */

@@ -2,7 +2,7 @@
 // that no sheet refers to: from before its upload until its sheet is written, and from its sheet's deletion
 // until it is purged. An interrupted call leaves the record, and a retry or the scheduled cleanup purges it.
 
-import { sheetKindSchema } from '@tactus/core';
+import { MINUTE_MS, sheetKindSchema } from '@tactus/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import * as z from 'zod';
@@ -14,7 +14,7 @@ import { deleteFile, FILE_CONCURRENCY } from './fileServer';
 import { getFileId } from './storageKeys';
 
 /** Longer than any function's timeout, so the cleanup never purges a file of a running call. */
-const RESERVATION_LIFETIME_MS = 60 * 60_000;
+const RESERVATION_LIFETIME_MS = 60 * MINUTE_MS;
 
 const sheetFileSchema = z.object({
   kind: sheetKindSchema,
