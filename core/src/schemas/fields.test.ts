@@ -47,6 +47,14 @@ test('an email address is trimmed and lowercased', () => {
   expect(emailSchema.parse(' Flute＠School.Example ')).toBe('flute@school.example');
 });
 
+test("a phone keyboard's curly apostrophe in an email address becomes a straight one", () => {
+  expect(emailSchema.parse('d’amore@school.example')).toBe("d'amore@school.example");
+});
+
+test('a name keeps a whole emoji and loses half of one', () => {
+  expect(classNameSchema.parse('Band 🎺\ud83c')).toBe('Band 🎺');
+});
+
 test('an email code can be typed in groups', () => {
   expect(emailCodeSchema.parse('012 ３45')).toBe('012345');
 });

@@ -6,10 +6,14 @@ import { LIMITS } from '../limits';
 // Zero-width and bidirectional control characters that arrive with pasted text.
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+// Halves of an emoji that was cut in two. Firestore cannot encode them.
+const LONE_SURROGATES = /\p{Cs}/gu;
+
 function normalizeText(text: string): string {
   return text
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LONE_SURROGATES, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
@@ -54,7 +58,7 @@ export const markingTextSchema = createTextSchema('Enter some text.', LIMITS.mar
 
 export const emailSchema = z
   .string()
-  .overwrite((text) => normalizeText(text.normalize('NFKC')).toLowerCase())
+  .overwrite((text) => normalizeText(text.normalize('NFKC')).replaceAll('’', "'").toLowerCase())
   .min(1, 'Enter your email address.')
   .pipe(z.email("That doesn't look like an email address.").max(254, 'That email address is too long.'));
 
