@@ -1,5 +1,6 @@
 import { createEnsemble, MORNING_MARCH } from '../support/classes';
 import { getButton, getField, submitDialog } from '../support/controls';
+import { countStoredFiles } from '../support/deviceFiles';
 import { startControlledSession } from '../support/faultProxySession';
 import { expect, test } from '../support/fixtures';
 import {
@@ -104,10 +105,8 @@ test('the count-in clicks on the audio clock, with an accented downbeat', async 
 test("opening the class saves the student's part, which the Practice tab lists and removes", async ({
   openApp,
 }) => {
-  const countStoredFiles = () =>
-    page.evaluate(async () => (await (await caches.open('tactus-files')).keys()).length);
   const page = await openApp(ensemble.students[0], `/classes/${ensemble.classId}`);
-  await expect.poll(countStoredFiles).toBe(2);
+  await expect.poll(() => countStoredFiles(page)).toBe(2);
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Practice' }).click();
   await expect(getButton(page, /^Morning March, Flute · \d+ KB$/)).toBeVisible();
@@ -115,5 +114,5 @@ test("opening the class saves the student's part, which the Practice tab lists a
   await getButton(page, 'Remove Flute of Morning March').click();
   await submitDialog(page, 'Remove');
   await expect(page.getByText('Nothing is on this device yet.')).toBeVisible();
-  await expect.poll(countStoredFiles).toBe(0);
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
 });

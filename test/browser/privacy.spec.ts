@@ -2,6 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { addStudent, createClass, createEnsemble, enrollStudent } from '../support/classes';
 import { getButton, submitDialog } from '../support/controls';
+import {
+  blockFileWrite,
+  countStoredFiles,
+  getPageImagePattern,
+  releaseFileWrite,
+  waitForBlockedWrite,
+} from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/pages';
 import { createUser } from '../support/users';
@@ -10,10 +17,6 @@ const SAVED_PART_ROW = 'Flute, Saved for offline, Your part';
 
 function readLocalStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
-}
-
-function countStoredFiles(page: Page) {
-  return page.evaluate(async () => (await (await caches.open('tactus-files')).keys()).length);
 }
 
 async function signOut(page: Page) {
@@ -42,6 +45,22 @@ test('the next user of a device finds nothing of the previous one', async ({ ope
   await expect(page.locator('body')).not.toContainText(previousUserPattern);
   expect(await readLocalStorage(page)).not.toMatch(previousUserPattern);
   expect(await countStoredFiles(page)).toBe(0);
+});
+
+test('a download that outlasts its sign-in is not saved for the next user', async ({ openApp }) => {
+  const { students, classId } = await createEnsemble({ instruments: ['Flute', null] });
+  const page = await openApp(students[0], `/classes/${classId}`, {
+    prepareContext: (context) => blockFileWrite(context, /\.pdf$/),
+  });
+  await waitForBlockedWrite(page);
+  await getButton(page, 'Back').click();
+  await signOut(page);
+  await signIn(page, students[1]);
+  await getButton(page, /^Concert Band/).waitFor();
+
+  await releaseFileWrite(page);
+
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
 });
 
 test('a throttled write of the records that is due after sign-out is dropped', async ({ openApp }) => {
@@ -77,6 +96,22 @@ test('a removed student loses the open class and its saved parts at once', async
   await submitDialog(instructorPage, 'Remove member');
 
   await expect(page.getByText("You aren't in this class")).toBeVisible();
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
+});
+
+test('a page that is being drawn when its student is removed does not stay on the device', async ({
+  openApp,
+}) => {
+  const { instructor, students, classId } = await createEnsemble({ instruments: ['Flute'] });
+  const page = await openApp(students[0], `/classes/${classId}`, {
+    prepareContext: (context) => blockFileWrite(context, getPageImagePattern(0)),
+  });
+  await waitForBlockedWrite(page);
+
+  await instructor.call('removeMember', { classId, userId: students[0].uid });
+  await expect.poll(() => countStoredFiles(page)).toBe(0);
+  await releaseFileWrite(page);
+
   await expect.poll(() => countStoredFiles(page)).toBe(0);
 });
 

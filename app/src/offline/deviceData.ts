@@ -3,12 +3,17 @@ import pLimit from 'p-limit';
 
 import { deviceFiles } from '../platform/deviceFiles';
 import { getStorageKey, STORAGE_KEY_PREFIX } from './deviceStorage';
+import { waitForRenders } from './pageImages';
 import { ALL_TABLES, unsyncedMarkings } from './tables';
 
 const runInOrder = pLimit(1);
 
 /** The argument of the latest `switchDeviceUser` call. */
 let deviceUserId: string | null | undefined;
+
+export function getDeviceUserId(): string | null | undefined {
+  return deviceUserId;
+}
 
 /** Returns an AsyncStorage that drops writes once `userId` has signed out, such as a throttled last write. */
 export function createUserStorage(userId: string) {
@@ -40,6 +45,7 @@ export function switchDeviceUser(userId: string | null): Promise<void> {
   deviceUserId = userId;
   return runInOrder(async () => {
     await Promise.all(ALL_TABLES.map((table) => table.load(userId)));
+    await waitForRenders();
     await removeOtherUsersData(userId);
     // A download that finishes after a sign-out leaves a file that no stored key accounts for.
     if (isOrWasSignedOut) await deviceFiles.removeAll();

@@ -6,7 +6,7 @@ import type { MediaStore } from '../config/mediaStore';
 import { useServices } from '../config/services';
 import { deviceFiles } from '../platform/deviceFiles';
 import { viewer } from '../viewer/viewerClient';
-import type { SavedSheet } from './tables';
+import { savedSheets, type SavedSheet } from './tables';
 
 const WIDTHS_PX = { thumbnail: 200, full: 1800 } as const;
 
@@ -27,6 +27,11 @@ export function getImageDirectory(storageKey: string): string {
 
 export function getImageQueryKey(storageKey: string) {
   return ['pageImage', storageKey];
+}
+
+/** Resolves once the renders in progress have stored their pictures, so that a removal misses none. */
+export function waitForRenders(): Promise<void> {
+  return runRender(() => {});
 }
 
 /** Returns the URI of a PDF on the device, downloading it if needed. */
@@ -78,11 +83,12 @@ export function usePageImage(request: PageImageRequest) {
 export async function prerenderPages(
   mediaStore: MediaStore,
   client: QueryClient,
-  { sheet: { storageKey }, pages }: SavedSheet,
+  { sheet: { id, storageKey }, pages }: SavedSheet,
   { pageCount, isInverted, signal }: { pageCount: number; isInverted: boolean; signal?: AbortSignal },
 ): Promise<void> {
   for (const [pageIndex, { rotation }] of pages.slice(0, pageCount).entries()) {
-    if (signal?.aborted) return;
+    const isRemoved = savedSheets.getEntries()[id]?.sheet.storageKey !== storageKey;
+    if (isRemoved || signal?.aborted) return;
     await client.prefetchQuery(
       createPageImageQuery(mediaStore, { storageKey, pageIndex, rotation, size: 'full', isInverted }),
     );

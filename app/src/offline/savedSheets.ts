@@ -8,7 +8,14 @@ import { fetchLayout } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
 import { deviceFiles } from '../platform/deviceFiles';
 import { viewer } from '../viewer/viewerClient';
-import { getImageDirectory, getImageQueryKey, getLocalPdf, prerenderPages } from './pageImages';
+import { getDeviceUserId } from './deviceData';
+import {
+  getImageDirectory,
+  getImageQueryKey,
+  getLocalPdf,
+  prerenderPages,
+  waitForRenders,
+} from './pageImages';
 import { getPreference } from './preferences';
 import { practiceStates, savedSheets, syncedMarkings, type SavedSheet } from './tables';
 
@@ -29,7 +36,8 @@ export function getPageAspectRatio({ pages, pageSizes }: SavedSheet, pageIndex: 
 
 async function removeFiles({ mediaStore }: Services, client: QueryClient, storageKey: string): Promise<void> {
   client.removeQueries({ queryKey: getImageQueryKey(storageKey) });
-  await Promise.all([mediaStore.delete(storageKey), deviceFiles.remove(getImageDirectory(storageKey))]);
+  await Promise.all([mediaStore.delete(storageKey), waitForRenders()]);
+  await deviceFiles.remove(getImageDirectory(storageKey));
 }
 
 /** Removes a PDF that was downloaded only to be analysed. */
@@ -48,6 +56,7 @@ async function saveSheet(
   piece: Piece,
   signal: AbortSignal,
 ): Promise<null> {
+  const userId = getDeviceUserId();
   const previous = savedSheets.getEntries()[sheet.id];
   const hasSameFile = previous?.sheet.storageKey === sheet.storageKey;
   const hasSameLayout = hasSameFile && previous.sheet.layoutVersion === sheet.layoutVersion;
@@ -56,6 +65,10 @@ async function saveSheet(
     hasSameLayout ? previous.pages : fetchLayout(services.firestore, sheet),
   ]);
   const pageSizes = hasSameFile ? previous.pageSizes : await viewer.measurePages(fileUri);
+  if (getDeviceUserId() !== userId) {
+    await removeUnsavedPdf(services.mediaStore, sheet);
+    return null;
+  }
   // A cancelled save may have been overtaken by the save of a newer record.
   if (signal.aborted && savedSheets.getEntries()[sheet.id] !== previous) return null;
 
