@@ -15,7 +15,7 @@ export default defineConfig({
   reporter: 'list',
   workers: 2,
   timeout: 120_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 20_000, toPass: { timeout: 20_000 } },
   use: {
     baseURL: APP_URL,
     launchOptions: getChromiumLaunchOptions(),

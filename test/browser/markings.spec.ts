@@ -20,9 +20,9 @@ async function getMarkingFractions(page) {
 }
 
 function expectMarkingAt(page, x, y) {
-  return expect
-    .poll(() => getMarkingFractions(page))
-    .toEqual({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) });
+  return expect(async () => {
+    expect(await getMarkingFractions(page)).toEqual({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) });
+  }).toPass();
 }
 
 test('text stays text, the eraser removes only what it touches, and undo restores it', async ({
@@ -42,6 +42,24 @@ test('text stays text, the eraser removes only what it touches, and undo restore
   await expect(getMarkings(page)).toHaveText(['']);
   await getButton(page, 'Undo').click();
   await expect(page.getByText('<b>breathe</b>')).toBeVisible();
+});
+
+test('the keyboard alone marks the current measure and erases those markings', async ({ openApp }) => {
+  const page = await openPractice(openApp, await createEnsemble({ instruments: ['Flute'] }));
+  async function applyTool(tool) {
+    await getSwitch(page, tool).press('Enter');
+    await getButton(page, 'Use on the current measure').press('Enter');
+  }
+  await getSwitch(page, 'Pencil').press('Enter');
+
+  for (const tool of ['Pen', 'Highlighter', 'Text']) await applyTool(tool);
+  await getField(page, 'Note').fill('breathe');
+  await getField(page, 'Note').press('Enter');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await expect(getMarkings(page)).toHaveCount(3);
+
+  await applyTool('Eraser');
+  await expect(getMarkings(page)).toHaveCount(0);
 });
 
 test('a marking stays on its notes in line view and after the page is rotated', async ({ openApp }) => {

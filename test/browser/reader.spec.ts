@@ -1,5 +1,6 @@
-import { createEnsemble, MORNING_MARCH, selectParts } from '../support/classes';
+import { createEnsemble, MORNING_MARCH, selectParts, THREE_PAGE_STUDY } from '../support/classes';
 import { getButton } from '../support/controls';
+import { blockFileWrite, getPageImagePattern, releaseFileWrite } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/pages';
 import {
@@ -18,6 +19,9 @@ import {
 const { layout } = MORNING_MARCH.parts['Clarinet 1'];
 const MEASURE_SECONDS = 2.4;
 
+const getTile = (page, pageNumber) =>
+  page.getByTestId('tile').filter({ has: page.getByAltText(`Page ${pageNumber}`) });
+
 let ensemble;
 test.beforeAll(async () => {
   ensemble = await createEnsemble({
@@ -25,6 +29,13 @@ test.beforeAll(async () => {
     instruments: ['Clarinet 1'],
   });
 });
+
+async function openAndTurnToPage2(openApp) {
+  const page = await openPractice(openApp, ensemble);
+  await page.keyboard.press('PageDown');
+  await getPageImage(page, 2).waitFor();
+  return page;
+}
 
 test('the next line shows before a page turn, and the next page is already drawn', async ({ openApp }) => {
   const page = await openPractice(openApp, ensemble);
@@ -37,6 +48,69 @@ test('the next line shows before a page turn, and the next page is already drawn
   const currentLine = await page.getByTestId('current-line').boundingBox();
   expect((await preview.boundingBox()).y).toBeGreaterThan(currentLine.y + currentLine.height);
   await expect(page.getByTestId('tile').getByAltText('Page 2')).toHaveJSProperty('complete', true);
+});
+
+test('a jump keeps the current page on screen until its target is drawn', async ({ openApp }) => {
+  const studyClass = await createEnsemble({ piece: THREE_PAGE_STUDY, instruments: ['Flute'] });
+  const page = await openPractice(openApp, studyClass, {
+    prepareContext: (context) => blockFileWrite(context, getPageImagePattern(2)),
+  });
+
+  await enterNumber(page, 'From measure', 17);
+  await expectMeasure(page, 17);
+  await expect(getTile(page, 1)).toHaveCSS('opacity', '1');
+
+  await releaseFileWrite(page);
+  await expect(getTile(page, 3)).toHaveCSS('opacity', '1');
+});
+
+test('the read line is hidden on a page that was turned to by hand', async ({ openApp }) => {
+  const page = await openAndTurnToPage2(openApp);
+
+  await expect(page.getByTestId('current-line')).toHaveCSS('opacity', '0');
+});
+
+test('opening the pencil stays on a page that was turned to by hand', async ({ openApp }) => {
+  const page = await openAndTurnToPage2(openApp);
+
+  await getSwitch(page, 'Pencil').click();
+  await getSwitch(page, 'Highlighter').click();
+
+  await expect(getTile(page, 2)).toHaveCSS('opacity', '1');
+});
+
+test('rotating the device stays on a page that was turned to by hand', async ({ openApp }) => {
+  const page = await openAndTurnToPage2(openApp);
+
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+
+  await expect.poll(async () => (await getPageImage(page, 2).boundingBox())?.width).toBeGreaterThan(800);
+});
+
+test('a jump to the current measure turns back from a page that was turned to by hand', async ({
+  openApp,
+}) => {
+  const page = await openAndTurnToPage2(openApp);
+
+  await getButton(page, 'Practice options').click();
+  await getButton(page, 'Top').click();
+
+  await expect(getTile(page, 1)).toHaveCSS('opacity', '1');
+});
+
+test('pages turn by hand after the end of a part that is shorter than the piece', async ({ openApp }) => {
+  const parts = { Flute: THREE_PAGE_STUDY.parts.Flute, Tuba: MORNING_MARCH.parts.Tuba };
+  const unevenClass = await createEnsemble({ piece: { title: 'Uneven', parts }, instruments: ['Flute'] });
+  const page = await openPractice(openApp, unevenClass);
+  await enterNumber(page, 'From measure', 25);
+  const setElapsedSeconds = await playWithFrozenClock(page);
+  await getPageImage(page, 3).waitFor();
+
+  await page.keyboard.press('PageUp');
+  await setElapsedSeconds(1.5 * MEASURE_SECONDS);
+  await expectMeasure(page, 26);
+
+  await expect(getTile(page, 2)).toHaveCSS('opacity', '1');
 });
 
 test('a wide screen shows two pages', async ({ openApp }) => {
@@ -91,10 +165,7 @@ test('pedal keys, edge taps and swipes turn pages until the read line drives the
   await playWithFrozenClock(page);
   await page.keyboard.press('PageDown');
   await getButton(page, 'Practice options').click();
-  await expect(page.getByTestId('tile').filter({ has: page.getByAltText('Page 1') })).toHaveCSS(
-    'opacity',
-    '1',
-  );
+  await expect(getTile(page, 1)).toHaveCSS('opacity', '1');
 });
 
 test('the wake lock is held in the reader and released on leaving', async ({ openApp }) => {

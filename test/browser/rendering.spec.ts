@@ -58,7 +58,7 @@ for (const codec of ['jbig2', 'jpeg2000']) {
 test('the dark page is light ink on black', async ({ openApp }) => {
   const page = await openPractice(openApp, await createEnsemble({ instruments: ['Flute'] }));
   await getSwitch(page, 'Dark page').click();
-  await expect.poll(() => measureDarkShare(page)).toBeGreaterThan(0.8);
+  await expect(async () => expect(await measureDarkShare(page)).toBeGreaterThan(0.8)).toPass();
   expect(await measureDarkShare(page)).toBeLessThan(0.99);
 });
 

@@ -79,7 +79,7 @@ export async function expectReadLineAt(
     const { x, y, width, height } = await page.getByTestId('read-line').boundingBox();
     expect(Math.abs(x + width / 2 - expected.x)).toBeLessThan(1.5);
     expect(Math.abs(y + height / 2 - expected.y)).toBeLessThan(height / 4);
-  }).toPass({ timeout: 20_000 });
+  }).toPass();
 }
 
 export async function dragMouse(

@@ -1,6 +1,7 @@
 import { markingTextSchema } from '@tactus/core';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -21,7 +22,13 @@ const TOOLS = [
   { tool: 'eraser', label: 'Eraser', icon: Eraser },
 ] as const;
 
-export function PencilToolbar({ pencil }: { pencil: Pencil }) {
+interface PencilToolbarProps {
+  pencil: Pencil;
+  /** Applies the tool without a pointer. Undefined for a sheet that has no read line. */
+  onApplyToMeasure: (() => void) | undefined;
+}
+
+export function PencilToolbar({ pencil, onApplyToMeasure }: PencilToolbarProps) {
   const styles = useStyles();
   const { textDraft } = pencil;
   return (
@@ -36,6 +43,9 @@ export function PencilToolbar({ pencil }: { pencil: Pencil }) {
             onPress={() => pencil.selectTool(tool)}
           />
         ))}
+        {onApplyToMeasure && (
+          <IconButton label="Use on the current measure" icon={LocateFixed} onPress={onApplyToMeasure} />
+        )}
         <IconButton label="Undo" icon={Undo2} isDisabled={!pencil.canUndo} onPress={pencil.undoChanges} />
         {pencil.canShare && (
           <Chip
@@ -67,8 +77,8 @@ export function PencilToolbar({ pencil }: { pencil: Pencil }) {
 const useStyles = createStyles((palette) => ({
   toolbar: {
     justifyContent: 'center',
-    gap: 4,
-    padding: 4,
+    gap: 0,
+    paddingVertical: 4,
     borderBottomWidth: 1,
     borderBottomColor: palette.border,
     backgroundColor: palette.surface,

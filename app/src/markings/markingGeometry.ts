@@ -1,8 +1,17 @@
-import { clamp, getItem, LIMITS, type Marking, type Rotation } from '@tactus/core';
+import {
+  clamp,
+  getItem,
+  getSkewOffset,
+  LIMITS,
+  type Marking,
+  type PrintedBar,
+  type Rotation,
+  type TableLine,
+} from '@tactus/core';
 import simplify from 'simplify-js';
 
 import type { Point, Size } from '../reader/scene/geometry';
-import { STROKE_STYLES, TEXT_SIZE_FRACTION } from './strokes';
+import { STROKE_STYLES, TEXT_SIZE_FRACTION, type PencilTool } from './strokes';
 
 const SIMPLIFY_TOLERANCE = 0.0004;
 const COORDINATE_DECIMALS = 4;
@@ -42,6 +51,31 @@ export function decodePoints(coordinates: number[], rotation: Rotation, pageSize
     );
     return { x: x * pageSize.width, y: y * pageSize.height };
   });
+}
+
+/** Returns the stroke that boxes, highlights or labels a whole bar. The eraser's stroke crosses all three. */
+export function createBarStroke(tool: PencilTool, { left, right }: PrintedBar, line: TableLine): Point[] {
+  const centreX = (left + right) / 2;
+  const centreY = (line.topFraction + line.bottomFraction) / 2;
+  const top = (line.cropTop + line.topFraction) / 2;
+  const bottom = (line.bottomFraction + line.cropBottom) / 2;
+  const createPoint = (x: number, y: number) => ({ x, y: y + getSkewOffset(line, x) });
+  switch (tool) {
+    case 'pen':
+      return [
+        createPoint(left, top),
+        createPoint(right, top),
+        createPoint(right, bottom),
+        createPoint(left, bottom),
+        createPoint(left, top),
+      ];
+    case 'highlighter':
+      return [createPoint(left, centreY), createPoint(right, centreY)];
+    case 'text':
+      return [createPoint(centreX, top)];
+    case 'eraser':
+      return [createPoint(centreX, top), createPoint(centreX, bottom)];
+  }
 }
 
 /** Returns points along a path, at most `spacing` apart. */

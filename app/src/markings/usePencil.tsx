@@ -1,12 +1,13 @@
-import { getItem, type Marking } from '@tactus/core';
+import { getItem, locateMeasure, type BarTable, type Marking } from '@tactus/core';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 
 import { useUserId } from '../data/currentUser';
 import { useOwnMembership } from '../data/memberships';
+import { getPageAspectRatio } from '../offline/savedSheets';
 import { unsyncedMarkings, type MarkingChange, type SavedSheet } from '../offline/tables';
-import type { Point, Tile } from '../reader/scene/geometry';
-import { encodePoints, findErasedMarkings } from './markingGeometry';
+import { getPageSize, type Point, type Tile } from '../reader/scene/geometry';
+import { createBarStroke, encodePoints, findErasedMarkings } from './markingGeometry';
 import { MarkingLayer } from './MarkingLayer';
 import { useMarkings } from './markingStore';
 import type { PencilTool } from './strokes';
@@ -44,7 +45,8 @@ function useMarkingHistory() {
 }
 
 /** A sheet's markings and the tools that edit the user's own. */
-export function usePencil({ sheet, pages }: SavedSheet) {
+export function usePencil(savedSheet: SavedSheet) {
+  const { sheet, pages } = savedSheet;
   const userId = useUserId();
   const markings = useMarkings(sheet);
   const ownMarkings = markings.filter((marking) => marking.authorId === userId);
@@ -57,14 +59,14 @@ export function usePencil({ sheet, pages }: SavedSheet) {
 
   const addMarking = (marking: Marking) => commitChanges([createWrite(marking)], [createDeletion(marking)]);
 
-  function applyStroke({ pageIndex, pageSize }: Tile, points: Point[]): void {
+  function applyStroke(pageIndex: number, points: Point[]): void {
     const { rotation } = getItem(pages, pageIndex);
     if (tool === 'eraser') {
       const erased = findErasedMarkings(
         ownMarkings.filter((marking) => marking.pageIndex === pageIndex),
         points,
         rotation,
-        pageSize,
+        getPageSize(1, getPageAspectRatio(savedSheet, pageIndex)),
       );
       commitChanges(erased.map(createDeletion), erased.map(createWrite));
     } else if (tool) {
@@ -83,6 +85,15 @@ export function usePencil({ sheet, pages }: SavedSheet) {
       if (tool === 'text') setTextDraft(marking);
       else addMarking(marking);
     }
+  }
+
+  function applyToMeasure(table: BarTable, measure: number): void {
+    const { pageIndex, lineIndex, barIndex } = locateMeasure(table, measure, 0);
+    if (tool)
+      applyStroke(
+        pageIndex,
+        createBarStroke(tool, getItem(table.bars, barIndex), getItem(table.lines, lineIndex)),
+      );
   }
 
   function toggleSharing(): void {
@@ -109,6 +120,7 @@ export function usePencil({ sheet, pages }: SavedSheet) {
     tool,
     selectTool,
     applyStroke,
+    applyToMeasure,
     renderMarkings,
     /** A text marking that has a position and is waiting for its text. */
     textDraft,

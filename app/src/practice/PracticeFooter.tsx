@@ -50,7 +50,7 @@ const useStyles = createStyles((palette) => ({
   readout: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   controls: { flexGrow: 1, flexShrink: 1, flexBasis: 344, alignItems: 'flex-end' },
   play: {
-    flexGrow: 0.2,
+    flexGrow: 1,
     width: SIZE.field,
     height: SIZE.field,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { buildBarTable, findBarAtPoint, type PrintedBar } from '@tactus/core';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { usePreference } from '../offline/preferences';
@@ -7,7 +7,7 @@ import { getPageAspectRatio } from '../offline/savedSheets';
 import { createStyles, IsDarkContext } from '../theme';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
-import { SceneView, type SceneViewProps } from './SceneView';
+import { SceneView, type SceneViewHandle, type SceneViewProps } from './SceneView';
 import { usePrerenderedPages } from './usePrerenderedPages';
 import { useViewSize } from './useViewSize';
 
@@ -23,6 +23,7 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
   const styles = useStyles();
   const { savedSheet, table } = sceneProps;
   const { size: viewport, viewRef, handleLayout } = useViewSize();
+  const sceneViewRef = useRef<SceneViewHandle>(null);
   usePrerenderedPages(savedSheet, sceneProps.playhead.isPlaying);
 
   const scene = useMemo(() => {
@@ -40,10 +41,12 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
           // The camera's values mean nothing in a scene with other spreads.
           key={`${savedSheet.sheet.storageKey} ${scene.mode} ${scene.spreadCount} ${scene.viewport.width}`}
           {...sceneProps}
+          ref={sceneViewRef}
+          listPreviousPageIndexes={() => sceneViewRef.current?.listVisiblePageIndexes() ?? []}
           scene={scene}
           table={hasReadLine ? table : undefined}
-          onTap={(tile, { x, y }) => {
-            const bar = table && findBarAtPoint(table, tile.pageIndex, x, y);
+          onTap={(pageIndex, { x, y }) => {
+            const bar = table && findBarAtPoint(table, pageIndex, x, y);
             if (bar) onBarPress?.(bar);
           }}
         />

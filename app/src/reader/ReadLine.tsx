@@ -1,60 +1,22 @@
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getLayerStyle } from '../platform/layers';
 import { createStyles } from '../theme';
-import type { Playhead } from '../transport/playhead';
-import { getFollowingCamera } from './scene/camera';
-import { scrollCamera, type CameraValues } from './useCamera';
-import type { ReadHead } from './useReadHead';
+import { useFollowingCamera, type FollowingCameraOptions } from './useFollowingCamera';
 
 const LINE_THICKNESS = 3;
 
-interface ReadLineProps {
-  head: ReadHead;
-  playhead: Playhead;
-  camera: CameraValues;
-}
-
-/** Turns and scrolls to the read line whenever it moves. While it is still, the camera is the user's. */
-function useFollowingCamera(
-  camera: CameraValues,
-  { row, rowOffset }: ReadHead,
-  { playback, position }: Playhead,
-): void {
-  const { bounds, zoom } = camera;
-  const { startAtServerMs } = playback.cue;
-  useAnimatedReaction(
-    () => ({
-      startAtServerMs,
-      row: row.get(),
-      progress: position.get().index + position.get().fraction,
-      target: getFollowingCamera(bounds, row.get(), rowOffset.get(), zoom.get()),
-    }),
-    (current, previous) => {
-      const isNewCue = current.startAtServerMs !== previous?.startAtServerMs;
-      if (!isNewCue && current.progress === previous.progress) return;
-      camera.x.set(current.target.x);
-      if (camera.spreadIndex.get() !== current.row.spreadIndex) {
-        camera.spreadIndex.set(current.row.spreadIndex);
-        camera.y.set(current.target.y);
-      } else if (isNewCue || current.row !== previous.row) {
-        scrollCamera(camera, current.target.y);
-      } else if (current.target.y !== previous.target.y) {
-        camera.y.set(current.target.y);
-      }
-    },
-  );
-}
-
 /** The tinted row, the rule that grows under it and the tick at its head. They move without React renders. */
-export function ReadLine({ head, playhead, camera }: ReadLineProps) {
+export function ReadLine(props: FollowingCameraOptions) {
   const styles = useStyles();
-  const { row, rowOffset } = head;
-  useFollowingCamera(camera, head, playhead);
+  const { row, rowOffset } = props.head;
+  const visibleSpreadIndex = props.camera.spreadIndex;
+  useFollowingCamera(props);
 
   const rowStyle = useAnimatedStyle(() => {
-    const { frame, angle } = row.get();
+    const { frame, angle, spreadIndex } = row.get();
     return {
+      opacity: spreadIndex === visibleSpreadIndex.get() ? 1 : 0,
       width: frame.width,
       height: frame.height,
       transform: [{ translateX: frame.x }, { translateY: frame.y }, { rotate: `${angle}rad` }],

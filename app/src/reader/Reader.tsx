@@ -12,7 +12,7 @@ import { usePencil } from '../markings/usePencil';
 import { usePreference } from '../offline/preferences';
 import type { SavedSheet } from '../offline/tables';
 import { IsDarkContext, useIsDark } from '../theme';
-import type { Playhead } from '../transport/playhead';
+import { readPosition, type Playhead } from '../transport/playhead';
 import { MusicView } from './MusicView';
 
 interface ReaderProps {
@@ -66,7 +66,12 @@ export function Reader({
           </>
         }
       >
-        {pencil.tool && <PencilToolbar pencil={pencil} />}
+        {pencil.tool && (
+          <PencilToolbar
+            pencil={pencil}
+            onApplyToMeasure={table && (() => pencil.applyToMeasure(table, readPosition(playhead).measure))}
+          />
+        )}
         <MusicView
           savedSheet={savedSheet}
           table={table}

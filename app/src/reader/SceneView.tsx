@@ -1,5 +1,5 @@
 import { getItem, locateMeasure, type BarTable } from '@tactus/core';
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -9,14 +9,15 @@ import { getLayerStyle } from '../platform/layers';
 import { readPosition, usePositionSelector, type Playhead } from '../transport/playhead';
 import { NextLinePreview } from './NextLinePreview';
 import { ReadLine } from './ReadLine';
-import { getFollowingCamera } from './scene/camera';
 import type { Scene } from './scene/geometry';
+import { getInitialView, listVisiblePageIndexes } from './scene/initialView';
 import { findDestination, getBarRow } from './scene/lookahead';
 import { listMountedTileIndexes, type ViewWindow } from './scene/mountedTiles';
 import { SceneTile } from './SceneTile';
 import { StrokePreview } from './StrokePreview';
 import type { TileContent } from './TileView';
-import { useCamera, type CameraValues } from './useCamera';
+import { readCamera, useCamera, type CameraValues } from './useCamera';
+import { useLoadedTiles, type LoadedTiles } from './useLoadedTiles';
 import { useReadHead } from './useReadHead';
 import { useSceneGestures, type SceneHandlers } from './useSceneGestures';
 
@@ -31,6 +32,16 @@ export interface SceneViewProps extends SceneContent, SceneHandlers {
   strokeTool?: StrokeTool;
 }
 
+export interface SceneViewHandle {
+  listVisiblePageIndexes(): number[];
+}
+
+interface SceneHandoverProps {
+  ref: Ref<SceneViewHandle>;
+  /** Lists the visible pages of the scene that this one replaces. */
+  listPreviousPageIndexes: () => number[];
+}
+
 function SceneTiles({
   scene,
   table,
@@ -38,7 +49,7 @@ function SceneTiles({
   camera,
   view,
   ...content
-}: SceneContent & { camera: CameraValues; view: ViewWindow }) {
+}: SceneContent & { camera: CameraValues; view: ViewWindow; loadedTiles: LoadedTiles }) {
   const tileIndexes = usePositionSelector(playhead, ({ index, measure }) => {
     const barIndexes = table
       ? [
@@ -58,6 +69,7 @@ function SceneTiles({
         key={tileIndex}
         {...content}
         tile={tile}
+        tileIndex={tileIndex}
         visibleSpreadIndex={camera.spreadIndex}
         isHidden={tile.spreadIndex !== view.spreadIndex}
       />
@@ -66,17 +78,25 @@ function SceneTiles({
 }
 
 /** Draws a scene. Its pages, markings and read line move under one transform. */
-export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneViewProps) {
+export function SceneView({
+  ref,
+  listPreviousPageIndexes,
+  onTap,
+  onStroke,
+  strokeTool,
+  ...content
+}: SceneViewProps & SceneHandoverProps) {
   const { scene, table, playhead, ...tileContent } = content;
   const head = useReadHead(scene, table, playhead);
-  const [initialRow] = useState(
-    () => table && getBarRow(scene, locateMeasure(table, readPosition(playhead).measure, 0).barIndex),
-  );
-  const { camera, view } = useCamera(
-    scene,
-    initialRow?.spreadIndex ?? 0,
-    initialRow ? getFollowingCamera(scene, initialRow, 0, 1).y : 0,
-  );
+  const loadedTiles = useLoadedTiles();
+  const [initialView] = useState(() => {
+    const row = table && getBarRow(scene, locateMeasure(table, readPosition(playhead).measure, 0).barIndex);
+    return getInitialView(scene, row, playhead.isPlaying ? [] : listPreviousPageIndexes());
+  });
+  const { camera, view } = useCamera(scene, initialView);
+  useImperativeHandle(ref, () => ({
+    listVisiblePageIndexes: () => listVisiblePageIndexes(scene, camera.spreadIndex.get(), readCamera(camera)),
+  }));
   const isDriven = usePositionSelector(
     playhead,
     ({ phase, measure }) =>
@@ -99,8 +119,8 @@ export function SceneView({ onTap, onStroke, strokeTool, ...content }: SceneView
             cameraStyle,
           ]}
         >
-          <SceneTiles {...content} camera={camera} view={view} />
-          {table && <ReadLine head={head} playhead={playhead} camera={camera} />}
+          <SceneTiles {...content} camera={camera} view={view} loadedTiles={loadedTiles} />
+          {table && <ReadLine head={head} playhead={playhead} camera={camera} loadedTiles={loadedTiles} />}
         </Animated.View>
         {table && (
           <NextLinePreview

@@ -1,10 +1,11 @@
 import { getItem } from '@tactus/core';
-import { memo, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { memo, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PendingState } from '../components/StateView';
 import { usePageImage } from '../offline/pageImages';
 import type { SavedSheet } from '../offline/tables';
+import { PageImage } from '../platform/PageImage';
 import { useIsDark } from '../theme';
 import type { Tile } from './scene/geometry';
 
@@ -16,9 +17,16 @@ export interface TileContent {
 
 interface TileViewProps extends TileContent {
   tile: Tile;
+  /** Called once the tile shows its picture or an error. */
+  onLoadEnd?: () => void;
 }
 
-export const TileView = memo(function TileView({ tile, savedSheet, renderOverlay }: TileViewProps) {
+export const TileView = memo(function TileView({
+  tile,
+  savedSheet,
+  renderOverlay,
+  onLoadEnd,
+}: TileViewProps) {
   const { pageIndex, crop, frame, pageSize } = tile;
   const image = usePageImage({
     storageKey: savedSheet.sheet.storageKey,
@@ -27,16 +35,17 @@ export const TileView = memo(function TileView({ tile, savedSheet, renderOverlay
     size: 'full',
     isInverted: useIsDark(),
   });
+  useEffect(() => {
+    if (image.isError) onLoadEnd?.();
+  }, [image.isError, onLoadEnd]);
+
   return (
     <View style={[styles.tile, { width: frame.width, height: frame.height }]}>
       {image.data ? (
-        <Image
-          aria-label={`Page ${pageIndex + 1}`}
-          source={{ uri: image.data }}
-          fadeDuration={0}
-          resizeMode="stretch"
-          // Android would otherwise decode at the view's size, which blurs when zoomed.
-          resizeMethod="none"
+        <PageImage
+          label={`Page ${pageIndex + 1}`}
+          uri={image.data}
+          onLoadEnd={onLoadEnd}
           style={[
             styles.page,
             pageSize,

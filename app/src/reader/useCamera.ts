@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampCamera, clampZoom, type Camera, type SceneBounds } from './scene/camera';
 import type { Point, Scene } from './scene/geometry';
+import type { InitialView } from './scene/initialView';
 import type { ViewWindow } from './scene/mountedTiles';
 
 const SCROLL_DURATION_MS = 350;
@@ -57,19 +58,19 @@ export function scrollCamera(values: CameraValues, requestedY: number): void {
   values.y.set(isNear ? withTiming(y, { duration: SCROLL_DURATION_MS }) : y);
 }
 
-export function useCamera({ viewport, contentHeight }: Scene, initialSpreadIndex: number, initialY: number) {
+export function useCamera({ viewport, contentHeight }: Scene, initialView: InitialView) {
   const x = useSharedValue(0);
-  const y = useSharedValue(initialY);
+  const y = useSharedValue(initialView.y);
   const zoom = useSharedValue(1);
-  const spreadIndex = useSharedValue(initialSpreadIndex);
+  const spreadIndex = useSharedValue(initialView.spreadIndex);
   const camera = useMemo(
     (): CameraValues => ({ bounds: { viewport, contentHeight }, x, y, zoom, spreadIndex }),
     [viewport, contentHeight, x, y, zoom, spreadIndex],
   );
 
   const [view, setView] = useState<ViewWindow & { zoom: number }>({
-    spreadIndex: initialSpreadIndex,
-    screenIndex: Math.floor(-initialY / viewport.height),
+    spreadIndex: initialView.spreadIndex,
+    screenIndex: Math.floor(-initialView.y / viewport.height),
     zoom: 1,
   });
   useAnimatedReaction(

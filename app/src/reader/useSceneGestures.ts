@@ -3,7 +3,7 @@ import { useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampCamera, unprojectPoint } from './scene/camera';
-import { convertToPage, findNearestTile, type Point, type Scene, type Tile } from './scene/geometry';
+import { convertToPage, findNearestTile, type Point, type Scene } from './scene/geometry';
 import { moveCamera, readCamera, zoomCamera, type CameraValues } from './useCamera';
 import { usePageTurns } from './usePageTurns';
 
@@ -13,9 +13,9 @@ const TAP_MAX_DISTANCE_PX = 12;
 
 /** Points are fractions of the upright page. */
 export interface SceneHandlers {
-  onTap?: (tile: Tile, point: Point) => void;
+  onTap?: (pageIndex: number, point: Point) => void;
   /** When set, one finger draws instead of scrolling, and a tap is a stroke of one point. */
-  onStroke?: (tile: Tile, points: Point[]) => void;
+  onStroke?: (pageIndex: number, points: Point[]) => void;
 }
 
 function usePinchGesture(camera: CameraValues, canZoom: boolean) {
@@ -47,7 +47,7 @@ function useStrokeGesture(scene: Scene, camera: CameraValues, onStroke: SceneHan
     if (!middlePoint) return;
     const tile = findNearestTile(scene, spreadIndex, middlePoint);
     onStroke?.(
-      tile,
+      tile.pageIndex,
       points.map((point) => convertToPage(tile, point)),
     );
   }
@@ -87,10 +87,10 @@ export function useSceneGestures(
   function handleTap(viewportPoint: Point): void {
     const contentPoint = unprojectPoint(readCamera(camera), viewportPoint);
     const tile = findNearestTile(scene, camera.spreadIndex.get(), contentPoint);
-    if (onStroke) return onStroke(tile, [convertToPage(tile, contentPoint)]);
+    if (onStroke) return onStroke(tile.pageIndex, [convertToPage(tile, contentPoint)]);
     if (viewportPoint.x < EDGE_WIDTH_PX && turnPage(-1)) return;
     if (viewportPoint.x > scene.viewport.width - EDGE_WIDTH_PX && turnPage(1)) return;
-    onTap?.(tile, convertToPage(tile, contentPoint));
+    onTap?.(tile.pageIndex, convertToPage(tile, contentPoint));
   }
 
   const tapGesture = Gesture.Tap()

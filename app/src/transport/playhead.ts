@@ -1,4 +1,5 @@
 import { compilePlayback, getPosition, type Playback, type Position, type Transport } from '@tactus/core';
+import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
@@ -17,6 +18,8 @@ const BEFORE_START_MS = -Infinity;
 /** A transport that is being followed in time. */
 export interface Playhead {
   playback: Playback;
+  /** Differs for each cue, also for a repeated one. A worklet cannot compare the cues, which are copied to it. */
+  cueId: string;
   isPlaying: boolean;
   /** Server time minus `Date.now()`. */
   clockOffsetMs: number;
@@ -33,7 +36,10 @@ export function getCountdownSeconds({ cue }: Playback, serverMs: number): number
 
 /** @param clockOffsetMs null while the clock is not synchronized; the playhead then stays at the cue's start. */
 export function usePlayhead(transport: Transport, clockOffsetMs: number | null): Playhead {
-  const playback = useMemo(() => compilePlayback(transport), [transport]);
+  const { playback, cueId } = useMemo(
+    () => ({ playback: compilePlayback(transport), cueId: randomUUID() }),
+    [transport],
+  );
   const isPlaying = transport.state === 'playing' && clockOffsetMs !== null;
   const offsetMs = clockOffsetMs ?? 0;
 
@@ -77,8 +83,8 @@ export function usePlayhead(transport: Transport, clockOffsetMs: number | null):
   );
 
   return useMemo(
-    () => ({ playback, isPlaying, clockOffsetMs: offsetMs, position, changeTimeStore }),
-    [playback, isPlaying, offsetMs, position, changeTimeStore],
+    () => ({ playback, cueId, isPlaying, clockOffsetMs: offsetMs, position, changeTimeStore }),
+    [playback, cueId, isPlaying, offsetMs, position, changeTimeStore],
   );
 }
 
