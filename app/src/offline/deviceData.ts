@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 
 import { deviceFiles } from '../platform/deviceFiles';
+import { readJson, removeJson, writeJson } from '../platform/jsonStorage';
 import { getStorageKey, STORAGE_KEY_PREFIX } from './deviceStorage';
 import { waitForRenders } from './pageImages';
 import { ALL_TABLES, unsyncedMarkings } from './tables';
@@ -18,10 +19,10 @@ export function getDeviceUserId(): string | null | undefined {
 /** Returns an AsyncStorage that drops writes once `userId` has signed out, such as a throttled last write. */
 export function createUserStorage(userId: string) {
   return {
-    getItem: (key: string) => AsyncStorage.getItem(key),
-    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    getItem: (key: string) => readJson(key),
+    removeItem: (key: string) => removeJson(key),
     async setItem(key: string, value: string): Promise<void> {
-      if (deviceUserId === userId) await AsyncStorage.setItem(key, value);
+      if (deviceUserId === userId) await writeJson(key, value);
     },
   };
 }

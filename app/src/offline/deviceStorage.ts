@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+
+import { listJsonKeys, readJson, removeJson, writeJson } from '../platform/jsonStorage';
 
 /** Version of everything stored on the device. A release that changes a format migrates from the earlier ones. */
 export const DEVICE_FORMAT_VERSION = 1;
@@ -17,7 +18,7 @@ export function getStorageKey(userId: string, name: string): string {
 
 /**
  * Creates a table of the signed-in user's values, held in a zustand store and written through to
- * AsyncStorage. Each entry has its own key, because Android cannot read back a value above 2 MB.
+ * AsyncStorage. Each entry has its own key.
  */
 export function createDeviceTable<Value>(tableName: string) {
   const useEntries = create<Record<string, Value>>(() => ({}));
@@ -34,10 +35,11 @@ export function createDeviceTable<Value>(tableName: string) {
       keyPrefix = prefix;
       useEntries.setState({}, true);
       if (!prefix) return;
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const keys = await listJsonKeys(prefix);
+      const values = await Promise.all(keys.map((key) => readJson(key)));
       const entries: Record<string, Value> = {};
-      for (const [key, json] of await AsyncStorage.multiGet(keys)) {
-        const envelope: Envelope<Value> | null = JSON.parse(json ?? 'null');
+      for (const [index, key] of keys.entries()) {
+        const envelope: Envelope<Value> | null = JSON.parse(values[index] ?? 'null');
         if (envelope?.formatVersion === DEVICE_FORMAT_VERSION)
           entries[key.slice(prefix.length)] = envelope.value;
       }
@@ -48,13 +50,13 @@ export function createDeviceTable<Value>(tableName: string) {
       if (!keyPrefix) return;
       useEntries.setState({ [id]: value });
       const envelope: Envelope<Value> = { formatVersion: DEVICE_FORMAT_VERSION, value };
-      await AsyncStorage.setItem(keyPrefix + id, JSON.stringify(envelope));
+      await writeJson(keyPrefix + id, JSON.stringify(envelope));
     },
 
     async remove(id: string): Promise<void> {
       if (!keyPrefix) return;
       useEntries.setState(({ [id]: _removed, ...remaining }) => remaining, true);
-      await AsyncStorage.removeItem(keyPrefix + id);
+      await removeJson(keyPrefix + id);
     },
   };
 }
