@@ -1,6 +1,8 @@
 export { startServerClock, type ClockDevice, type ServerClock } from './clock/serverClock';
 export * from './detection/consensus';
 export * from './detection/detectedPage';
+export * from './detection/partStarts';
+export * from './detection/readingOrder';
 export * from './detection/reconciliation';
 export * from './errors';
 export * from './instruments';

@@ -12,6 +12,8 @@ export const LIMITS = {
   signsPerKind: 500,
   nameLength: 60,
   linesPerPage: 20,
+  /** The lines that a layout holds for one PDF page, which can show both pages of an open book. */
+  linesPerPdfPage: 40,
   barsPerLine: 64,
   beatsPerMeasure: 24,
   minTempoBpm: 30,

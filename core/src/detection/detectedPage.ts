@@ -16,9 +16,19 @@ export interface DetectedLine extends StaffLine {
   uncertainRests: number[];
   /** Printed bars that the engraver may not have numbered, such as the upbeat after a double barline. */
   upbeatCount: number;
+  /** True if the last bar closes with a double or final barline. */
+  endsSection?: boolean;
+}
+
+/** In staff spaces. */
+export interface TitleSize {
+  width: number;
+  height: number;
 }
 
 export interface DetectedPage {
   rotation: Rotation;
   lines: DetectedLine[];
+  /** The tallest centred text above the first line, if there is any. */
+  title?: TitleSize;
 }

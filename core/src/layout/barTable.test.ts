@@ -81,3 +81,16 @@ test('a point maps to its printed bar', () => {
 test('a point in the margin maps to no bar', () => {
   expect(findBarAtPoint(buildBarTable(createPages([1, 8, 1]), 1), 0, 0.45, 0.01)).toBeUndefined();
 });
+
+test('the lines at the change of columns in an open book keep their margins', () => {
+  const lines = [0.05, 0.55].flatMap((leftFraction) =>
+    createEvenLines(2, 4, 'landscape').map((line) => ({
+      ...line,
+      leftFraction,
+      rightFraction: leftFraction + 0.4,
+    })),
+  );
+  const table = buildBarTable([{ rotation: 0, lines }], 1);
+  expect(findBarAtPoint(table, 0, 0.1, lines[1].bottomFraction + 0.02).firstMeasure).toBe(5);
+  expect(findBarAtPoint(table, 0, 0.6, lines[2].topFraction - 0.02).firstMeasure).toBe(9);
+});

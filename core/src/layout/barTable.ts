@@ -1,3 +1,4 @@
+import { groupLinesByColumn } from '../detection/readingOrder';
 import { clamp, getItem } from '../numbers';
 import type { PageLayout, StaffLine } from '../schemas/layout';
 import { getLineBars, getSkewOffset } from './staffLines';
@@ -40,7 +41,7 @@ export interface PageLocation {
 /** Largest distance that a crop extends beyond its staff, as a page-height fraction. */
 const MAX_CROP_MARGIN = 0.045;
 
-function listTableLines({ lines }: PageLayout, pageIndex: number): TableLine[] {
+function listColumnLines(lines: StaffLine[], pageIndex: number): TableLine[] {
   const getMargin = (gap: number) => clamp(gap / 2, 0, MAX_CROP_MARGIN);
   return lines.map((line, index) => {
     const gapAbove = line.topFraction - (lines[index - 1]?.bottomFraction ?? -Infinity);
@@ -57,7 +58,9 @@ function listTableLines({ lines }: PageLayout, pageIndex: number): TableLine[] {
 
 /** @param firstMeasure 0 if the piece has a pickup, else 1. */
 export function buildBarTable(pages: readonly PageLayout[], firstMeasure: number): BarTable {
-  const lines = pages.flatMap(listTableLines);
+  const lines = pages.flatMap((page, pageIndex) =>
+    groupLinesByColumn(page.lines).flatMap((column) => listColumnLines(column, pageIndex)),
+  );
   const bars: PrintedBar[] = [];
   const barIndexes: number[] = [];
   for (const [lineIndex, line] of lines.entries()) {

@@ -6,6 +6,7 @@ import { ACCEPTED_CONFIDENCE, findBarlines, type Barline } from './symbols/barli
 import { isBlankBar } from './symbols/glyphs';
 import { findHeaderEnd, skipSignatures } from './symbols/signatures';
 import { BARLINE_CLEARANCE, getColumn, getPageX, type Strip } from './symbols/strip';
+import { multiplyOdds } from './symbols/strokeShape';
 
 // In staff spaces.
 const MIN_BAR_WIDTH = 2.5;
@@ -21,6 +22,9 @@ const SHORT_OPEN_BAR_CONFIDENCE = 0.4;
 
 /** The confidence of a barline that counts only if the printed measure numbers call for it. */
 const ALTERNATIVE_CONFIDENCE = 0.1;
+
+/** Lowers the odds of a barline that leaves no room for a note: it is usually a time signature or a stem. */
+const NARROW_BAR_FACTOR = 0.001;
 
 /** The horizontal structure of a system, in page columns. */
 export interface BarBoundaries {
@@ -78,6 +82,10 @@ function addBarline(strips: Strip[], boundaries: BarBoundaries, barline: Barline
   // Notes that were taken for a signature must not hide the barline after them.
   if (barline.start < opening.end + space) opening.end = barline.start - minBarWidth / 2;
   candidates.push(barline);
+  if (isAccepted(barline) && barline.start - previous.end < minBarWidth) {
+    const weaker = previous.confidence < barline.confidence ? previous : barline;
+    weaker.confidence = multiplyOdds(weaker.confidence, NARROW_BAR_FACTOR);
+  }
 }
 
 /** Adds a last bar if music follows the last barline. A staff without any barline is blank paper or text. */

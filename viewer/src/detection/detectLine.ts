@@ -32,6 +32,11 @@ function endsInBorder(page: Bitmap, { staff }: Strip): boolean {
   return getDensity(page, margin) >= MIN_BORDER_DENSITY;
 }
 
+/** A copy that lost staff lines can have lost barlines too. */
+function isWorn({ staff }: Strip): boolean {
+  return staff.lineCount === 5 && !staff.isClear;
+}
+
 /** Memoizes `countBarMeasures`, because the alternative readings of a line share most of their bars. */
 function createMeasureCounter(page: Bitmap, strips: Strip[]) {
   const counts = new Map<string, MeasureCount>();
@@ -76,10 +81,11 @@ export function detectLine(page: Bitmap, skewAngle: number, strips: Strip[]): De
     rightFraction: rightEnd.x,
     skew: roundFraction((rightEnd.y - leftEnd.y) / (rightEnd.x - leftEnd.x), -1),
     source: 'detected',
-    doubtful: readings.isDoubtful || strips.every((strip) => endsInBorder(page, strip)),
+    doubtful: readings.isDoubtful || strips.every((strip) => isWorn(strip) || endsInBorder(page, strip)),
     printedNumber: readMeasureNumber(page, topStaff),
     alternatives: readings.alternatives.map(convertReading),
     uncertainRests: readings.uncertainRests,
     upbeatCount: readings.upbeatCount,
+    endsSection: readings.endsSection,
   };
 }

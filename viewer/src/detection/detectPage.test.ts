@@ -50,3 +50,17 @@ test.each([
     lines: [],
   });
 });
+
+test('keeps one-line staves upright when vertical lines outweigh them', async () => {
+  const page = new SyntheticPage();
+  for (const y of [12, 24, 36, 48]) page.drawStaff(y, [30, y + 10], [0]);
+  for (const x of [1, 2, 3, 4, 76, 77, 78, 79]) page.fillRectangle(x, PAGE_HEIGHT / 2, 0.16, PAGE_HEIGHT);
+  const { rotation, lines } = await detectPage(async () => scanBitmap(page.bitmap), null);
+  expect([rotation, lines.length]).toEqual([0, 4]);
+});
+
+test('measures the title above the first staff', async () => {
+  const page = new SyntheticPage().drawStaff(30, [40]).drawNumber(24724724, 40, 10);
+  const { title } = await detectPage(async () => scanBitmap(page.bitmap), 0);
+  expect(title).toEqual({ width: expect.closeTo(12.6, 0), height: expect.closeTo(2.3, 0) });
+});

@@ -2,17 +2,22 @@ import { getHeight, type Bitmap, type Box } from './image/bitmap';
 import { CERTAIN_PROBABILITY, getTopProbability, readNumber } from './numbers/readNumber';
 import type { NumberGuess } from './numbers/readWord';
 import { findBest, getCentre, getLength, type Run } from './series';
+import { getCentreY } from './staves/staff';
 import { isBlankBar } from './symbols/glyphs';
+import { findRestGlyph } from './symbols/restGlyphs';
 import { findRestSymbol, type RestSymbol } from './symbols/restSymbols';
 import { skipSignatures } from './symbols/signatures';
 import { BARLINE_CLEARANCE, getBarColumns, getStaffOffset, SPACE, type Strip } from './symbols/strip';
 
 // In staff spaces.
 const NUMBER_REGION_RADIUS = 4.5;
-const NUMBER_REGION_HEIGHT = 5.5;
+const NUMBER_HEIGHT = 2.3;
 const MAX_NUMBER_MISALIGNMENT = 1.3;
 const MAX_NUMBER_ELEVATION = 3.2;
 const MIN_NUMBER_HEIGHT = 1.1;
+
+/** A number set by hand over a long bar is off centre by up to this share of the bar's half length. */
+const MAX_MISALIGNMENT_SHARE = 0.15;
 
 /** A less probable reading is taken as no number at all. */
 const MIN_PROBABILITY = 0.02;
@@ -35,9 +40,12 @@ interface NumberedRest {
 
 const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives: [] };
 
-function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
+function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol, upperStrip?: Strip): NumberGuess[] {
   const centre = getStaffOffset(getCentre(rest));
   const bottom = staff.lineCount > 1 ? Math.min(STAFF_TOP, rest.top) : rest.top;
+  // Two staves can share one number, halfway between them.
+  const staffDistance = upperStrip ? (getCentreY(staff) - getCentreY(upperStrip.staff)) / staff.space : 0;
+  const maxElevation = Math.max(MAX_NUMBER_ELEVATION, staffDistance / 2 + STAFF_TOP);
   // A number that stands on the bar is between its serifs, which must not be read with it.
   const innerRadius = (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE;
   const radius = Math.min(
@@ -47,71 +55,65 @@ function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol): Numbe
   const region = {
     left: centre - radius,
     right: centre + radius,
-    top: bottom - NUMBER_REGION_HEIGHT,
+    top: bottom - maxElevation - NUMBER_HEIGHT,
     bottom,
   };
+  const maxMisalignment = Math.max(MAX_NUMBER_MISALIGNMENT, MAX_MISALIGNMENT_SHARE * innerRadius);
   const isExpected = (bounds: Box) =>
-    Math.abs((bounds.left + bounds.right) / 2 - centre) <= MAX_NUMBER_MISALIGNMENT &&
-    bottom - bounds.bottom <= MAX_NUMBER_ELEVATION &&
+    Math.abs((bounds.left + bounds.right) / 2 - centre) <= maxMisalignment &&
+    bottom - bounds.bottom <= maxElevation &&
     getHeight(bounds) >= MIN_NUMBER_HEIGHT;
   return readNumber(page, staff, region, isExpected);
 }
 
-/** A quarter rest can pass for a longa, so a church-style rest counts only if its number agrees with it. */
-function checkImpliedCount(guesses: NumberGuess[], { impliedCount }: RestSymbol): NumberGuess[] {
-  if (impliedCount === null) return guesses;
-  if (guesses.some(({ value }) => value === impliedCount)) return [{ value: impliedCount, probability: 1 }];
-  return [
-    { value: 1, probability: 1 - getTopProbability(guesses) / 2 },
-    ...guesses,
-    { value: impliedCount, probability: 0 },
-  ];
-}
-
-function isConfirmedByNumber({ rest: { impliedCount }, guesses }: NumberedRest): boolean {
+/** A quarter rest can pass for a longa and a beam for a bar, so a symbol needs a number that agrees with it. */
+function isConfirmed({ rest: { impliedCount, hasInkAbove }, guesses }: NumberedRest): boolean {
   if (impliedCount === null) return getTopProbability(guesses) >= MIN_PROBABILITY;
-  return guesses.some(({ value }) => value === impliedCount);
+  const minProbability = hasInkAbove ? CERTAIN_PROBABILITY : 0;
+  return guesses.some(({ value, probability }) => value === impliedCount && probability >= minProbability);
 }
 
-function hasCertainMatchingNumber({ rest, guesses }: NumberedRest): boolean {
-  return guesses.some(
-    ({ value, probability }) => value === rest.impliedCount && probability >= CERTAIN_PROBABILITY,
+/** Returns the rest in one staff of a bar: a standard symbol with its number, or else any glyph that can only be a rest. */
+function findBarRest(page: Bitmap, strip: Strip, bar: Run, upperStrip?: Strip): NumberedRest | undefined {
+  const columns = getBarColumns(strip, bar);
+  const addNumber = (rest?: RestSymbol) =>
+    rest && { rest, guesses: readRestNumber(page, strip, rest, upperStrip) };
+  let standardRest = addNumber(findRestSymbol(strip, columns));
+  if (standardRest && !isConfirmed(standardRest)) {
+    // The back of a common-time sign can pass for a longa.
+    columns.start = skipSignatures(strip, columns);
+    if (columns.start > standardRest.rest.start) standardRest = addNumber(findRestSymbol(strip, columns));
+  }
+  if (standardRest && isConfirmed(standardRest)) return standardRest;
+  const glyph = findRestGlyph(strip, columns);
+  const hasKnownBlocks = glyph?.impliedCount && standardRest?.rest.impliedCount;
+  return hasKnownBlocks ? standardRest : addNumber(glyph);
+}
+
+function countRestMeasures(numbered: NumberedRest): MeasureCount {
+  const { impliedCount } = numbered.rest;
+  if (impliedCount !== null && isConfirmed(numbered)) return { ...SINGLE_MEASURE, value: impliedCount };
+  const probability = getTopProbability(numbered.guesses);
+  const isLegible = probability >= CERTAIN_PROBABILITY;
+  // Without a legible number, a whole rest is an ordinary measure.
+  if (impliedCount === 1 && !isLegible) return SINGLE_MEASURE;
+  const readValues = probability >= MIN_PROBABILITY ? numbered.guesses.map(({ value }) => value) : [1];
+  const [value = 1, ...alternatives] = new Set(
+    impliedCount === null ? readValues : [...readValues, impliedCount],
   );
-}
-
-function findNumberedRest(page: Bitmap, strip: Strip, columns: Run): NumberedRest | undefined {
-  const rest = findRestSymbol(strip, columns);
-  if (!rest) return undefined;
-  const numbered = { rest, guesses: readRestNumber(page, strip, rest) };
-  if (rest.hasInkAbove) return hasCertainMatchingNumber(numbered) ? numbered : undefined;
-  // Notes and beams can pass for a rest that is moved off the middle line, but they have no matching number.
-  return rest.shift === 0 || isConfirmedByNumber(numbered) ? numbered : undefined;
-}
-
-/** The back of a common-time sign can pass for a longa, so an unconfirmed rest is sought again after the signatures. */
-function findBarRest(page: Bitmap, strip: Strip, columns: Run): NumberedRest | undefined {
-  const numbered = findNumberedRest(page, strip, columns);
-  if (!numbered || isConfirmedByNumber(numbered)) return numbered;
-  const start = skipSignatures(strip, columns);
-  if (start <= numbered.rest.start) return numbered;
-  return findNumberedRest(page, strip, { ...columns, start }) ?? numbered;
+  return { value, isDoubtful: !isLegible || impliedCount !== null || value === 1, alternatives };
 }
 
 /** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
 export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
   // Blank staff between two barlines can be a measure or a gap between two sections.
   if (isBlankBar(strips, bar)) return { ...SINGLE_MEASURE, isDoubtful: true };
-  const numbers: NumberGuess[][] = [];
-  for (const strip of strips) {
-    const numbered = findBarRest(page, strip, getBarColumns(strip, bar));
+  const rests: NumberedRest[] = [];
+  for (const [index, strip] of strips.entries()) {
+    const numbered = findBarRest(page, strip, bar, strips[index - 1]);
     if (!numbered) return SINGLE_MEASURE;
-    numbers.push(checkImpliedCount(numbered.guesses, numbered.rest));
+    rests.push(numbered);
   }
-  const [best, ...others] = findBest(numbers, getTopProbability) ?? [];
-  if (!best || best.probability < MIN_PROBABILITY) return { ...SINGLE_MEASURE, isDoubtful: true };
-  return {
-    value: best.value,
-    isDoubtful: best.probability < CERTAIN_PROBABILITY,
-    alternatives: [...new Set(others.map((guess) => guess.value))].filter((value) => value !== best.value),
-  };
+  const mostLegible = findBest(rests, ({ guesses }) => getTopProbability(guesses));
+  return mostLegible ? countRestMeasures(mostLegible) : SINGLE_MEASURE;
 }

@@ -7,7 +7,7 @@ import { ACCEPTED_CONFIDENCE, type Barline } from './symbols/barlines';
 import { CERTAIN_CONFIDENCE } from './symbols/strokes';
 
 // A candidate between these confidences makes its line doubtful. Stems that pass for barlines reach about 0.9.
-const MIN_UNDECIDED_CONFIDENCE = 0.2;
+const MIN_UNDECIDED_CONFIDENCE = 0.1;
 const MAX_UNDECIDED_CONFIDENCE = 0.93;
 
 /** A line's first bar may be an upbeat if it is narrower than this share of the median bar. */
@@ -26,6 +26,7 @@ export interface SystemReadings {
   isDoubtful: boolean;
   uncertainRests: number[];
   upbeatCount: number;
+  endsSection: boolean;
 }
 
 function createReading(bars: Bar[]): BarReading {
@@ -86,5 +87,6 @@ export function listReadings(
       candidates.some(isUndecided),
     uncertainRests: bars.flatMap((bar, index) => (bar.count.isDoubtful ? [index] : [])),
     upbeatCount: countUpbeats(bars),
+    endsSection: getItem(bars, bars.length - 1).closing.isDouble,
   };
 }

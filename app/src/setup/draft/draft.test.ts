@@ -13,7 +13,7 @@ import {
   setPageLineCount,
 } from './manualEntry';
 import { listPendingPages, mergeDetection } from './mergeDetection';
-import { addLine, confirmLine, editLine, rotatePage } from './pageEdits';
+import { addLine, confirmLine, editLine, rotatePage, setPageLines } from './pageEdits';
 
 const FIRST_LINE = { pageIndex: 0, lineId: 0 };
 const pageSizes = Array(2).fill({ width: 595, height: 842 });
@@ -90,13 +90,27 @@ describe('line edits', () => {
     expect(listMeasures(draft)[0]).toEqual([4, 5]);
   });
 
+  test('an edit keeps the left page of an open book before the right one', () => {
+    const lines = [0.05, 0.55]
+      .flatMap((left) =>
+        manualDraft.pages[0].lines.map((line) => ({
+          ...line,
+          leftFraction: left,
+          rightFraction: left + 0.4,
+        })),
+      )
+      .map((line, id) => ({ ...line, id, measures: id + 1 }));
+    const draft = confirmLine(setPageLines(manualDraft, 0, lines), FIRST_LINE);
+    expect(listMeasures(draft)[0]).toEqual([1, 2, 3, 4]);
+  });
+
   test('a line is added under the selected line', () => {
     expect(listMeasures(addLine(detectedDraft, 0, 0))[0]).toEqual([2, 4, 2, 2]);
   });
 
   test('adding a line names the limit', () => {
-    expect(() => addLine(setLinesPerPage(manualDraft, 20), 0, null)).toThrow(
-      'A page can have 20 lines at most.',
+    expect(() => addLine(setPageLineCount(manualDraft, 0, 40), 0, null)).toThrow(
+      'A page can have 40 lines at most.',
     );
   });
 });

@@ -3,6 +3,7 @@ import {
   createEvenLines,
   DEFAULT_LINES_PER_PAGE,
   getItem,
+  groupLinesByColumn,
   LIMITS,
   UserFacingError,
   type Rotation,
@@ -30,7 +31,7 @@ function updatePage(draft: Draft, pageIndex: number, changes: Partial<DraftPage>
 }
 
 function sortLines(lines: readonly DraftLine[]): DraftLine[] {
-  return [...lines].sort((upper, lower) => getCenterY(upper) - getCenterY(lower));
+  return groupLinesByColumn(lines).flat();
 }
 
 /** Gives a page its own set of lines, which neither detection nor `linesPerPage` changes. */
@@ -83,21 +84,24 @@ function positionBetween(line: StaffLine, lineAbove: StaffLine, lineBelow: Staff
   return moveLine({ ...line, topFraction, bottomFraction, leftFraction, rightFraction, skew }, deltaY);
 }
 
+function findLineBelow(lines: readonly DraftLine[], line: DraftLine): DraftLine | undefined {
+  const column = groupLinesByColumn(lines).find((candidate) => candidate.includes(line));
+  return column?.[column.indexOf(line) + 1];
+}
+
 /** Adds an evenly spaced line under the line `aboveLineId`, or under the last line when that is null. */
 export function addLine(draft: Draft, pageIndex: number, aboveLineId: number | null): Draft {
   const page = getItem(draft.pages, pageIndex);
   const { lines } = page;
-  if (lines.length >= LIMITS.linesPerPage) {
-    throw new UserFacingError(`A page can have ${LIMITS.linesPerPage} lines at most.`);
+  if (lines.length >= LIMITS.linesPerPdfPage) {
+    throw new UserFacingError(`A page can have ${LIMITS.linesPerPdfPage} lines at most.`);
   }
   const topLine = getItem(
     createEvenLines(DEFAULT_LINES_PER_PAGE, draft.measuresPerLine, getOrientation(draft)),
     0,
   );
   const lineAbove = lines.find((line) => line.id === aboveLineId) ?? lines.at(-1);
-  const newLine = lineAbove
-    ? positionBetween(topLine, lineAbove, lines[lines.indexOf(lineAbove) + 1])
-    : topLine;
+  const newLine = lineAbove ? positionBetween(topLine, lineAbove, findLineBelow(lines, lineAbove)) : topLine;
   return setPageLines(draft, pageIndex, [
     ...lines,
     { ...newLine, id: getNextLineId(page), hasOwnMeasureCount: false },

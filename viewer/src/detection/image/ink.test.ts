@@ -19,3 +19,12 @@ test('restores faded print', () => {
   const faded = { ...bitmap, data: bitmap.data.map((ink) => ink / 2) };
   expect(countDifferences(extractInk(scanBitmap(faded)), bitmap)).toBe(0);
 });
+
+test('restores faded print beside a black border', () => {
+  const border = new SyntheticPage().fillRectangle(1.5, 30, 3, 60).bitmap;
+  const addBorder = (scale: number) => ({
+    ...bitmap,
+    data: bitmap.data.map((ink, index) => scale * ink + (border.data[index] ?? 0)),
+  });
+  expect(countDifferences(extractInk(scanBitmap(addBorder(0.5))), addBorder(1))).toBe(0);
+});

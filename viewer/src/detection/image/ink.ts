@@ -17,6 +17,9 @@ const PAPER_GRAIN_RATIO = 0.92;
 const SOLID_SHARE = 0.002;
 const MAX_CONTRAST_GAIN = 2.5;
 
+/** The share of each side that can be a black border, and so says nothing about the print's contrast. */
+const MARGIN_SHARE = 0.1;
+
 /** Returns the mean of the block's samples that are at least `minimum`. */
 function getBlockMean(image: RgbaImage, column: number, row: number, minimum: number): number {
   const right = Math.min(image.width, (column + 1) * BLOCK_SIZE_PX);
@@ -64,16 +67,20 @@ function estimatePaper(image: RgbaImage): Bitmap {
 }
 
 /** Scales faded print up to `MAX_INK`. Mutates `ink`. */
-function stretchContrast({ data }: Bitmap): void {
-  const step = SAMPLE_STEP_PX ** 2;
+function stretchContrast(ink: Bitmap): void {
+  const { width, height, data } = ink;
   const histogram = new Uint32Array(MAX_INK + 1);
-  for (let index = 0; index < data.length; index += step) {
-    const level = data[index] ?? 0;
-    histogram[level] = (histogram[level] ?? 0) + step;
+  let sampleCount = 0;
+  for (let y = Math.floor(MARGIN_SHARE * height); y < (1 - MARGIN_SHARE) * height; y += SAMPLE_STEP_PX) {
+    for (let x = Math.floor(MARGIN_SHARE * width); x < (1 - MARGIN_SHARE) * width; x += SAMPLE_STEP_PX) {
+      const level = getInk(ink, x, y);
+      histogram[level] = (histogram[level] ?? 0) + 1;
+      sampleCount++;
+    }
   }
   let solidLevel = MAX_INK;
   let darkerCount = histogram[solidLevel] ?? 0;
-  while (darkerCount < data.length * SOLID_SHARE) darkerCount += histogram[--solidLevel] ?? 0;
+  while (darkerCount < sampleCount * SOLID_SHARE) darkerCount += histogram[--solidLevel] ?? 0;
   if (solidLevel >= MAX_INK * PAPER_GRAIN_RATIO) return;
 
   const gain = Math.min(MAX_CONTRAST_GAIN, MAX_INK / solidLevel);

@@ -9,11 +9,13 @@ export const NUMBER_RESOLUTION = 16;
 // In staff spaces.
 const MIN_CHARACTER_HEIGHT = 0.75;
 const MAX_CHARACTER_HEIGHT = 4.4;
+const MAX_FRAGMENT_GAP = 0.2;
 const MIN_RULE_LENGTH = 4.2;
 
 // As shares of a character's height.
 const MAX_CHARACTER_GAP = 0.6;
 const MAX_MISALIGNMENT = 0.3;
+const MIN_FRAGMENT_OVERLAP = 0.85;
 
 /** Erases long horizontal lines, such as an ending's bracket, except where they cross a character. Mutates `image`. */
 export function eraseRules(image: Bitmap): void {
@@ -46,6 +48,15 @@ function isNextCharacter(word: Box, character: Box): boolean {
   );
 }
 
+/** Tells whether two boxes are parts of a digit that lost its hairlines: close, and one within the other's rows. */
+function isFragment(word: Box, character: Box): boolean {
+  const overlap = Math.min(word.bottom, character.bottom) - Math.max(word.top, character.top);
+  return (
+    Math.abs(character.left - word.right) <= MAX_FRAGMENT_GAP * NUMBER_RESOLUTION &&
+    overlap >= MIN_FRAGMENT_OVERLAP * Math.min(getHeight(word), getHeight(character))
+  );
+}
+
 /** Finds rows of characters of one height. `minInk` and `joinRadius` decide which pixels are connected. */
 export function findWords(image: Bitmap, minInk: number, joinRadius: number): Box[] {
   const characters = findComponents(image, minInk, joinRadius).filter((box) => {
@@ -54,7 +65,9 @@ export function findWords(image: Bitmap, minInk: number, joinRadius: number): Bo
   });
   const words: Box[] = [];
   for (const character of characters.sort((first, second) => first.left - second.left)) {
-    const word = words.find((candidate) => isNextCharacter(candidate, character));
+    const word = words.find(
+      (candidate) => isNextCharacter(candidate, character) || isFragment(candidate, character),
+    );
     if (word) Object.assign(word, mergeBoxes([word, character]));
     else words.push(character);
   }

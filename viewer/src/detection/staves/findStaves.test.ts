@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { sampleInk } from '../image/bitmap';
-import { PAGE_WIDTH, SPACE_PX, STAFF_LEFT, STAFF_RIGHT, SyntheticPage } from '../testing/syntheticPage';
+import {
+  PAGE_WIDTH,
+  SPACE_PX,
+  STAFF_LEFT,
+  STAFF_RIGHT,
+  SyntheticPage,
+  warpBitmap,
+} from '../testing/syntheticPage';
 import { findStaves } from './findStaves';
 import { getCentreY, getPathY } from './staff';
 import { groupSystems } from './systems';
@@ -18,12 +24,8 @@ test("measures a staff's position and size", () => {
 
 test('follows a curved staff', () => {
   const { bitmap } = new SyntheticPage().drawStaff(20, [40]);
-  const getSag = (x: number) => 2 * SPACE_PX * (x / (STAFF_RIGHT * SPACE_PX)) ** 2;
-  const data = bitmap.data.map((_, index) => {
-    const x = index % bitmap.width;
-    return sampleInk(bitmap, x, Math.floor(index / bitmap.width) - getSag(x));
-  });
-  const endYs = findStaves({ ...bitmap, data }).flatMap(({ path, left, right }) =>
+  const curvedBitmap = warpBitmap(bitmap, (x, y) => [x, y - 2 * (x / STAFF_RIGHT) ** 2]);
+  const endYs = findStaves(curvedBitmap).flatMap(({ path, left, right }) =>
     [left, right].map((x) => getPathY(path, x)),
   );
   expect(endYs.map(roundToSpaces)).toEqual([20, 22]);
@@ -105,4 +107,28 @@ test('does not take the serifs of a text above a staff for a one-line staff', ()
   const page = new SyntheticPage().drawStaff(20, []).fillRectangle(STAFF_LEFT + 10, 14.5, 20, 0.16);
   for (const x of [14, 27]) page.fillRectangle(x, 14.5, 0.16, 2);
   expect(findStaves(page.bitmap)).toMatchObject([{ lineCount: 5 }]);
+});
+
+test('follows a curved staff that lost lines', () => {
+  const { bitmap } = new SyntheticPage()
+    .drawStaff(20, [45, 60], [-2, 0, 2])
+    .drawStaff(40, [45, 60], [-2, -1, 1]);
+  const curvedBitmap = warpBitmap(bitmap, (x, y) => [x, y - 1.5 * (1 - x / PAGE_WIDTH) ** 6]);
+  expect(
+    findStaves(curvedBitmap).map(({ path }) => roundToSpaces(getPathY(path, STAFF_LEFT * SPACE_PX))),
+  ).toEqual([21, 41]);
+});
+
+test('extends a staff whose lines faded at both ends to its clef and closing barline', () => {
+  const page = new SyntheticPage().drawStaff(15, []).drawStaff(30, [], []).drawStaff(45, []);
+  for (const y of [28, 29, 30, 31, 32]) page.fillRectangle(40, y, 30, 0.12);
+  const [, staff] = findStaves(page.bitmap).map(({ left, right }) => [left, right].map(roundToSpaces));
+  expect(staff).toEqual([STAFF_LEFT, STAFF_RIGHT]);
+});
+
+test('does not take a centred title for a worn staff', () => {
+  const page = new SyntheticPage().drawStaff(30, []).drawStaff(45, []);
+  for (const y of [9, 12]) page.fillRectangle(40, y, 36, 0.16);
+  for (const x of [24, 33, 42, 51]) page.fillRectangle(x, 10, 0.3, 4);
+  expect(findStaves(page.bitmap).map(getCentreY).map(roundToSpaces)).toEqual([30, 45]);
 });

@@ -1,7 +1,9 @@
+import { getMedian } from '@tactus/core';
+
 import type { Bitmap } from '../image/bitmap';
 import { findBest } from '../series';
-import { findFadedStaves } from './fadedStaves';
 import { findFiveLineStaves } from './fiveLineStaves';
+import { alignWithMargins } from './margins';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
 import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
@@ -10,9 +12,13 @@ import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 const MAX_OSSIA_SIZE = 0.87;
 const MAX_OSSIA_LENGTH = 0.7;
 
+/** Relative to the median staff of the page. */
+const MAX_SIZE_RATIO = 1.8;
+
 // In staff spaces from the real staff.
 const MAX_LEDGER_STACK_DISTANCE = 8.5;
 const MIN_LEDGER_STACK_INDENT = 5;
+const MAX_END_MISALIGNMENT = 2.5;
 
 /** Removes rows of notes with five ledger lines, which lie close to a staff and start after its clef. */
 function removeLedgerStacks(staves: Staff[]): Staff[] {
@@ -34,12 +40,24 @@ function removeOssias(staves: Staff[]): Staff[] {
   );
 }
 
+/** Removes rows of text, whose serifs pass for worn lines. They are oversized, or share no end with a staff. */
+function removeTextRows(staves: Staff[]): Staff[] {
+  if (!staves.some(({ isClear }) => isClear)) return staves;
+  const sharesEnd = (staff: Staff, other: Staff) =>
+    Math.min(Math.abs(staff.left - other.left), Math.abs(staff.right - other.right)) <
+    MAX_END_MISALIGNMENT * staff.space;
+  const maxSpace = MAX_SIZE_RATIO * getMedian(staves.map(({ space }) => space));
+  return staves
+    .filter(({ space }) => space <= maxSpace)
+    .filter((staff) => staff.isClear || staves.some((other) => other !== staff && sharesEnd(staff, other)));
+}
+
 /** Returns the staves of a deskewed page, from the top. */
 export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
   const fiveLineStaves = removeOssias(removeLedgerStacks(findFiveLineStaves(page, profiles)));
   const trackedStaves = [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)];
-  return [...trackedStaves, ...findFadedStaves(page, trackedStaves)].sort(
+  return removeTextRows(alignWithMargins(page, trackedStaves)).sort(
     (first, second) => getCentreY(first) - getCentreY(second),
   );
 }

@@ -8,7 +8,7 @@ import { estimateStaffSpace, MAX_WORN_SPACE_PX, MIN_SPACE_PX } from './lineSpaci
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 import { selectStaves } from './selection';
 import { FIVE_LINE_OFFSETS, getPathY, type Staff } from './staff';
-import { trackPath, type Seed } from './tracking';
+import { trackPath, trackWornStaff, type Seed } from './tracking';
 
 const MAX_SPACE_PX = 60;
 
@@ -91,11 +91,11 @@ function averageProfiles(profiles: RidgeProfile[], length: number): RidgeProfile
   return mean;
 }
 
-/** Finds level staves whose lines are too worn to show in any one band, from the mean of all bands. */
-function findLevelTracks(profiles: RidgeProfile[], meanProfile: RidgeProfile): Track[] {
+/** Finds staves whose lines are too worn to show in any one band, from the mean of all bands. */
+function findWornTracks(profiles: RidgeProfile[], meanProfile: RidgeProfile): Track[] {
   return findSeeds(meanProfile, 0, MIN_WORN_LINE_STRENGTH)
     .filter(({ space }) => space <= MAX_WORN_SPACE_PX)
-    .map(({ y, space }) => ({ path: profiles.map(() => y), spaces: [space] }));
+    .map(({ y, space }) => ({ path: trackWornStaff(profiles, y, space), spaces: [space] }));
 }
 
 /** Scores a track by its weakest line, so that four lines and a row of ledger lines lose to the real five. */
@@ -113,7 +113,7 @@ function scoreTrack(page: Bitmap, { path, spaces }: Track) {
 
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
   const meanProfile = averageProfiles(profiles, page.height);
-  const tracks = [...trackSeeds(profiles), ...findLevelTracks(profiles, meanProfile)];
+  const tracks = [...trackSeeds(profiles), ...findWornTracks(profiles, meanProfile)];
   const candidates = tracks.map((track) => scoreTrack(page, track));
 
   const clearStaves = selectStaves(
@@ -128,6 +128,6 @@ export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staf
   return selectStaves(
     page,
     candidates.filter(({ isClear }) => !isClear),
-    addIncompleteStaves(page, lineYs, clearStaves, space),
+    addIncompleteStaves(page, profiles, lineYs, clearStaves, space),
   );
 }

@@ -1,7 +1,9 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findRuns, getShare } from '../series';
+import type { RidgeProfile } from './profiles';
 import { selectStaves } from './selection';
-import { FIVE_LINE_OFFSETS, getPathY, overlapsStaff, PATH_STEP_PX, type Staff } from './staff';
+import { FIVE_LINE_OFFSETS, getPathY, overlapsStaff, type Staff } from './staff';
+import { trackWornStaff } from './tracking';
 
 const MIN_LINE_COUNT = 2;
 export const MIN_BARLINE_COUNT = 3;
@@ -33,18 +35,18 @@ export function countBarlines(page: Bitmap, path: number[], space: number): numb
  */
 export function addIncompleteStaves(
   page: Bitmap,
+  profiles: RidgeProfile[],
   lineYs: number[],
   knownStaves: Staff[],
   space: number,
 ): Staff[] {
-  const bandCount = Math.ceil(page.width / PATH_STEP_PX);
   const hasLine = (y: number) => lineYs.some((lineY) => Math.abs(lineY - y) <= LINE_TOLERANCE * space);
   const countLines = (y: number) => FIVE_LINE_OFFSETS.filter((offset) => hasLine(y + offset * space)).length;
   const candidates = lineYs
     .flatMap((lineY) => FIVE_LINE_OFFSETS.map((offset) => lineY + offset * space))
     .filter((y) => countLines(y) >= MIN_LINE_COUNT && !overlapsStaff([y], space, knownStaves))
     .flatMap((y) => {
-      const path = Array.from({ length: bandCount }, () => y);
+      const path = trackWornStaff(profiles, y, space);
       const barlineCount = countBarlines(page, path, space);
       // Stems can outnumber the barlines at an offset of one line, so the line count weights the score.
       return barlineCount >= MIN_BARLINE_COUNT ? [{ path, space, score: barlineCount * countLines(y) }] : [];

@@ -19,6 +19,8 @@ export interface Staff {
   lineCount: 1 | 5;
   /** The distance between two lines: the unit in which symbols are measured. */
   space: number;
+  /** True if five lines of similar strength were tracked. */
+  isClear?: boolean;
   left: number;
   right: number;
   /** The middle line's y at the centre of each band of `PATH_STEP_PX`, across the whole page. */

@@ -31,7 +31,7 @@ const VOICE_SHIFTS = [-2, -1, 1, 2];
 const MAX_BLANK_DENSITY = 0.02;
 
 /** Reads the image with its staff lines, because removing them also thins the rests that hang from them. */
-function isSolid({ image }: Strip, x: number, topOffset: number, bottomOffset: number): boolean {
+export function isSolid({ image }: Strip, x: number, topOffset: number, bottomOffset: number): boolean {
   const top = getRow(topOffset);
   const bottom = getRow(bottomOffset);
   const maxMissingInk = (1 - MIN_SOLID_DENSITY) * MAX_INK * (bottom - top + 1);

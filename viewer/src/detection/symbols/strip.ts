@@ -25,6 +25,8 @@ export interface Strip {
   symbols: Bitmap;
   /** The columns between the staff's ends. */
   columns: Run;
+  /** The page column of the staff's left end and the page columns per staff space, as its system sees them. */
+  projection: Pick<Staff, 'left' | 'space'>;
   /** How far a barline reaches from the middle line, in staff spaces. */
   barlineReach: number;
 }
@@ -44,12 +46,12 @@ export function getStaffOffset(column: number): number {
   return column / SPACE - SIDE_MARGIN;
 }
 
-export function getPageX({ staff }: Strip, column: number): number {
-  return staff.left + getStaffOffset(column) * staff.space;
+export function getPageX({ projection }: Strip, column: number): number {
+  return projection.left + getStaffOffset(column) * projection.space;
 }
 
-export function getColumn({ staff }: Strip, pageX: number): number {
-  return Math.round(((pageX - staff.left) / staff.space + SIDE_MARGIN) * SPACE);
+export function getColumn({ projection }: Strip, pageX: number): number {
+  return Math.round(((pageX - projection.left) / projection.space + SIDE_MARGIN) * SPACE);
 }
 
 /** Returns the strip columns inside the page columns `bar`, clear of its barlines. */
@@ -102,6 +104,7 @@ export function createStrip(page: Bitmap, staff: Staff): Strip {
     image,
     symbols,
     columns: { start: SIDE_MARGIN * SPACE, end: symbols.width - SIDE_MARGIN * SPACE },
+    projection: staff,
     barlineReach: staff.lineCount === 1 ? 1 : 2,
   };
 }

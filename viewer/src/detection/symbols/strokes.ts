@@ -3,6 +3,7 @@ import { getMedian } from '@tactus/core';
 import barlineWeights from '../classifiers/barlineWeights.json';
 import { extractStrokeFeatures } from '../classifiers/features';
 import { classifyFeatures, decodeNetwork } from '../classifiers/network';
+import type { Bitmap } from '../image/bitmap';
 import { getCentre, getLength, type Run } from '../series';
 import { selectOneLineBarlines } from './oneLineStrokes';
 import { getPageX, SPACE, type Strip } from './strip';
@@ -26,6 +27,14 @@ const BARLINE_CLASS = 1;
 
 const barlineNetwork = decodeNetwork(barlineWeights);
 
+interface ClassifiedStroke {
+  columns: Run;
+  probability: number;
+}
+
+/** Memoizes the classifier, because a staff is rated again for each system that it could belong to. */
+const strokesByImage = new WeakMap<Bitmap, ClassifiedStroke[]>();
+
 /** A vertical stroke that spans a staff. `start` and `end` are page columns. */
 export interface Stroke extends Run {
   /** From 0 (certainly a stem or another symbol) to 1 (certainly a barline). */
@@ -36,20 +45,23 @@ function createStroke(strip: Strip, columns: Run, confidence: number): Stroke {
   return { start: getPageX(strip, columns.start), end: getPageX(strip, columns.end), confidence };
 }
 
-function rateStroke(strip: Strip, columns: Run, outerSides: StaffSide[]): number {
-  const shapeFactor = getShapeFactor(strip, columns, outerSides);
-  if (shapeFactor === 0) return 0;
-  const features = extractStrokeFeatures(strip.image, Math.floor(getCentre(columns)));
-  const probability = classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0;
-  return multiplyOdds(probability, shapeFactor);
+function classifyStrokes(strip: Strip): ClassifiedStroke[] {
+  const strokes =
+    strokesByImage.get(strip.image) ??
+    findStrokeCandidates(strip).map((columns) => {
+      const features = extractStrokeFeatures(strip.image, Math.floor(getCentre(columns)));
+      return { columns, probability: classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0 };
+    });
+  strokesByImage.set(strip.image, strokes);
+  return strokes;
 }
 
 /** Rates the candidates of one staff, lowering the odds of those much thinner than its certain barlines. */
-function rateStrokes(strip: Strip, candidates: Run[], outerSides: StaffSide[]): Stroke[] {
-  const rated = candidates.map((columns) => ({
-    columns,
-    confidence: rateStroke(strip, columns, outerSides),
-  }));
+function rateStrokes(strip: Strip, outerSides: StaffSide[]): Stroke[] {
+  const rated = classifyStrokes(strip).map(({ columns, probability }) => {
+    const shapeFactor = getShapeFactor(strip, columns, outerSides);
+    return { columns, confidence: shapeFactor === 0 ? 0 : multiplyOdds(probability, shapeFactor) };
+  });
   const references = rated
     .filter(
       ({ columns, confidence }) =>
@@ -67,8 +79,8 @@ function rateStrokes(strip: Strip, candidates: Run[], outerSides: StaffSide[]): 
 
 /** Finds the strokes that span the staff, from the left, and rates each as a barline. */
 export function findStrokes(strip: Strip, outerSides: StaffSide[]): Stroke[] {
-  const candidates = findStrokeCandidates(strip);
-  return strip.staff.lineCount === 1
-    ? selectOneLineBarlines(strip, candidates).map((columns) => createStroke(strip, columns, 1))
-    : rateStrokes(strip, candidates, outerSides);
+  if (strip.staff.lineCount === 5) return rateStrokes(strip, outerSides);
+  return selectOneLineBarlines(strip, findStrokeCandidates(strip)).map((columns) =>
+    createStroke(strip, columns, 1),
+  );
 }

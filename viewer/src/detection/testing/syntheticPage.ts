@@ -1,6 +1,6 @@
 import type { Rotation } from '@tactus/core';
 
-import { createBitmap, MAX_INK, type Bitmap } from '../image/bitmap';
+import { createBitmap, MAX_INK, sampleInk, type Bitmap } from '../image/bitmap';
 import type { RgbaImage } from '../image/ink';
 import { deskewBitmap, rotateBitmap } from '../image/transforms';
 import { FIVE_LINE_OFFSETS } from '../staves/staff';
@@ -121,6 +121,15 @@ export class SyntheticPage {
       }
     });
   }
+}
+
+/** Distorts `bitmap`. `getSource` maps a point of the result to the original. */
+export function warpBitmap(bitmap: Bitmap, getSource: (x: number, y: number) => Coordinates): Bitmap {
+  const data = bitmap.data.map((_, index) => {
+    const [x, y] = getSource((index % bitmap.width) / SPACE_PX, Math.floor(index / bitmap.width) / SPACE_PX);
+    return sampleInk(bitmap, x * SPACE_PX, y * SPACE_PX);
+  });
+  return { ...bitmap, data };
 }
 
 interface ScanOptions {

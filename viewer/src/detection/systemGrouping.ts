@@ -2,8 +2,9 @@ import { getItem } from '@tactus/core';
 
 import { findBarBoundaries, isAccepted } from './bars';
 import type { Bitmap } from './image/bitmap';
-import { listDifferences } from './series';
+import { groupAdjacent, listDifferences } from './series';
 import { getCentreY } from './staves/staff';
+import { listClearBarlineXs, pairBarlines } from './symbols/perspective';
 import type { Strip } from './symbols/strip';
 import { MAX_MISALIGNMENT } from './symbols/systemStrokes';
 
@@ -14,6 +15,9 @@ const MIN_BAR_WIDTH_RANGE = 1.5;
 
 /** Relative to the largest distance between two connected staves of the page. */
 const MAX_STAFF_DISTANCE_RATIO = 1.2;
+
+/** The share of their barlines that two unrelated staves can have in common, the closing one included. */
+const MAX_CHANCE_BARLINE_SHARE = 0.5;
 
 function listStaffDistances(strips: Strip[]): number[] {
   return listDifferences(strips.map(({ staff }) => getCentreY(staff)));
@@ -42,7 +46,7 @@ function haveSameBarlines(page: Bitmap, upper: Strip[], lower: Strip[]): boolean
  * Merges the fragments of a system whose system line is lost: adjacent entries of `systems` with the same
  * barlines. The page's intact systems limit the staff count and distance, so a part's lines stay separate.
  */
-export function mergeSplitSystems(page: Bitmap, systems: Strip[][]): Strip[][] {
+function mergeSplitSystems(page: Bitmap, systems: Strip[][]): Strip[][] {
   const maxStaffCount = Math.max(...systems.map(({ length }) => length));
   const maxStaffDistance = MAX_STAFF_DISTANCE_RATIO * Math.max(...systems.flatMap(listStaffDistances));
   const fitsOneSystem = (strips: Strip[]) =>
@@ -56,4 +60,21 @@ export function mergeSplitSystems(page: Bitmap, systems: Strip[][]): Strip[][] {
     else mergedSystems.push([...lower]);
   }
   return mergedSystems;
+}
+
+/** Tells whether two staves have barlines in different columns, so that they cannot be one system. */
+function haveConflictingBarlines(upper: Strip, lower: Strip): boolean {
+  const barlineCount = Math.min(listClearBarlineXs(upper).length, listClearBarlineXs(lower).length);
+  return (
+    barlineCount >= MIN_BARLINE_COUNT &&
+    pairBarlines(upper, lower).length <= MAX_CHANCE_BARLINE_SHARE * barlineCount
+  );
+}
+
+/** Corrects the grouping by strokes between staves, which a streak, a border or a lost system line misleads. */
+export function regroupSystems(page: Bitmap, systems: Strip[][]): Strip[][] {
+  const consistentSystems = systems.flatMap((strips) =>
+    groupAdjacent(strips, (upper, lower) => !haveConflictingBarlines(upper, lower)),
+  );
+  return mergeSplitSystems(page, consistentSystems);
 }

@@ -39,3 +39,11 @@ test('does not merge identical lines of a part', async () => {
   const page = new SyntheticPage().drawStaff(32, UNEVEN_BARLINE_XS).drawStaff(42, UNEVEN_BARLINE_XS);
   expect(await countLines(page)).toBe(2);
 });
+
+test('splits staves with different barlines that a streak connects', async () => {
+  const page = new SyntheticPage()
+    .drawStaff(20, UNEVEN_BARLINE_XS)
+    .drawStaff(32, [20, 45, 62])
+    .fillRectangle(STAFF_LEFT - 1, 30, 0.16, 58);
+  expect(await countLines(page)).toBe(2);
+});

@@ -1,0 +1,64 @@
+import { getItem, getMedian } from '@tactus/core';
+
+import { getCentre } from '../series';
+import { getCentreY, getStaffLength } from '../staves/staff';
+import type { Strip } from './strip';
+import { findStrokes } from './strokes';
+
+const MIN_CLEAR_CONFIDENCE = 0.95;
+
+/** Fewer pairs of strokes cannot outvote a wrong pair. */
+const MIN_PAIR_COUNT = 6;
+
+/** A barline between two staves: its page column, and its slope in columns per row. */
+interface BarlinePair {
+  x: number;
+  slope: number;
+}
+
+/** Returns the page column of each barline that one staff shows clearly; of a double barline, the last stroke's. */
+export function listClearBarlineXs(strip: Strip): number[] {
+  return findStrokes(strip, [])
+    .filter(({ confidence }) => confidence >= MIN_CLEAR_CONFIDENCE)
+    .map(getCentre)
+    .filter((x, index, xs) => (xs[index + 1] ?? Infinity) - x > 2 * strip.staff.space);
+}
+
+/** Pairs the clear barlines of two adjacent staves that are within a staff space of each other. */
+export function pairBarlines(upper: Strip, lower: Strip): BarlinePair[] {
+  const distance = getCentreY(lower.staff) - getCentreY(upper.staff);
+  const lowerXs = listClearBarlineXs(lower);
+  return listClearBarlineXs(upper).flatMap((x) =>
+    lowerXs
+      .filter((lowerX) => Math.abs(lowerX - x) <= upper.staff.space)
+      .map((lowerX) => ({ x, slope: (lowerX - x) / distance })),
+  );
+}
+
+function getMedianPair(pairs: BarlinePair[]): BarlinePair {
+  return { x: getMedian(pairs.map(({ x }) => x)), slope: getMedian(pairs.map(({ slope }) => slope)) };
+}
+
+/**
+ * Maps each strip of a system to the page columns at the system's middle row. Barlines that lean or converge,
+ * as in a photograph, then have one column in all staves.
+ */
+export function correctPerspective(strips: Strip[]): Strip[] {
+  const pairs = strips
+    .slice(1)
+    .flatMap((lower, index) => pairBarlines(getItem(strips, index), lower))
+    .sort((first, second) => first.x - second.x);
+  if (pairs.length < MIN_PAIR_COUNT) return strips;
+  const topStaff = getItem(strips, 0).staff;
+  const left = getMedianPair(pairs.slice(0, pairs.length / 2));
+  const right = getMedianPair(pairs.slice(pairs.length / 2));
+  const convergence = (right.slope - left.slope) / Math.max(right.x - left.x, getStaffLength(topStaff) / 4);
+  const middleY = (getCentreY(topStaff) + getCentreY(getItem(strips, strips.length - 1).staff)) / 2;
+  return strips.map((strip) => {
+    const { staff } = strip;
+    const distance = middleY - getCentreY(staff);
+    const leftSlope = left.slope + convergence * (staff.left - left.x);
+    const space = staff.space * (1 + convergence * distance);
+    return { ...strip, projection: { left: staff.left + leftSlope * distance, space } };
+  });
+}
