@@ -132,3 +132,13 @@ test('does not take a centred title for a worn staff', () => {
   for (const x of [24, 33, 42, 51]) page.fillRectangle(x, 10, 0.3, 4);
   expect(findStaves(page.bitmap).map(getCentreY).map(roundToSpaces)).toEqual([30, 45]);
 });
+
+test('extends a short staff whose lines faded to its last barline', () => {
+  const page = new SyntheticPage().drawStaff(15, []).drawStaff(30, []).fillRectangle(45, 45, 0.16, 4.1);
+  for (const y of [43, 44, 45, 46, 47]) page.fillRectangle(STAFF_LEFT + 12, y, 24, 0.12);
+  expect(findStaves(page.bitmap).map(({ right }) => roundToSpaces(right))).toEqual([
+    STAFF_RIGHT,
+    STAFF_RIGHT,
+    45,
+  ]);
+});

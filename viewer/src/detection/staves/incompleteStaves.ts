@@ -1,5 +1,5 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findRuns, getShare } from '../series';
+import { findRuns, getShare, type Run } from '../series';
 import type { RidgeProfile } from './profiles';
 import { selectStaves } from './selection';
 import { FIVE_LINE_OFFSETS, getPathY, overlapsStaff, type Staff } from './staff';
@@ -13,8 +13,8 @@ const LINE_TOLERANCE = 0.15;
 const BARLINE_REACH = 1.8;
 const BEYOND_BARLINE = 2.5;
 
-/** Counts the strokes that span exactly a staff whose middle line follows `path`. */
-export function countBarlines(page: Bitmap, path: number[], space: number): number {
+/** Finds the strokes that span exactly a staff whose middle line follows `path`. */
+export function findBarlineColumns(page: Bitmap, path: number[], space: number): Run[] {
   const hasInk = (x: number, row: number) => getInk(page, x, Math.round(row)) >= FAINT_INK;
   const isBarline = (x: number) => {
     const y = getPathY(path, x);
@@ -26,7 +26,7 @@ export function countBarlines(page: Bitmap, path: number[], space: number): numb
       getShare({ start: top, end: y + BARLINE_REACH * space }, (row) => hasInk(x, row)) > 0.85
     );
   };
-  return findRuns({ start: 0, end: page.width }, isBarline, space).length;
+  return findRuns({ start: 0, end: page.width }, isBarline, space);
 }
 
 /**
@@ -47,7 +47,7 @@ export function addIncompleteStaves(
     .filter((y) => countLines(y) >= MIN_LINE_COUNT && !overlapsStaff([y], space, knownStaves))
     .flatMap((y) => {
       const path = trackWornStaff(profiles, y, space);
-      const barlineCount = countBarlines(page, path, space);
+      const barlineCount = findBarlineColumns(page, path, space).length;
       // Stems can outnumber the barlines at an offset of one line, so the line count weights the score.
       return barlineCount >= MIN_BARLINE_COUNT ? [{ path, space, score: barlineCount * countLines(y) }] : [];
     });

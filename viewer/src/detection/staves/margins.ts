@@ -3,7 +3,7 @@ import { getItem } from '@tactus/core';
 
 import { FAINT_INK, hasInkInRow, SOLID_INK, type Bitmap } from '../image/bitmap';
 import { findRuns, getCentre, getLength } from '../series';
-import { countBarlines, MIN_BARLINE_COUNT } from './incompleteStaves';
+import { findBarlineColumns, MIN_BARLINE_COUNT } from './incompleteStaves';
 import { getPathY, overlapsStaff, sampleStaffRegion, type Staff } from './staff';
 
 // In staff spaces.
@@ -68,12 +68,19 @@ function alignWithClef(page: Bitmap, staff: Staff, reference: Staff): Staff {
     : staff;
 }
 
+/** Extends a short staff, such as a piece's last, to the last barline before column `maxRight`. */
+function extendToLastBarline(page: Bitmap, staff: Staff, maxRight: number): Staff {
+  const barline = findBarlineColumns(page, staff.path, staff.space).findLast(({ end }) => end < maxRight);
+  return { ...staff, right: Math.max(staff.right, barline?.end ?? 0) };
+}
+
 /** Extends `staff` to its closing barline, and moves it by whole lines if its surviving lines were miscounted. */
 function alignWithBarline(page: Bitmap, staff: Staff, { clefStaff, right, barlineYs }: Margins): Staff {
   const shift = barlineYs
     .map((y) => Math.round((y - getPathY(staff.path, right)) / staff.space))
     .find((candidate) => Math.abs(candidate) <= MAX_SHIFT);
-  if (shift === undefined || staff.right > right + MAX_OVERHANG * staff.space) return staff;
+  if (staff.right > right + MAX_OVERHANG * staff.space) return staff;
+  if (shift === undefined) return extendToLastBarline(page, staff, right);
   const extendedStaff = { ...staff, right: Math.max(staff.right, right) };
   if (shift === 0) return extendedStaff;
   const movedStaff: Staff = { ...moveStaff(extendedStaff, shift * staff.space), lineCount: 5 };
@@ -93,6 +100,6 @@ export function alignWithMargins(page: Bitmap, staves: Staff[]): Staff[] {
   const fadedStaves = barlineYs
     .map((y) => moveStaff(fullStaff, y - getPathY(path, right)))
     .filter((staff) => !overlapsStaff(staff.path, space, alignedStaves))
-    .filter((staff) => countBarlines(page, staff.path, space) >= MIN_BARLINE_COUNT);
+    .filter((staff) => findBarlineColumns(page, staff.path, space).length >= MIN_BARLINE_COUNT);
   return [...alignedStaves, ...fadedStaves].map((staff) => alignWithClef(page, staff, clefStaff));
 }

@@ -1,13 +1,13 @@
-import { getItem, getMedian } from '@tactus/core';
+import { getItem } from '@tactus/core';
 
-import { getCentre } from '../series';
+import { getCentre, getMean } from '../series';
 import { getCentreY, getStaffLength } from '../staves/staff';
 import type { Strip } from './strip';
 import { findStrokes } from './strokes';
 
 const MIN_CLEAR_CONFIDENCE = 0.95;
 
-/** Fewer pairs of strokes cannot outvote a wrong pair. */
+/** With fewer pairs of strokes, a wrong pair would distort the mean. */
 const MIN_PAIR_COUNT = 6;
 
 /** A barline between two staves: its page column, and its slope in columns per row. */
@@ -35,8 +35,8 @@ export function pairBarlines(upper: Strip, lower: Strip): BarlinePair[] {
   );
 }
 
-function getMedianPair(pairs: BarlinePair[]): BarlinePair {
-  return { x: getMedian(pairs.map(({ x }) => x)), slope: getMedian(pairs.map(({ slope }) => slope)) };
+function getMeanPair(pairs: BarlinePair[]): BarlinePair {
+  return { x: getMean(pairs.map(({ x }) => x)), slope: getMean(pairs.map(({ slope }) => slope)) };
 }
 
 /**
@@ -50,8 +50,8 @@ export function correctPerspective(strips: Strip[]): Strip[] {
     .sort((first, second) => first.x - second.x);
   if (pairs.length < MIN_PAIR_COUNT) return strips;
   const topStaff = getItem(strips, 0).staff;
-  const left = getMedianPair(pairs.slice(0, pairs.length / 2));
-  const right = getMedianPair(pairs.slice(pairs.length / 2));
+  const left = getMeanPair(pairs.slice(0, pairs.length / 2));
+  const right = getMeanPair(pairs.slice(pairs.length / 2));
   const convergence = (right.slope - left.slope) / Math.max(right.x - left.x, getStaffLength(topStaff) / 4);
   const middleY = (getCentreY(topStaff) + getCentreY(getItem(strips, strips.length - 1).staff)) / 2;
   return strips.map((strip) => {
