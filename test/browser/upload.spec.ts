@@ -1,7 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
+import { openViewer } from '../../bench/detect/viewerClient';
 import { CHORALE, createEnsemble, MORNING_MARCH_ALL_PARTS_PDF, THREE_PAGE_STUDY } from '../support/classes';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -13,6 +16,25 @@ async function dropPaths(page, paths) {
   for (const type of ['dragEnter', 'dragOver', 'drop']) {
     await session.send('Input.dispatchDragEvent', { type, x: 200, y: 250, data });
   }
+}
+
+/** Returns a copy of a PDF whose pages are pictures, without a text layer. */
+async function scanPdf(pdfPath) {
+  const fileUri = pathToFileURL(pdfPath).href;
+  const { viewer, browser } = await openViewer();
+  const scan = await PDFDocument.create();
+  for (const [pageIndex, { width, height }] of (await viewer.measurePages(fileUri)).entries()) {
+    const imageUrl = await viewer.renderPage({
+      fileUri,
+      pageIndex,
+      rotation: 0,
+      widthPx: 1400,
+      isInverted: false,
+    });
+    scan.addPage([width, height]).drawImage(await scan.embedJpg(imageUrl), { width, height });
+  }
+  await browser.close();
+  return Buffer.from(await scan.save());
 }
 
 test('a dropped directory is set up with one confirmation, despite a corrupt file', async ({
@@ -59,6 +81,26 @@ test('one PDF with every part is split by the proposed and edited page ranges', 
     { instrument: 'Clarinet 1', pageCount: 2 },
     { instrument: 'Flute', pageCount: 1 },
     { instrument: 'Trumpet 1', pageCount: 2 },
+  ]);
+});
+
+test('a scan with every part is split at its title pages', async ({ openApp }) => {
+  const buffer = await scanPdf(MORNING_MARCH_ALL_PARTS_PDF);
+  const { page, instructor, classId } = await openAddParts(openApp);
+  await chooseFiles(page, { name: 'scan.pdf', mimeType: 'application/pdf', buffer });
+
+  await expect(getField(page, 'Instrument')).toHaveCount(4, { timeout: 60_000 });
+  for (const [index, instrument] of ['Flute', 'Clarinet', 'Trumpet', 'Tuba'].entries()) {
+    await getField(page, 'Instrument').nth(index).fill(instrument);
+  }
+  await getButton(page, 'Upload').click();
+  await getButton(page, 'Done').waitFor();
+
+  expect(await readParts(instructor, classId)).toMatchObject([
+    { instrument: 'Clarinet', pageCount: 2 },
+    { instrument: 'Flute', pageCount: 1 },
+    { instrument: 'Trumpet', pageCount: 1 },
+    { instrument: 'Tuba', pageCount: 1 },
   ]);
 });
 

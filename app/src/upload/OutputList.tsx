@@ -12,6 +12,7 @@ import {
   findExistingSheet,
   findNameError,
   listUnusedPages,
+  mergeOutputs,
   type NamedSheet,
   type OutputDraft,
 } from './outputs';
@@ -40,7 +41,9 @@ export function OutputList({ item, allOutputs, pieceSheets, isTargetFixed, onCha
   const sheets = listConflictCandidates(item, pieceSheets);
   const unusedPages = listUnusedPages(outputs, pageCount);
   const isSplit = outputs.length > 1;
-  const [hasPageRanges, setHasPageRanges] = useState(isSplit || unusedPages.length > 0);
+  const [hasPageRanges, setHasPageRanges] = useState(unusedPages.length > 0);
+  // A scan is split after the form appears. Its ranges stay visible when parts are left out again.
+  if (isSplit && !hasPageRanges) setHasPageRanges(true);
   return (
     <>
       {outputs.map((output) => (
@@ -67,6 +70,13 @@ export function OutputList({ item, allOutputs, pieceSheets, isTargetFixed, onCha
           variant="link"
           icon={Plus}
           onPress={() => onChange(appendOutput(outputs, pageCount))}
+        />
+      )}
+      {isSplit && outputs.slice(1).every(({ kind, instrument }) => kind === 'part' && instrument === '') && (
+        <Button
+          label="Keep this PDF as one part"
+          variant="link"
+          onPress={() => onChange(mergeOutputs(outputs, pageCount))}
         />
       )}
     </>

@@ -24,13 +24,14 @@ interface UploadCardProps {
   children: ReactNode;
 }
 
-function describeStatus({ status, file, pageCount, progress, outputs }: UploadItem): string {
+function describeStatus({ status, file, pageCount, searchedPage, progress, outputs }: UploadItem): string {
   switch (status) {
     case 'inspecting':
       return 'Reading…';
     case 'refused':
       return "Can't be uploaded";
     case 'editing':
+      if (searchedPage !== null) return `Looking for parts… page ${searchedPage} of ${pageCount}`;
       return `${formatCount(pageCount, 'page')} · ${formatByteSize(file.byteSize)}`;
     case 'uploading':
       return progress === 0 ? 'Waiting…' : `Uploading… ${Math.round(progress * 100)}%`;

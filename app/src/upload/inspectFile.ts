@@ -10,7 +10,7 @@ import type * as z from 'zod';
 
 import type { PickedFile } from '../platform/pickedFiles';
 import { viewer } from '../viewer/viewerClient';
-import { proposeSheets } from './naming/proposals';
+import { listSheetStarts, proposeSheets } from './naming/proposals';
 
 const REFUSAL_MESSAGES = { password: LOCKED_PDF_MESSAGE, unreadable: UNREADABLE_PDF_MESSAGE };
 const EMPTY_PAGE_TEXT: PageText = { width: 0, height: 0, items: [] };
@@ -33,5 +33,9 @@ export async function inspectFile({ name, uri: fileUri, byteSize }: PickedFile) 
     // The text only informs the proposed names, so a damaged text layer is no reason to refuse the file.
     pages.push(await viewer.readPageText({ fileUri, pageIndex }).catch(() => EMPTY_PAGE_TEXT));
   }
-  return { pageCount, proposals: proposeSheets(pages, name) };
+  return {
+    pageCount,
+    proposals: proposeSheets(pages, name),
+    hasPrintedNames: listSheetStarts(pages).length > 0,
+  };
 }

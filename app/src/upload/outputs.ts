@@ -52,6 +52,11 @@ export function appendOutput(outputs: readonly OutputDraft[], pageCount: number)
   ];
 }
 
+/** Gives every page to the first output and removes the others. */
+export function mergeOutputs(outputs: readonly OutputDraft[], pageCount: number): OutputDraft[] {
+  return outputs.slice(0, 1).map((output) => ({ ...output, firstPage: 1, lastPage: pageCount }));
+}
+
 export function findExistingSheet(
   output: OutputDraft,
   sheets: readonly NamedSheet[],

@@ -2,7 +2,7 @@ import { viewer } from '../viewer/viewerClient';
 import { createUploadQueue } from './uploadQueue';
 
 jest.mock('../viewer/viewerClient', () => ({
-  viewer: { describeDocument: jest.fn(), readPageText: jest.fn() },
+  viewer: { describeDocument: jest.fn(), readPageText: jest.fn(), detectPage: jest.fn() },
 }));
 
 const createFile = (name, byteSize = 1000) => ({ name, uri: `file:///cache/${name}`, byteSize });
@@ -60,4 +60,61 @@ test('a file cancelled while it is queued is not sent', async () => {
   await completion;
 
   expect(uploadFile).not.toHaveBeenCalled();
+});
+
+describe('a scan of three one-page parts', () => {
+  const createTitlePage = () => ({
+    rotation: 0,
+    title: { width: 40, height: 4 },
+    lines: [{ topFraction: 0.2, measures: 16, printedNumber: null, endsSection: true }],
+  });
+  const listRanges = (queue) =>
+    listItems(queue)[0].outputs.map((output) => [output.firstPage, output.lastPage]);
+
+  /** Adds the scan to a new queue and calls `interrupt` while its first page is being searched. */
+  async function addScan(interrupt = () => {}, target = null) {
+    const queue = createUploadQueue(jest.fn());
+    viewer.describeDocument.mockResolvedValue({ pageCount: 3 });
+    viewer.detectPage.mockReset().mockImplementation(async ({ pageIndex }) => {
+      if (pageIndex === 0) await interrupt(queue, listItems(queue)[0]);
+      return createTitlePage();
+    });
+    await queue.addFiles([createFile('scan.pdf')], target);
+    return queue;
+  }
+
+  test('is split at its title pages', async () => {
+    expect(listRanges(await addScan())).toEqual([
+      [1, 1],
+      [2, 2],
+      [3, 3],
+    ]);
+  });
+
+  test('is split at the remaining title pages when a page cannot be read', async () => {
+    const queue = await addScan(() => Promise.reject(new Error('damaged image')));
+    expect(listRanges(queue)).toEqual([
+      [1, 2],
+      [3, 3],
+    ]);
+  });
+
+  test('keeps an edit made during the search', async () => {
+    const queue = await addScan(({ setOutputs }, item) =>
+      setOutputs(item, [{ ...item.outputs[0], instrument: 'Oboe' }]),
+    );
+    expect(listItems(queue)).toMatchObject([
+      { searchedPage: null, outputs: [{ instrument: 'Oboe', lastPage: 3 }] },
+    ]);
+  });
+
+  test.each(['uploadItems', 'removeItem'])('is searched no further after %s', async (action) => {
+    await addScan((queue, item) => queue[action](item));
+    expect(viewer.detectPage).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not searched when it is uploaded as the score', async () => {
+    await addScan(undefined, { kind: 'score', instrument: '', replacesSheetId: null });
+    expect(viewer.detectPage).not.toHaveBeenCalled();
+  });
 });

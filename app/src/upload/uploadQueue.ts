@@ -6,6 +6,7 @@ import type { UploadOptions, UploadRequest } from '../data/uploads';
 import { releasePickedFile, type PickedFile } from '../platform/pickedFiles';
 import { inspectFile } from './inspectFile';
 import { createOutputDrafts, createUploadOutput, type FixedTarget, type OutputDraft } from './outputs';
+import { findScannedParts } from './scannedParts';
 
 const UPLOAD_CONCURRENCY = 3;
 
@@ -16,6 +17,8 @@ export interface UploadItem {
   status: 'inspecting' | 'refused' | 'editing' | 'uploading' | 'finalizing' | 'uploaded';
   pageCount: number;
   outputs: OutputDraft[];
+  /** The page, from 1, that the search for a scan's parts is reading; null when no search runs. */
+  searchedPage: number | null;
   /** The transferred share of the file, from 0 to 1. */
   progress: number;
   error: unknown;
@@ -37,6 +40,7 @@ function createItem(file: PickedFile): UploadItem {
     status: 'inspecting',
     pageCount: 0,
     outputs: [],
+    searchedPage: null,
     progress: 0,
     error: null,
     isFinalizeRequested: false,
@@ -50,6 +54,7 @@ export function createUploadQueue(uploadFile: UploadFile) {
   const attempts = new Map<string, { controller: AbortController; completion: Promise<void> }>();
   // The viewer holds one document open at a time.
   const runInspection = pLimit(1);
+  const runPartSearch = pLimit(1);
   const runUpload = pLimit(UPLOAD_CONCURRENCY);
 
   function updateItem({ requestId }: UploadItem, changes: Partial<UploadItem>): void {
@@ -58,14 +63,26 @@ export function createUploadQueue(uploadFile: UploadFile) {
     }));
   }
 
+  /** Splits a scan into its parts, unless the instructor edits, uploads or removes it first. */
+  async function splitScan(item: UploadItem): Promise<void> {
+    const proposals = await findScannedParts(item.file, item.pageCount, {
+      isNeeded: () =>
+        !attempts.has(item.requestId) &&
+        store.getState().items.some(({ outputs }) => outputs === item.outputs),
+      onProgress: (searchedPageCount) => updateItem(item, { searchedPage: searchedPageCount + 1 }),
+    });
+    if (proposals.length > 1)
+      updateItem(item, { outputs: createOutputDrafts(proposals, item.pageCount, null) });
+    updateItem(item, { searchedPage: null });
+  }
+
   async function inspectItem(item: UploadItem, target: FixedTarget | null): Promise<void> {
     try {
-      const { pageCount, proposals } = await runInspection(() => inspectFile(item.file));
-      updateItem(item, {
-        status: 'editing',
-        pageCount,
-        outputs: createOutputDrafts(proposals, pageCount, target),
-      });
+      const { pageCount, proposals, hasPrintedNames } = await runInspection(() => inspectFile(item.file));
+      const outputs = createOutputDrafts(proposals, pageCount, target);
+      const needsSearch = !target && !hasPrintedNames && pageCount > 1;
+      updateItem(item, { status: 'editing', pageCount, outputs, searchedPage: needsSearch ? 1 : null });
+      if (needsSearch) await runPartSearch(() => splitScan({ ...item, pageCount, outputs }));
     } catch (error) {
       updateItem(item, { status: 'refused', error });
       releasePickedFile(item.file);

@@ -1,13 +1,26 @@
 import { getInstrumentKey } from '@tactus/core';
 import type { PageText, TextItem } from '@tactus/viewer/protocol';
 
-import { chooseSheetName, parsePrintedName, SCORE_SHEET_NAME, type SheetName } from './sheetNames';
+import {
+  chooseSheetName,
+  parseFileName,
+  parsePrintedName,
+  SCORE_SHEET_NAME,
+  type SheetName,
+} from './sheetNames';
 
 export interface SheetProposal extends SheetName {
   /** Counted from 1 and inclusive. */
   firstPage: number;
   lastPage: number;
 }
+
+interface SheetStart {
+  name: SheetName;
+  firstPage: number;
+}
+
+const UNNAMED_PART: SheetName = { kind: 'part', instrument: '' };
 
 /** A part's name is printed within this fraction of the page height from the top. */
 const HEADER_HEIGHT = 0.22;
@@ -69,8 +82,8 @@ function hasTitle(page: PageText, phrases: readonly TextItem[]): boolean {
 }
 
 /** Lists the pages on which a sheet starts. After the first, each needs a title, so that a cue starts none. */
-function listSheetStarts(pages: readonly PageText[]) {
-  const starts: { name: SheetName; firstPage: number }[] = [];
+export function listSheetStarts(pages: readonly PageText[]) {
+  const starts: SheetStart[] = [];
   for (const [pageIndex, page] of pages.entries()) {
     const phrases = joinPhrases(page.items);
     const name = findPrintedName(page, phrases);
@@ -85,14 +98,31 @@ function listSheetStarts(pages: readonly PageText[]) {
   return starts;
 }
 
+function createProposals(starts: readonly SheetStart[], pageCount: number): SheetProposal[] {
+  return starts.map(({ name, firstPage }, index) => {
+    const nextStart = starts[index + 1];
+    return { ...name, firstPage, lastPage: nextStart ? nextStart.firstPage - 1 : pageCount };
+  });
+}
+
 /** Proposes the name and page range of each sheet in a PDF, from the text of all its pages and its file name. */
 export function proposeSheets(pages: readonly PageText[], fileName: string): SheetProposal[] {
   const starts = listSheetStarts(pages);
   if (starts.length <= 1) {
     return [{ ...chooseSheetName(starts[0]?.name, fileName), firstPage: 1, lastPage: pages.length }];
   }
-  return starts.map(({ name, firstPage }, index) => {
-    const nextStart = starts[index + 1];
-    return { ...name, firstPage, lastPage: nextStart ? nextStart.firstPage - 1 : pages.length };
-  });
+  return createProposals(starts, pages.length);
+}
+
+/** Proposes a sheet from each of `startIndexes` in a scan. The file name can name only the first. */
+export function proposeScannedSheets(
+  startIndexes: readonly number[],
+  pageCount: number,
+  fileName: string,
+): SheetProposal[] {
+  const firstStart = { name: parseFileName(fileName) ?? UNNAMED_PART, firstPage: 1 };
+  const laterStarts = startIndexes
+    .slice(1)
+    .map((pageIndex) => ({ name: UNNAMED_PART, firstPage: pageIndex + 1 }));
+  return createProposals([firstStart, ...laterStarts], pageCount);
 }

@@ -66,7 +66,7 @@ function removeExtension(fileName: string): string {
 }
 
 /** Finds a part name or a word for "score" in a file name. The later one wins, because titles come first. */
-function parseFileName(fileName: string): SheetName | null {
+export function parseFileName(fileName: string): SheetName | null {
   const words = splitWords(removeExtension(fileName).replace(/(\p{Ll})\.?(\p{Lu})|(\p{Ll})\./gu, '$1$3 $2'));
   const instrumentIndex = words.findLastIndex(isInstrumentWord);
   const scoreIndex = words.findLastIndex((word) => SCORE_WORDS.has(normalizeWord(word)));
