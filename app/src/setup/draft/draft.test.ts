@@ -1,7 +1,7 @@
 import { createBlankPages, createEvenLines } from '@tactus/core';
 
 import { setBarCount } from './barEdits';
-import { createDraft, createLayout } from './draft';
+import { createDraft, createLayout, inferLinesPerPage } from './draft';
 import { moveLine } from './lineGeometry';
 import { describeDetection, findNextDoubtful, listLineEntries } from './lineList';
 import {
@@ -169,4 +169,9 @@ describe('review', () => {
     const entries = listLineEntries(confirmLine(detectedDraft, FIRST_LINE), 1);
     expect(describeDetection(entries)).toBe('Found 6 lines. One to check.');
   });
+});
+
+test('lines per page stays within its limit for a scan of two facing pages', () => {
+  const facingPages = { rotation: 0, lines: Array.from({ length: 24 }) };
+  expect(inferLinesPerPage([facingPages])).toBe(20);
 });

@@ -3,6 +3,7 @@ import {
   DEFAULT_MEASURES_PER_LINE,
   getItem,
   getMedian,
+  LIMITS,
   type Orientation,
   type PageLayout,
   type StaffLine,
@@ -53,7 +54,8 @@ function inferOrientation(pages: readonly PageLayout[], pageSizes: readonly Page
 }
 
 export function inferLinesPerPage(pages: readonly PageLayout[]): number {
-  return Math.max(...pages.map((page) => page.lines.length)) || DEFAULT_LINES_PER_PAGE;
+  const maxLineCount = Math.max(...pages.map((page) => page.lines.length));
+  return Math.min(maxLineCount, LIMITS.linesPerPage) || DEFAULT_LINES_PER_PAGE;
 }
 
 export function getOrientation(draft: Draft): Orientation {
