@@ -50,13 +50,15 @@ export function ShareDialog({ classRecord, onClose }: InvitationDialogProps) {
   });
   return (
     <Dialog title="Invite students" onClose={onClose}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Invitation to ${classRecord.name} with the code ${classRecord.joinCode}`}
-        style={styles.card}
-      >
-        <InvitationCard ref={cardRef} classRecord={classRecord} />
+      <View style={styles.cardColumn}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Invitation to ${classRecord.name} with the code ${classRecord.joinCode}`}
+          style={styles.card}
+        >
+          <InvitationCard ref={cardRef} classRecord={classRecord} />
+        </View>
       </View>
       <ErrorNotice error={sharing.error} />
       <Button label="Share invitation" icon={Share2} isBusy={sharing.isPending} onPress={sharing.mutate} />
@@ -85,10 +87,10 @@ export function QrDialog({ classRecord: { joinCode }, onClose }: InvitationDialo
 }
 
 const styles = StyleSheet.create({
+  // A separate view, because Yoga applies `aspectRatio` before `maxWidth`.
+  cardColumn: { width: '100%', maxWidth: 280, alignSelf: 'center' },
   card: {
     width: '100%',
-    maxWidth: 280,
-    alignSelf: 'center',
     aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
