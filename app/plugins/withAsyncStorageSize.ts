@@ -1,9 +1,9 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const DATABASE_SIZE_MB = 200;
 
 /** Raises Android's 6 MB limit on AsyncStorage, past which saved layouts and markings cannot be written. */
-module.exports = function withAsyncStorageSize(config) {
+const withAsyncStorageSize: ConfigPlugin = (config) => {
   return withGradleProperties(config, (gradleConfig) => {
     gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradleConfig.modResults,
@@ -13,3 +13,5 @@ module.exports = function withAsyncStorageSize(config) {
     return gradleConfig;
   });
 };
+
+export default withAsyncStorageSize;
