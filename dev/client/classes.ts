@@ -1,11 +1,4 @@
-import {
-  countMeasures,
-  getItem,
-  getLastMeasure,
-  getMembershipId,
-  joinCodeSchema,
-  type UploadOutput,
-} from '@tactus/core';
+import { getItem, getMembershipId, joinCodeSchema, type UploadOutput } from '@tactus/core';
 import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
@@ -37,10 +30,6 @@ export async function createClass(instructor: Client, name = 'Concert Band'): Pr
   };
 }
 
-function listMeasureCounts({ parts, score }: PieceSource): number[] {
-  return [...Object.values(parts), score].map((sheet) => countMeasures(sheet?.layout ?? []));
-}
-
 /** Gives an empty piece the title, sheets, layouts and roadmap of `source`. */
 export async function populatePiece(
   instructor: Client,
@@ -61,10 +50,7 @@ export async function populatePiece(
   const scoreId = source.score ? await addSheet(source.score, { kind: 'score' }) : null;
 
   const { pieceId } = piece;
-  await updateDoc(doc(instructor.firestore, 'pieces', pieceId), {
-    title: source.title,
-    lastMeasure: getLastMeasure(source.roadmap ?? {}, listMeasureCounts(source)),
-  });
+  await updateDoc(doc(instructor.firestore, 'pieces', pieceId), { title: source.title });
   if (source.roadmap) await instructor.call('saveRoadmap', { pieceId, roadmap: source.roadmap });
   return { pieceId, partIds, scoreId };
 }

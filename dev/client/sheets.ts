@@ -1,15 +1,11 @@
 import {
-  countMeasures,
-  createLayoutRows,
   getItem,
-  getLineSettingId,
-  getPageSettingId,
   SHEET_COLLECTIONS,
   type CallableResponses,
   type PageLayout,
   type UploadOutput,
 } from '@tactus/core';
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
@@ -50,25 +46,19 @@ export async function uploadPdf(
 }
 
 export async function saveLayout(
-  { firestore }: Client,
-  sheet: Pick<UploadedSheet, 'kind' | 'id'>,
+  instructor: Client,
+  { kind, id }: Pick<UploadedSheet, 'kind' | 'id'>,
   pages: PageLayout[],
   beatsPerMeasure = 4,
 ): Promise<void> {
-  const sheetReference = doc(firestore, SHEET_COLLECTIONS[sheet.kind], sheet.id);
-  const layoutVersion = randomUUID();
-  const { pageSettings, lineSettings } = createLayoutRows(pages, sheet.id, layoutVersion);
-  const batch = writeBatch(firestore);
-  for (const row of pageSettings) batch.set(doc(sheetReference, 'pageSettings', getPageSettingId(row)), row);
-  for (const row of lineSettings) batch.set(doc(sheetReference, 'lineSettings', getLineSettingId(row)), row);
-  batch.update(sheetReference, {
-    linesPerPage: Math.max(...pages.map(({ lines }) => lines.length)),
-    beatsPerMeasure,
-    setupComplete: true,
-    layoutVersion,
-    lineCount: lineSettings.length,
-    measureCount: countMeasures(pages),
-    updatedAt: serverTimestamp(),
+  const sheet = await getDoc(doc(instructor.firestore, SHEET_COLLECTIONS[kind], id));
+  const linesPerPage = Math.max(...pages.map(({ lines }) => lines.length));
+  await instructor.call('saveLayout', {
+    kind,
+    sheetId: id,
+    storageKey: sheet.get('storageKey'),
+    settings: { orientation: 'portrait', linesPerPage, beatsPerMeasure },
+    pages,
+    isConfirmed: true,
   });
-  await batch.commit();
 }
