@@ -147,6 +147,26 @@ test('a pinch zooms the page, which then follows the read line', async ({ openAp
   await expect(page.getByTestId('read-line')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('a mouse wheel scrolls line view', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble);
+  await getSwitch(page, 'Line view').click();
+  await page.getByTestId('music').hover();
+
+  await page.mouse.wheel(0, 600);
+
+  await expect(page.getByTestId('current-line')).not.toBeInViewport();
+});
+
+test('a trackpad pinch zooms the music', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble);
+  await page.getByTestId('music').hover();
+
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, -100);
+
+  await expect.poll(async () => (await getPageImage(page, 1).boundingBox()).width).toBeGreaterThan(700);
+});
+
 test('pedal keys, edge taps and swipes turn pages until the read line drives them', async ({ openApp }) => {
   const page = await openPractice(openApp, ensemble);
   const turns = [

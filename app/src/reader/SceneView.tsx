@@ -20,6 +20,7 @@ import { readCamera, useCamera, type CameraValues } from './useCamera';
 import { useLoadedTiles, type LoadedTiles } from './useLoadedTiles';
 import { useReadHead } from './useReadHead';
 import { useSceneGestures, type SceneHandlers } from './useSceneGestures';
+import { useSceneWheel } from './useSceneWheel';
 
 interface SceneContent extends TileContent {
   scene: Scene;
@@ -103,6 +104,7 @@ export function SceneView({
       table !== undefined && playhead.isPlaying && phase !== 'ended' && measure <= table.lastMeasure,
   );
   const { gesture, strokePoints } = useSceneGestures(scene, camera, isDriven, { onTap, onStroke });
+  const viewRef = useSceneWheel(scene, camera, isDriven);
   const { x, y, zoom } = camera;
   const cameraStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
@@ -110,7 +112,7 @@ export function SceneView({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="music" collapsable={false} style={StyleSheet.absoluteFill}>
+      <View ref={viewRef} testID="music" collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View
           style={[
             styles.content,

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampCamera, clampZoom, type Camera, type SceneBounds } from './scene/camera';
+import { clampCamera, clampZoom, unprojectPoint, type Camera, type SceneBounds } from './scene/camera';
 import type { Point, Scene } from './scene/geometry';
 import type { InitialView } from './scene/initialView';
 import type { ViewWindow } from './scene/mountedTiles';
@@ -48,6 +48,12 @@ export function zoomCamera(
     x: viewportPoint.x - contentPoint.x * zoom,
     y: viewportPoint.y - contentPoint.y * zoom,
   });
+}
+
+/** Multiplies the zoom by `factor`, keeping the content at `viewportPoint` in position. */
+export function zoomCameraBy(values: CameraValues, factor: number, viewportPoint: Point): void {
+  const current = readCamera(values);
+  zoomCamera(values, current.zoom * factor, unprojectPoint(current, viewportPoint), viewportPoint);
 }
 
 /** Scrolls smoothly, or at once to a target that is more than a screen away. */

@@ -1,7 +1,7 @@
 import { useKeys } from '../transport/useKeys';
-import { clampCamera, unprojectPoint } from './scene/camera';
+import { clampCamera } from './scene/camera';
 import type { Scene } from './scene/geometry';
-import { moveCamera, readCamera, scrollCamera, zoomCamera, type CameraValues } from './useCamera';
+import { moveCamera, readCamera, scrollCamera, zoomCameraBy, type CameraValues } from './useCamera';
 
 /** Share of the viewport that a turn scrolls by, where the content scrolls. */
 const SCROLL_RATIO = 0.75;
@@ -34,9 +34,7 @@ export function usePageTurns(scene: Scene, camera: CameraValues, isDriven: boole
 
   function zoomBy(factor: number): void {
     const centre = { x: viewport.width / 2, y: viewport.height / 2 };
-    const current = readCamera(camera);
-    if (scene.mode === 'page')
-      zoomCamera(camera, current.zoom * factor, unprojectPoint(current, centre), centre);
+    if (scene.mode === 'page') zoomCameraBy(camera, factor, centre);
   }
 
   const turnForward = () => turnPage(1);
