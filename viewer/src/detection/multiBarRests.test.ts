@@ -61,3 +61,9 @@ test("does not take a tuplet's beam for a multi-bar rest", async () => {
   for (const x of [REST_X - 3, REST_X + 3]) page.drawNote(x, STAFF_Y + 1.4);
   expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 1, 1]);
 });
+
+test('doubts a multi-bar rest whose closing barline is missing', async () => {
+  const page = new SyntheticPage().drawStaff(STAFF_Y, [30]).drawNote(20, STAFF_Y).drawNote(60, STAFF_Y);
+  page.drawMultiBarRest(REST_X, STAFF_Y).drawNumber(27, REST_X, STAFF_Y - 4);
+  expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 27], doubtful: true });
+});

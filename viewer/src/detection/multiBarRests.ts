@@ -1,3 +1,5 @@
+import { getItem } from '@tactus/core';
+
 import { getHeight, type Bitmap, type Box } from './image/bitmap';
 import { CERTAIN_PROBABILITY, getTopProbability, readNumber } from './numbers/readNumber';
 import type { NumberGuess } from './numbers/readWord';
@@ -16,11 +18,18 @@ const MAX_NUMBER_MISALIGNMENT = 1.3;
 const MAX_NUMBER_ELEVATION = 3.2;
 const MIN_NUMBER_HEIGHT = 1.1;
 
+// How far a clef after a rest, or signatures before it, move it from its bar's centre, in staff spaces.
+const MAX_CLEF_OFFSET = 3;
+const MAX_SIGNATURE_OFFSET = 6;
+
 /** A number set by hand over a long bar is off centre by up to this share of the bar's half length. */
 const MAX_MISALIGNMENT_SHARE = 0.15;
 
 /** A less probable reading is taken as no number at all. */
 const MIN_PROBABILITY = 0.02;
+
+/** The measures that a breve rest and a longa rest stand for. */
+const SINGLE_BLOCK_COUNTS = [2, 4];
 
 /** The upper edge of a five-line staff's top line, from the middle line. */
 const STAFF_TOP = -2.2;
@@ -67,8 +76,9 @@ function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol, upperS
 }
 
 /** A quarter rest can pass for a longa and a beam for a bar, so a symbol needs a number that agrees with it. */
-function isConfirmed({ rest: { impliedCount, hasInkAbove }, guesses }: NumberedRest): boolean {
-  if (impliedCount === null) return getTopProbability(guesses) >= MIN_PROBABILITY;
+function isConfirmed({ rest: { impliedCount, hasInkAbove, shift }, guesses }: NumberedRest): boolean {
+  if (impliedCount === null)
+    return getTopProbability(guesses) >= (shift === 0 ? MIN_PROBABILITY : CERTAIN_PROBABILITY);
   const minProbability = hasInkAbove ? CERTAIN_PROBABILITY : 0;
   return guesses.some(({ value, probability }) => value === impliedCount && probability >= minProbability);
 }
@@ -78,16 +88,20 @@ function findBarRest(page: Bitmap, strip: Strip, bar: Run, upperStrip?: Strip): 
   const columns = getBarColumns(strip, bar);
   const addNumber = (rest?: RestSymbol) =>
     rest && { rest, guesses: readRestNumber(page, strip, rest, upperStrip) };
-  let standardRest = addNumber(findRestSymbol(strip, columns));
-  if (standardRest && !isConfirmed(standardRest)) {
-    // The back of a common-time sign can pass for a longa.
-    columns.start = skipSignatures(strip, columns);
-    if (columns.start > standardRest.rest.start) standardRest = addNumber(findRestSymbol(strip, columns));
-  }
+  const firstRest = addNumber(findRestSymbol(strip, columns));
+  if (firstRest && isConfirmed(firstRest)) return firstRest;
+  // The back of a common-time sign can pass for a longa.
+  const start = firstRest ? skipSignatures(strip, columns) : columns.start;
+  const standardRest =
+    start > columns.start ? addNumber(findRestSymbol(strip, { ...columns, start })) : firstRest;
   if (standardRest && isConfirmed(standardRest)) return standardRest;
+
   const glyph = findRestGlyph(strip, columns);
-  const hasKnownBlocks = glyph?.impliedCount && standardRest?.rest.impliedCount;
-  return hasKnownBlocks ? standardRest : addNumber(glyph);
+  const { impliedCount, shift } = standardRest?.rest ?? {};
+  // A note can pass for one block, but hardly for a row of them.
+  const isChurchRest =
+    impliedCount && shift === 0 && (glyph?.impliedCount || !SINGLE_BLOCK_COUNTS.includes(impliedCount));
+  return isChurchRest ? standardRest : addNumber(glyph);
 }
 
 function countRestMeasures(numbered: NumberedRest): MeasureCount {
@@ -104,6 +118,12 @@ function countRestMeasures(numbered: NumberedRest): MeasureCount {
   return { value, isDoubtful: !isLegible || impliedCount !== null || value === 1, alternatives };
 }
 
+/** A rest is centred in its bar, so one far from the centre suggests a missed barline. */
+function isOffCentre(rest: Run, columns: Run): boolean {
+  const offset = (getCentre(rest) - getCentre(columns)) / SPACE;
+  return offset < -MAX_CLEF_OFFSET || offset > MAX_SIGNATURE_OFFSET;
+}
+
 /** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
 export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
   // Blank staff between two barlines can be a measure or a gap between two sections.
@@ -115,5 +135,8 @@ export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): Measu
     rests.push(numbered);
   }
   const mostLegible = findBest(rests, ({ guesses }) => getTopProbability(guesses));
-  return mostLegible ? countRestMeasures(mostLegible) : SINGLE_MEASURE;
+  const count = mostLegible ? countRestMeasures(mostLegible) : SINGLE_MEASURE;
+  const isSuspect =
+    count.value > 1 && isOffCentre(getItem(rests, 0).rest, getBarColumns(getItem(strips, 0), bar));
+  return isSuspect ? { ...count, isDoubtful: true } : count;
 }

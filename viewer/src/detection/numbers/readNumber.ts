@@ -11,10 +11,10 @@ export const CERTAIN_PROBABILITY = 0.85;
 
 /** Tried in order until a number is certain: as printed, in italics, crowded by other ink, and worn. */
 const ATTEMPTS = [
-  { minInk: FAINT_INK, joinRadius: 1, slant: 0 },
-  { minInk: FAINT_INK, joinRadius: 2, slant: 0.2 },
-  { minInk: SOLID_INK, joinRadius: 1, slant: 0 },
-  { minInk: FAINT_INK, joinRadius: 3, slant: 0 },
+  { minInk: FAINT_INK, joinRadius: 1, joinsFragments: true, slant: 0 },
+  { minInk: FAINT_INK, joinRadius: 2, joinsFragments: true, slant: 0.2 },
+  { minInk: SOLID_INK, joinRadius: 1, joinsFragments: false, slant: 0 },
+  { minInk: FAINT_INK, joinRadius: 3, joinsFragments: true, slant: 0 },
 ];
 
 /** Where engravers print a line's measure number, in staff spaces from the left end of the middle line. */
@@ -46,8 +46,8 @@ export function readNumber(
     bottom: region.top + word.bottom / NUMBER_RESOLUTION,
   });
   const readings: NumberGuess[][] = [];
-  for (const { minInk, joinRadius, slant } of ATTEMPTS) {
-    const words = findWords(image, minInk, joinRadius).filter((word) => isExpected(getBounds(word)));
+  for (const { slant, ...options } of ATTEMPTS) {
+    const words = findWords(image, options).filter((word) => isExpected(getBounds(word)));
     readings.push(
       ...words.map((word) => cropWord(image, word, slant)).map((crop) => readWord(crop.image, crop.word)),
     );

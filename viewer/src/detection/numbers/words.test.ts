@@ -9,5 +9,7 @@ test.each([
   [0.6, 2],
 ])('a half-height fragment %d staff spaces from a character gives a word count of %i', (gap, expected) => {
   const { bitmap } = new SyntheticPage().fillRectangle(10, 10, 1, 2.6).fillRectangle(9 - gap, 9.4, 1, 1.3);
-  expect(findWords(bitmap, SOLID_INK, 1)).toHaveLength(expected);
+  expect(findWords(bitmap, { minInk: SOLID_INK, joinRadius: 1, joinsFragments: true })).toHaveLength(
+    expected,
+  );
 });

@@ -57,8 +57,14 @@ function isFragment(word: Box, character: Box): boolean {
   );
 }
 
+interface WordOptions {
+  minInk: number;
+  joinRadius: number;
+  joinsFragments: boolean;
+}
+
 /** Finds rows of characters of one height. `minInk` and `joinRadius` decide which pixels are connected. */
-export function findWords(image: Bitmap, minInk: number, joinRadius: number): Box[] {
+export function findWords(image: Bitmap, { minInk, joinRadius, joinsFragments }: WordOptions): Box[] {
   const characters = findComponents(image, minInk, joinRadius).filter((box) => {
     const height = getHeight(box) / NUMBER_RESOLUTION;
     return height >= MIN_CHARACTER_HEIGHT && height <= MAX_CHARACTER_HEIGHT && box.top > 0;
@@ -66,7 +72,8 @@ export function findWords(image: Bitmap, minInk: number, joinRadius: number): Bo
   const words: Box[] = [];
   for (const character of characters.sort((first, second) => first.left - second.left)) {
     const word = words.find(
-      (candidate) => isNextCharacter(candidate, character) || isFragment(candidate, character),
+      (candidate) =>
+        isNextCharacter(candidate, character) || (joinsFragments && isFragment(candidate, character)),
     );
     if (word) Object.assign(word, mergeBoxes([word, character]));
     else words.push(character);
