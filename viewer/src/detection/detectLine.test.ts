@@ -163,3 +163,8 @@ test.each([
 ])('with barlines at %j, endsSection is %s', async (barlineXs, expected) => {
   expect((await detectOnlyLine(createPage(barlineXs))).endsSection).toBe(expected);
 });
+
+test('does not take a quarter rest on a one-line staff for a barline', async () => {
+  const page = new SyntheticPage().drawStaff(STAFF_Y, [30, 50], [0]).fillRectangle(40, STAFF_Y, 0.25, 2.8);
+  expect((await detectOnlyLine(page)).measures).toBe(3);
+});

@@ -142,3 +142,11 @@ test('extends a short staff whose lines faded to its last barline', () => {
     45,
   ]);
 });
+
+test('follows a curved one-line staff across a multi-bar rest', () => {
+  const { bitmap } = new SyntheticPage().drawStaff(20, [30, 44, 66], [0]).fillRectangle(55, 20, 18, 0.8);
+  const curvedBitmap = warpBitmap(bitmap, (x, y) => [x, y - 1.5 * (x / STAFF_RIGHT) ** 2]);
+  expect(findStaves(curvedBitmap).map(({ left, right }) => [left, right].map(roundToSpaces))).toEqual([
+    [STAFF_LEFT, STAFF_RIGHT],
+  ]);
+});

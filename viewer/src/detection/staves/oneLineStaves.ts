@@ -4,8 +4,9 @@ import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasLineInk } from './extent';
 import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
+import { trackSingleLine } from './singleLine';
 import { getCentreY, getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
-import { trackPath, type Seed } from './tracking';
+import type { Seed } from './tracking';
 
 const SEED_LENGTH_PX = 4 * PATH_STEP_PX;
 /** Bounds the work on a page of text or noise. Staves start at the left, so they are traced first. */
@@ -106,14 +107,9 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
     const getDistance = (path: number[]) => Math.abs(getItem(path, seed.band) - seed.y);
     if (staves.some(({ path, space }) => getDistance(path) < MIN_STAFF_DISTANCE * space)) continue;
     if (visitedPaths.some((path) => getDistance(path) < 2) || !startsLongLine(page, seed)) continue;
-    const path = trackPath(profiles, seed, [0]);
+    const path = trackSingleLine(profiles, seed);
     visitedPaths.push(path);
-    // Rests can pull the path off a single line, so a level path is tried too; the longer staff wins.
-    const levelY = getMedian(path.slice(seed.band));
-    const traces = [path.map(() => levelY), path].flatMap(
-      (candidate) => traceStaff(page, candidate, fiveLineStaves[0]?.space) ?? [],
-    );
-    const staff = findBest(traces, getStaffLength);
+    const staff = traceStaff(page, path, fiveLineStaves[0]?.space);
     if (staff && isAligned(staff, fiveLineStaves) && !isStaffText(staff, fiveLineStaves)) staves.push(staff);
   }
   const oneLineStaves = staves.slice(fiveLineStaves.length);

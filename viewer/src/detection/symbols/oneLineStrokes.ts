@@ -1,3 +1,5 @@
+import { getMedian } from '@tactus/core';
+
 import { FAINT_INK, getInk, hasInkInRow } from '../image/bitmap';
 import { findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { hasRepeatSign } from './repeatSigns';
@@ -9,19 +11,24 @@ const MAX_ASYMMETRY = 0.3;
 const MAX_THIN_WIDTH = 0.33;
 const MAX_PAIR_DISTANCE = 1.1;
 
+/** Relative to the median stroke of the staff. */
+const MIN_HEIGHT_SHARE = 0.8;
+
 /** The share of a barline's height that a tie crossing it can touch. */
 const MAX_ATTACHED_SHARE = 0.14;
 
-/** On a one-line staff, only barlines and longa rests are centred on the line with nothing attached. */
-function isFreeStanding({ symbols }: Strip, columns: Run): boolean {
-  const hasInk = (x: number, y: number) => getInk(symbols, x, y) >= FAINT_INK;
+/** Returns the rows of the stroke in `columns` that is centred on the line; an empty run if there is none. */
+function findCentredRows({ symbols }: Strip, columns: Run): Run {
   const isCentred = (rows: Run) => Math.abs(getCentre(rows) - getRow(0)) <= MAX_ASYMMETRY * SPACE;
-  const rows = findRuns(
-    { start: 0, end: symbols.height },
-    (y) => hasInkInRow(symbols, columns, y, FAINT_INK),
-    1,
-  ).find(isCentred);
-  if (!rows || getLength(rows) < MIN_HEIGHT * SPACE) return false;
+  const hasInk = (y: number) => hasInkInRow(symbols, columns, y, FAINT_INK);
+  return findRuns({ start: 0, end: symbols.height }, hasInk, 1).find(isCentred) ?? { start: 0, end: 0 };
+}
+
+/** On a one-line staff, only barlines and some rests are centred on the line with nothing attached. */
+function isFreeStanding(strip: Strip, columns: Run): boolean {
+  const hasInk = (x: number, y: number) => getInk(strip.symbols, x, y) >= FAINT_INK;
+  const rows = findCentredRows(strip, columns);
+  if (getLength(rows) < MIN_HEIGHT * SPACE) return false;
   const isAttached = (y: number) =>
     [1, 2, 3].every((gap) => hasInk(columns.start - gap, y)) ||
     [0, 1, 2].every((gap) => hasInk(columns.end + gap, y));
@@ -34,9 +41,20 @@ function measureInkWidth(strip: Strip, { start, end }: Run): number {
   return getLength(columns) * getSymbolDensity(strip, columns, getRows(-0.8, 0.8));
 }
 
+/** Removes quarter rests, which are shorter than the staff's barlines. */
+function removeShortStrokes(strip: Strip, strokes: Run[]): Run[] {
+  if (strokes.length === 0) return [];
+  const measureHeight = (columns: Run) => getLength(findCentredRows(strip, columns));
+  const minHeight = MIN_HEIGHT_SHARE * getMedian(strokes.map(measureHeight));
+  return strokes.filter((columns) => measureHeight(columns) >= minHeight);
+}
+
 /** Selects the barlines among the strokes of a one-line staff: thin ones, and thick ones in a double barline. */
 export function selectOneLineBarlines(strip: Strip, candidates: Run[]): Run[] {
-  const strokes = candidates.filter((columns) => isFreeStanding(strip, columns));
+  const strokes = removeShortStrokes(
+    strip,
+    candidates.filter((columns) => isFreeStanding(strip, columns)),
+  );
   const thinStrokes = strokes.filter((columns) => measureInkWidth(strip, columns) <= MAX_THIN_WIDTH * SPACE);
   const hasDots = ({ start, end }: Run) =>
     hasRepeatSign([strip], getPageX(strip, start - SPACE / 2), -1) ||
