@@ -150,3 +150,9 @@ test('follows a curved one-line staff across a multi-bar rest', () => {
     [STAFF_LEFT, STAFF_RIGHT],
   ]);
 });
+
+test('does not take a line beside dense speckles for a one-line staff', () => {
+  const page = new SyntheticPage().drawStaff(20, [30, 50], [0]);
+  for (let x = STAFF_LEFT; x < STAFF_RIGHT; x += 0.5) page.fillRectangle(x, 19, 0.33, 0.16);
+  expect(findStaves(page.bitmap)).toEqual([]);
+});

@@ -17,6 +17,9 @@ const MIN_BARLINE_REACH_PX = 6;
 const MAX_BARLINE_REACH_PX = 60;
 const MIN_LINE_COVERAGE = 0.8;
 
+/** With more ink beside it, a line is only a path through dense noise. */
+const MAX_BACKGROUND_COVERAGE = 0.6;
+
 /** The share of a staff's columns that show nothing but the line. */
 const MIN_BARE_SHARE = 0.25;
 
@@ -68,6 +71,8 @@ function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined
   const isOnLine = (x: number) => hasLineInk(page, x, getPathY(path, x));
   const extent = findBest(findRuns({ start: 0, end: page.width }, isOnLine, MAX_DROPOUT_PX), getLength);
   if (!extent || getShare(extent, isOnLine) < MIN_LINE_COVERAGE) return null;
+  const hasInkAbove = (x: number) => hasLineInk(page, x, getPathY(path, x) - 2 * MIN_BARLINE_REACH_PX);
+  if (getShare(extent, hasInkAbove) > MAX_BACKGROUND_COVERAGE) return null;
   const space = measureSpace(page, path, extent);
   if (space === null) return null;
   return { lineCount: 1, space: knownSpace ?? space, path, left: extent.start, right: extent.end };
