@@ -8,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { unsyncedMarkings } from '../../app/src/offline/tables';
 import { openSavedPart, startOfflineApp } from './support/offlineApp';
+import { preloadPageImage } from './support/pageImage';
 import { hostClient, requestFocus, viewerMethods } from './support/webView';
 import { listUiThreadFaults } from './support/workletCheck';
 
@@ -55,6 +56,13 @@ test('a cold start with no network keeps the user signed in and lists their clas
   await services.auth.authStateReady();
   expect(services.auth.currentUser.uid).toBe('student');
   expect(screen.getByText('Concert Band')).toBeVisible();
+});
+
+test("the Practice tab preloads a saved part's first page", async () => {
+  fireEvent.press(screen.getByRole('tab', { name: 'Practice' }));
+  await waitFor(() =>
+    expect(preloadPageImage).toHaveBeenCalledWith(expect.stringContaining('/0-0-1800.jpg')),
+  );
 });
 
 describe('a saved part', () => {

@@ -46,3 +46,8 @@ function DefaultPageImage({ uri, label, ...imageProps }: PageImageProps) {
  * of line view do not multiply its memory and zooming does not blur it.
  */
 export const PageImage = Platform.OS === 'ios' ? IosPageImage : DefaultPageImage;
+
+/** Loads a page image into memory, so that a `PageImage` shows it in its first frame. */
+export async function preloadPageImage(uri: string): Promise<void> {
+  await (Platform.OS === 'ios' ? ExpoImage.prefetch(uri, 'memory') : Image.prefetch(uri));
+}

@@ -11,8 +11,11 @@ import { HeroScreen } from '../components/HeroScreen';
 import { OfflineNotice } from '../components/Notice';
 import { EmptyState } from '../components/StateView';
 import type { ScreenProps } from '../navigation/routes';
+import { FirstPagePreload } from '../offline/FirstPagePreload';
 import { SavedClassList } from '../practice/SavedClassList';
 import { useStoredSheets } from '../practice/useStoredSheets';
+
+const PRELOADED_SHEET_COUNT = 4;
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const storedSheets = useStoredSheets();
@@ -56,6 +59,9 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
         />
       ))}
       <OfflineNotice />
+      {storedSheets.slice(0, PRELOADED_SHEET_COUNT).map((savedSheet) => (
+        <FirstPagePreload key={savedSheet.sheet.id} savedSheet={savedSheet} />
+      ))}
     </HeroScreen>
   );
 }
