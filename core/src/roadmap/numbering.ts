@@ -32,7 +32,16 @@ export function getPrintedNumber(roadmap: Roadmap, measure: number): number {
   return numbering ? numbering.printed + measure - numbering.measure : measure;
 }
 
-/** Returns the first measure that carries `printedNumber`. */
-export function findMeasureByPrintedNumber(piece: PieceStructure, printedNumber: number): number | undefined {
-  return listMeasures(piece).find((measure) => getPrintedNumber(piece.roadmap, measure) === printedNumber);
+/** Of several measures with `printedNumber`, returns the one numbered in sequence with `currentMeasure`, else the first. */
+export function findMeasureByPrintedNumber(
+  piece: PieceStructure,
+  printedNumber: number,
+  currentMeasure: number,
+): number | undefined {
+  const { roadmap } = piece;
+  const matches = listMeasures(piece).filter(
+    (measure) => getPrintedNumber(roadmap, measure) === printedNumber,
+  );
+  const measureInSequence = currentMeasure + printedNumber - getPrintedNumber(roadmap, currentMeasure);
+  return matches.includes(measureInSequence) ? measureInSequence : matches[0];
 }

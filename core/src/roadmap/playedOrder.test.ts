@@ -87,6 +87,7 @@ test.each([
   [{ jumps: [{ at: 8, to: 1, toCoda: 4 }] }, 'Measure 8: a jump al Coda needs both'],
   [{ jumps: [{ at: 4, to: 8 }] }, 'Measure 4: a D.S. must go back'],
   [{ tempos: [{ measure: 9, bpm: 80 }] }, 'Measure 9: a tempo change needs an opening tempo'],
+  [{ tempos: [{ rampFrom: 15, measure: 17, bpm: 80 }] }, 'Measure 15: a tempo change needs an opening tempo'],
   [{ numbering: [{ measure: 1, printed: 101 }], repeats: [{ from: 8, to: 4 }] }, 'Measure 108:'],
 ])('refuses %j', (roadmap, expectedMessage) => {
   expect(() => playedOrder(roadmap, 16)).toThrow(expectedMessage);

@@ -73,7 +73,11 @@ function checkTempos(roadmap: Roadmap): void {
   const hasOpeningTempo = tempos.some((tempo) => tempo.measure <= 1 && tempo.rampFrom === undefined);
   for (const { measure, rampFrom } of tempos) {
     if (!hasOpeningTempo) {
-      throw new RoadmapError(roadmap, measure, 'a tempo change needs an opening tempo in the first measure');
+      throw new RoadmapError(
+        roadmap,
+        rampFrom ?? measure,
+        'a tempo change needs an opening tempo in the first measure',
+      );
     }
     if (rampFrom === undefined) continue;
     if (rampFrom >= measure)
