@@ -1,4 +1,4 @@
-import { clamp, getItem } from '@tactus/core';
+import { clamp, getItem, groupLinesByColumn } from '@tactus/core';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -34,7 +34,8 @@ export function EnlargedLine({ editor, line, zoomScale, selectedBarIndex, onSele
   const [baseWidth] = useState(
     clamp(measuresPerBar.length * PAGE_WIDTH_PER_BAR, MIN_PAGE_WIDTH, MAX_PAGE_WIDTH),
   );
-  const pageWidth = Math.max(viewport?.width ?? 0, baseWidth * zoomScale);
+  const columnCount = groupLinesByColumn(getItem(editor.draft.pages, editor.pageIndex).lines).length;
+  const pageWidth = columnCount * Math.max(viewport?.width ?? 0, baseWidth * zoomScale);
   const getLeft = (barlineIndex: number) => getItem(barlines, barlineIndex) * pageWidth;
 
   function scrollToSelectedBar(): void {
