@@ -19,6 +19,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconGlyph;
+  /** Ignores presses without disabling the button, which would remove its keyboard focus. */
   isBusy?: boolean;
   isDisabled?: boolean;
   /** Ignores the press while a number field of the same screen or dialog shows an error. */
@@ -45,8 +46,9 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled}
       onPress={() => {
+        if (isBusy) return;
         if (!requiresValidFields || commitFields()) onPress();
       }}
       style={[styles.button, styles[variant], style]}

@@ -12,7 +12,6 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control. It commits pending field edits on touch-down, so `onPress` sees their values. */
 export function Touchable({ role = 'button', style, disabled, onPress, ...pressableProps }: TouchableProps) {
   const commitFields = useCommitFields();
-  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role={role}
@@ -21,7 +20,7 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...pressa
       {...pressableProps}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.dimmed]}
     />
   );
 }
