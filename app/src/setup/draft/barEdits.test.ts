@@ -48,6 +48,11 @@ describe('removeBarline', () => {
     expect(removeBarline(repeatedLine, 1)).toMatchObject({ repeatStarts: [0], repeatEnds: [1] });
   });
 
+  test('removes the repeat signs of that barline', () => {
+    const repeatedLine = { ...line, repeatStarts: [1], repeatEnds: [0] };
+    expect(removeBarline(repeatedLine, 1)).toMatchObject({ repeatStarts: [], repeatEnds: [] });
+  });
+
   test.each([0, 3])('refuses outer barline %i', (barlineIndex) => {
     expect(() => removeBarline(line, barlineIndex)).toThrow('can be moved, but not removed');
   });

@@ -62,13 +62,15 @@ export function removeBarline(line: StaffLine, barlineIndex: number): StaffLine 
   if (leftCount === undefined || rightCount === undefined) {
     throw new UserFacingError('The first and last barlines of a line can be moved, but not removed.');
   }
+  const repeatStarts = line.repeatStarts.filter((barIndex) => barIndex !== barlineIndex);
+  const repeatEnds = line.repeatEnds.filter((barIndex) => barIndex !== barlineIndex - 1);
   return {
     ...replaceBars(line, {
       barlines: spliceCopy(barlines, barlineIndex, 1),
       measuresPerBar: spliceCopy(measuresPerBar, barlineIndex - 1, 2, Math.max(leftCount, rightCount)),
     }),
-    repeatStarts: shiftIndexes(line.repeatStarts, barlineIndex, -1),
-    repeatEnds: shiftIndexes(line.repeatEnds, barlineIndex, -1),
+    repeatStarts: shiftIndexes(repeatStarts, barlineIndex, -1),
+    repeatEnds: shiftIndexes(repeatEnds, barlineIndex, -1),
   };
 }
 

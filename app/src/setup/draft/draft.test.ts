@@ -38,6 +38,7 @@ const listMeasures = (draft) => draft.pages.map((page) => page.lines.map((line) 
 const detectedPages = { 0: createDetectedPage(), 1: createDetectedPage() };
 const newDraft = createDraft({ sheet, pageSizes, pages: createBlankPages(2) });
 const detectedDraft = mergeDetection(newDraft, detectedPages, []);
+const correctedDraft = editLine(detectedDraft, FIRST_LINE, (line) => setBarCount(line, 3));
 const manualDraft = enableManualEntry(newDraft);
 const overriddenDraft = editLine(manualDraft, FIRST_LINE, (line) => setBarCount(line, 5));
 
@@ -78,9 +79,20 @@ describe('rotatePage', () => {
     expect(listPendingPages(rotatePage(detectedDraft, 1))).toEqual([{ pageIndex: 1, rotation: 90 }]);
   });
 
-  test('requests no detection for a page with a correction', () => {
-    const correctedDraft = editLine(detectedDraft, FIRST_LINE, (line) => setBarCount(line, 3));
-    expect(listPendingPages(rotatePage(correctedDraft, 0))).toEqual([]);
+  test('requests detection for a corrected page, whose lines no longer lie on its staves', () => {
+    expect(listPendingPages(rotatePage(correctedDraft, 0))).toEqual([{ pageIndex: 0, rotation: 90 }]);
+  });
+
+  test('restores a correction when the page returns to its rotation', () => {
+    const draft = [90, 180, 270, 0].reduce(
+      (current, rotation) => mergeDetection(rotatePage(current, 0), { 0: createDetectedPage(rotation) }, []),
+      correctedDraft,
+    );
+    expect(createLayout(draft)).toEqual(createLayout(correctedDraft));
+  });
+
+  test('keeps the lines of manual entry', () => {
+    expect(listMeasures(rotatePage(overriddenDraft, 0))[0]).toEqual([5, 4]);
   });
 });
 
@@ -140,6 +152,23 @@ describe('manual entry', () => {
       [5, 3],
       [3, 3],
     ]);
+  });
+
+  test('a saved layout reopens with its most frequent count as the default', () => {
+    const lines = [4, 4, 9, 12, 16].flatMap((measures) => createEvenLines(1, measures, 'portrait'));
+    const pages = [{ rotation: 0, lines }];
+    expect(createDraft({ sheet: { ...sheet, layoutVersion: 'v1' }, pageSizes, pages }).measuresPerLine).toBe(
+      4,
+    );
+  });
+
+  test('a page marked as having no music stays empty', () => {
+    expect(listMeasures(enableManualEntry(setPageLineCount(detectedDraft, 0, 0)))).toEqual([[], [4, 4, 4]]);
+  });
+
+  test('returning to detection restores the corrections', () => {
+    const draft = disableManualEntry(enableManualEntry(correctedDraft));
+    expect(createLayout(draft)).toEqual(createLayout(correctedDraft));
   });
 
   test('the orientation changes the margins only where no line was moved', () => {

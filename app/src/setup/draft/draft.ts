@@ -2,10 +2,10 @@ import {
   DEFAULT_LINES_PER_PAGE,
   DEFAULT_MEASURES_PER_LINE,
   getItem,
-  getMedian,
   LIMITS,
   type Orientation,
   type PageLayout,
+  type Rotation,
   type StaffLine,
 } from '@tactus/core';
 import type { PageSize } from '@tactus/viewer/protocol';
@@ -27,6 +27,8 @@ export interface DraftPage extends PageLayout {
   hasOwnLineCount: boolean;
   /** What detection has yet to find. Detection changes no page on which this is null. */
   pendingDetection: 'lines' | 'linesAndRotation' | null;
+  /** The lines that a rotation or manual entry replaced, by the rotation to which they apply. */
+  stashedLines: Partial<Record<Rotation, Pick<DraftPage, 'lines' | 'hasOwnLineCount'>>>;
 }
 
 /** A layout while it is being edited. */
@@ -58,6 +60,14 @@ export function inferLinesPerPage(pages: readonly PageLayout[]): number {
   return Math.min(maxLineCount, LIMITS.linesPerPage) || DEFAULT_LINES_PER_PAGE;
 }
 
+/** Returns the most frequent measure count of `lines`, which must not be empty; of equals, the earliest. */
+function inferMeasuresPerLine(lines: readonly StaffLine[]): number {
+  const frequencies = new Map<number, number>();
+  for (const { measures } of lines) frequencies.set(measures, (frequencies.get(measures) ?? 0) + 1);
+  const lineCounts = [...frequencies.values()];
+  return getItem([...frequencies.keys()], lineCounts.indexOf(Math.max(...lineCounts)));
+}
+
 export function getOrientation(draft: Draft): Orientation {
   return draft.chosenOrientation ?? inferOrientation(draft.pages, draft.pageSizes);
 }
@@ -67,9 +77,7 @@ export function createDraft({ sheet, pages, pageSizes }: Omit<SavedSheet, 'piece
   const lines = pages.flatMap((page) => page.lines);
   const evenLines = lines.filter((line) => line.barlines.length === 0);
   const isManualEntry = evenLines.length > 0 && lines.every((line) => line.source === 'manual');
-  const measuresPerLine = isManualEntry
-    ? getMedian(evenLines.map((line) => line.measures))
-    : DEFAULT_MEASURES_PER_LINE;
+  const measuresPerLine = isManualEntry ? inferMeasuresPerLine(evenLines) : DEFAULT_MEASURES_PER_LINE;
   const hasChosenOrientation = hasLayout && sheet.orientation !== inferOrientation(pages, pageSizes);
   return {
     pages: pages.map((page) => ({
@@ -77,6 +85,7 @@ export function createDraft({ sheet, pages, pageSizes }: Omit<SavedSheet, 'piece
       lines: createDraftLines(page.lines, measuresPerLine),
       hasOwnLineCount: isManualEntry && page.lines.length !== sheet.linesPerPage,
       pendingDetection: hasLayout ? null : 'linesAndRotation',
+      stashedLines: {},
     })),
     pageSizes,
     isManualEntry,
@@ -88,6 +97,7 @@ export function createDraft({ sheet, pages, pageSizes }: Omit<SavedSheet, 'piece
 }
 
 export function createLayout(draft: Draft): Layout {
-  const { pages, linesPerPage, beatsPerMeasure } = draft;
+  const { linesPerPage, beatsPerMeasure } = draft;
+  const pages = draft.pages.map(({ rotation, lines }) => ({ rotation, lines }));
   return { pages, settings: { orientation: getOrientation(draft), linesPerPage, beatsPerMeasure } };
 }

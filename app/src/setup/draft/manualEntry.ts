@@ -2,7 +2,7 @@
 import { createEvenLines, getItem, type Orientation, type StaffLine } from '@tactus/core';
 
 import { createDraftLines, getOrientation, type Draft, type DraftLine, type DraftPage } from './draft';
-import { setPageLines } from './pageEdits';
+import { restoreLines, setPageLines, stashLines } from './pageEdits';
 
 const ORIENTATIONS = ['portrait', 'landscape'] as const;
 const GEOMETRY_FIELDS = ['topFraction', 'bottomFraction', 'leftFraction', 'rightFraction', 'skew'] as const;
@@ -30,25 +30,22 @@ function spreadLines(draft: Draft, lineCount: number, previousLines: readonly Dr
   });
 }
 
-/** Replaces the lines of every page with evenly spread ones. */
+/** Gives evenly spread lines to every page that has not been marked as having no music. */
 export function enableManualEntry(draft: Draft): Draft {
   const lines = spreadLines(draft, draft.linesPerPage, []);
-  const pages = draft.pages.map(({ rotation }) => ({
-    rotation,
-    lines,
-    hasOwnLineCount: false,
-    pendingDetection: null,
-  }));
+  const pages = draft.pages.map((page): DraftPage => {
+    if (page.hasOwnLineCount && page.lines.length === 0) return page;
+    return { ...stashLines(page), lines, hasOwnLineCount: false, pendingDetection: null };
+  });
   return { ...draft, pages, isManualEntry: true };
 }
 
-/** Returns to detection for the pages that hold only the default lines. */
+/** Returns to the earlier lines, or to detection, on the pages that hold only the default lines. */
 export function disableManualEntry(draft: Draft): Draft {
   const pages = draft.pages.map((page): DraftPage => {
     const isDefault =
       !page.hasOwnLineCount && page.lines.every(hasDefaultMeasures) && hasEvenGeometry(page.lines);
-    if (!isDefault) return page;
-    return { ...page, lines: [], pendingDetection: 'lines' };
+    return isDefault ? restoreLines(page) : page;
   });
   return { ...draft, pages, isManualEntry: false };
 }

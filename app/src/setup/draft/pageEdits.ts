@@ -43,13 +43,26 @@ export function setPageLines(draft: Draft, pageIndex: number, lines: readonly Dr
   });
 }
 
-/** Rotates a page by 90°. Its lines are detected again unless the instructor has entered or corrected any. */
+/** Keeps a copy of the page's lines, with their corrections, for `restoreLines`. */
+export function stashLines(page: DraftPage): DraftPage {
+  if (page.pendingDetection) return page;
+  const { rotation, lines, hasOwnLineCount } = page;
+  return { ...page, stashedLines: { ...page.stashedLines, [rotation]: { lines, hasOwnLineCount } } };
+}
+
+/** Gives the page the lines stashed for its rotation, or requests detection if there are none. */
+export function restoreLines(page: DraftPage): DraftPage {
+  const stashed = page.stashedLines[page.rotation];
+  if (stashed) return { ...page, ...stashed, pendingDetection: null };
+  return { ...page, lines: [], hasOwnLineCount: false, pendingDetection: 'lines' };
+}
+
+/** Rotates a page by 90°. Only the lines of manual entry apply at every rotation. */
 export function rotatePage(draft: Draft, pageIndex: number): Draft {
   const page = getItem(draft.pages, pageIndex);
   const rotation = NEXT_ROTATIONS[page.rotation];
-  const hasCorrections = page.hasOwnLineCount || page.lines.some((line) => line.source === 'manual');
-  if (hasCorrections) return updatePage(draft, pageIndex, { rotation });
-  return updatePage(draft, pageIndex, { rotation, lines: [], pendingDetection: 'lines' });
+  if (draft.isManualEntry) return updatePage(draft, pageIndex, { rotation });
+  return updatePage(draft, pageIndex, restoreLines({ ...stashLines(page), rotation }));
 }
 
 /** Applies `edit` to a line and marks the line as corrected. */
