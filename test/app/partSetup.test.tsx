@@ -121,6 +121,23 @@ test('a barline can be added and moved without a gesture', async () => {
   expect(page.lines[0].barlines.slice(0, 3)).toEqual([0.07, 0.1825, 0.285].map((x) => expect.closeTo(x, 5)));
 });
 
+test('undo returns to the line that was edited', async () => {
+  await renderEditor();
+  for (const label of ['Line 2, 4 measures', 'Increase Line 2: measures', 'Show page 3', 'Undo'])
+    await pressControl(label);
+
+  expect(screen.getByText('Measures 5–8')).toBeVisible();
+});
+
+test("a line's measures are shown with their printed numbers", async () => {
+  const roadmap = { numbering: [{ measure: 1, printed: 101 }] };
+  await renderEditor({ ...SAVED_SHEET, piece: { ...PIECE, roadmap } });
+
+  await pressControl('Line 2, 4 measures');
+
+  expect(screen.getByText('Measures 105–108')).toBeVisible();
+});
+
 test('detection that finishes late leaves a correction alone', async () => {
   let finishDetection;
   viewer.detectPage.mockReturnValue(new Promise((resolve) => (finishDetection = resolve)));

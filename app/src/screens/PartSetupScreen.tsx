@@ -13,7 +13,7 @@ import { useSavedSheet } from '../offline/savedSheets';
 import type { SavedSheet } from '../offline/tables';
 import { SheetEditor } from '../setup/editor/SheetEditor';
 import { getInitialBeatsPerMeasure } from '../setup/inheritedMeter';
-import { usePendingSheets } from '../setup/usePendingSheets';
+import { findNextReview, usePendingSheets } from '../setup/usePendingSheets';
 
 const TITLE = 'Part Setup';
 
@@ -29,7 +29,7 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   const navigation = useNavigation<ScreenProps<'PartSetup'>['navigation']>();
   const { savedSheet, query } = useSavedSheet(sheet, pieceSheets.piece);
   const { reviews } = usePendingSheets(isReview ? pieceSheets.sheets : []);
-  const nextSheet = reviews.find((review) => review.sheet.id !== sheet.id)?.sheet;
+  const nextSheet = findNextReview(reviews, pieceSheets.sheets, sheet.id)?.sheet;
 
   const [openedSheet, setOpenedSheet] = useState<SavedSheet>();
   const isCurrent =

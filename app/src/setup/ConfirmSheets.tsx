@@ -21,9 +21,9 @@ interface ConfirmSheetsProps {
 /** Confirms detected layouts. Detection does not read the meter, so it is asked for here, once for all sheets. */
 export function ConfirmSheets({ label, pieceSheets, sheets }: ConfirmSheetsProps) {
   const { firestore } = useServices();
-  const [beatsPerMeasure, setBeatsPerMeasure] = useState(
-    getInitialBeatsPerMeasure(getItem(sheets, 0), pieceSheets.sheets),
-  );
+  const [chosenBeatsPerMeasure, setChosenBeatsPerMeasure] = useState<number>();
+  const beatsPerMeasure =
+    chosenBeatsPerMeasure ?? getInitialBeatsPerMeasure(getItem(sheets, 0), pieceSheets.sheets);
   const confirmation = useMutation({
     mutationFn: () => confirmLayouts(firestore, pieceSheets, sheets, beatsPerMeasure),
   });
@@ -35,7 +35,7 @@ export function ConfirmSheets({ label, pieceSheets, sheets }: ConfirmSheetsProps
           value={beatsPerMeasure}
           minimum={1}
           maximum={LIMITS.beatsPerMeasure}
-          onCommit={setBeatsPerMeasure}
+          onCommit={setChosenBeatsPerMeasure}
         />
       </Row>
       <ErrorNotice error={confirmation.error} />

@@ -10,6 +10,16 @@ export interface SheetReview {
   reason: string;
 }
 
+/** Returns the first review of a sheet after `sheetId`. A sheet saved without lines still has a review. */
+export function findNextReview(
+  reviews: SheetReview[],
+  pieceSheets: Sheet[],
+  sheetId: string,
+): SheetReview | undefined {
+  const currentIndex = pieceSheets.findIndex(({ id }) => id === sheetId);
+  return reviews.find(({ sheet }) => pieceSheets.indexOf(sheet) > currentIndex);
+}
+
 /** Divides a piece's unconfirmed layouts into those that need a review and those that do not. */
 export function usePendingSheets(pieceSheets: Sheet[]) {
   const { firestore } = useServices();

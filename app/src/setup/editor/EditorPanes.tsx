@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { createStyles, SIZE, useHasTwoPanes } from '../../theme';
+import { createStyles, SIZE } from '../../theme';
 import { DetectionNotice } from './DetectionNotice';
 import { LinePanel } from './LinePanel';
 import { PageCanvas } from './PageCanvas';
@@ -16,7 +16,7 @@ const WIDE_THUMBNAIL_WIDTH = 64;
 export function EditorPanes({ editor }: { editor: LayoutEditor }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const isSideBySide = useHasTwoPanes() || width > height;
+  const isSideBySide = width > height;
   const controlsRef = useRef<ScrollView>(null);
   const { pageIndex } = editor;
   const lineId = editor.selectedEntry?.lineId;

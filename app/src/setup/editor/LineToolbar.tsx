@@ -1,3 +1,4 @@
+import { getPrintedNumber, type Roadmap } from '@tactus/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -18,10 +19,10 @@ interface LineToolbarProps {
   onZoom: (zoomLevel: number) => void;
 }
 
-function describeMeasures({ line, firstMeasure }: LineEntry): string {
-  return line.measures === 1
-    ? `Measure ${firstMeasure}`
-    : `Measures ${firstMeasure}–${firstMeasure + line.measures - 1}`;
+function describeMeasures({ line, firstMeasure }: LineEntry, roadmap: Roadmap): string {
+  const firstNumber = getPrintedNumber(roadmap, firstMeasure);
+  const lastNumber = getPrintedNumber(roadmap, firstMeasure + line.measures - 1);
+  return line.measures === 1 ? `Measure ${firstNumber}` : `Measures ${firstNumber}–${lastNumber}`;
 }
 
 export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarProps) {
@@ -36,7 +37,7 @@ export function LineToolbar({ editor, entry, zoomLevel, onZoom }: LineToolbarPro
           Line {entry.lineNumber}
         </AppText>
         <AppText variant="badge" color="muted">
-          {describeMeasures(entry)}
+          {describeMeasures(entry, editor.roadmap)}
         </AppText>
       </View>
       <View style={styles.buttons}>

@@ -21,9 +21,12 @@ export function useLayoutEditor(savedSheet: SavedSheet, otherMeasureCounts: read
     otherMeasureCounts,
   );
   const [chosenSelection, setChosenSelection] = useState<Selection>();
+  /** The selection before each edit that can be undone. */
+  const [previousSelections, setPreviousSelections] = useState<Selection[]>([]);
   const [editError, setEditError] = useState<UserFacingError>();
 
-  const lineEntries = listLineEntries(draft, getFirstMeasure(savedSheet.piece.roadmap));
+  const { roadmap } = savedSheet.piece;
+  const lineEntries = listLineEntries(draft, getFirstMeasure(roadmap));
   const firstPageWithLines = { pageIndex: lineEntries[0]?.pageIndex ?? 0, lineId: null };
   const selection = chosenSelection ?? findNextDoubtful(lineEntries) ?? firstPageWithLines;
   const pageEntries = lineEntries.filter(({ pageIndex }) => pageIndex === selection.pageIndex);
@@ -37,6 +40,7 @@ export function useLayoutEditor(savedSheet: SavedSheet, otherMeasureCounts: read
   function editDraft(edit: (draft: Draft) => Draft, nextSelection: Selection = selection): void {
     try {
       pushDraft(edit(draft));
+      setPreviousSelections([...previousSelections, selection]);
       setSelection(nextSelection);
     } catch (error) {
       if (!(error instanceof UserFacingError)) throw error;
@@ -46,6 +50,7 @@ export function useLayoutEditor(savedSheet: SavedSheet, otherMeasureCounts: read
 
   return {
     storageKey: savedSheet.sheet.storageKey,
+    roadmap,
     draft,
     revision,
     detection,
@@ -64,7 +69,8 @@ export function useLayoutEditor(savedSheet: SavedSheet, otherMeasureCounts: read
 
     undoEdit(): void {
       popDraft();
-      setEditError(undefined);
+      setPreviousSelections(previousSelections.slice(0, -1));
+      setSelection(previousSelections.at(-1) ?? selection);
     },
   };
 }
