@@ -2,7 +2,7 @@ import { getFirstMeasure, type MeasureRange, type Piece } from '@tactus/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../components/Button';
 import { formatCount } from '../components/format';
@@ -15,8 +15,7 @@ import type { Sheet } from '../data/sheets';
 import { useDeviceCopy } from '../offline/savedSheets';
 import { SheetDownload } from '../reader/SheetDownload';
 import { useBarTable } from '../reader/useBarTable';
-import { createStyles, useHasTwoPanes } from '../theme';
-import { isSameSlot } from './barSigns';
+import { createStyles } from '../theme';
 import { listDetectedSigns } from './listSigns';
 import { RoadmapMusic } from './RoadmapMusic';
 import { getDefaultSheet } from './roadmapSheets';
@@ -46,7 +45,8 @@ function EditorFooter({ draft, onAddSign }: { draft: RoadmapDraft; onAddSign: ()
 /** @param sheets the piece's set-up sheets; at least one. */
 export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[] }) {
   const styles = useStyles();
-  const hasTwoPanes = useHasTwoPanes();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height;
   const draft = useRoadmapDraft(piece);
   const [shownSheetId, setShownSheetId] = useState<string>();
   const [editedBar, setEditedBar] = useState<MeasureRange>();
@@ -54,9 +54,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
   const savedSheet = useDeviceCopy(sheet.id);
   const table = useBarTable(savedSheet, draft.numbering);
   const firstMeasure = getFirstMeasure(draft.numbering);
-  const suggestedSigns = (table ? listDetectedSigns(table) : []).filter(
-    (detected) => !draft.signs.some((sign) => isSameSlot(sign, detected)),
-  );
+  const suggestedSigns = draft.listSuggestions(table ? listDetectedSigns(table) : []);
 
   return (
     <Screen
@@ -69,7 +67,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
         />
       }
     >
-      <View style={[styles.panes, hasTwoPanes && styles.sideBySide]}>
+      <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
         <View style={styles.music}>
           {savedSheet && table ? (
             <RoadmapMusic
@@ -82,7 +80,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
             <SheetDownload sheet={sheet} piece={piece} />
           )}
         </View>
-        <View style={hasTwoPanes ? styles.sideSummary : styles.bottomSummary}>
+        <View style={isSideBySide ? styles.sideSummary : styles.bottomSummary}>
           <ScrollArea>
             <Column>
               {suggestedSigns.length > 0 && (

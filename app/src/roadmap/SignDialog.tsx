@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { Dialog } from '../components/Dialog';
+import { useCommitFields } from '../components/FieldScope';
 import { Row } from '../components/Row';
 import { MeasureField } from '../transport/MeasureField';
 import { CLOSING_SIGNS, SIGN_NAMES, type BarSign, type SignDetails, type SignType } from './barSigns';
@@ -24,6 +25,7 @@ function SignChoices({
   isFirstMeasure: boolean;
   onChoose: (type: SignType) => void;
 }) {
+  const commitFields = useCommitFields();
   return Object.entries(SIGN_GROUPS).map(([groupName, types]) => (
     <Row key={groupName} role="group" aria-label={groupName}>
       {types.map((type) => (
@@ -31,7 +33,9 @@ function SignChoices({
           key={type}
           label={SIGN_NAMES[type]}
           isDisabled={type === 'pickup' && !isFirstMeasure}
-          onPress={() => onChoose(type)}
+          onPress={() => {
+            if (commitFields()) onChoose(type);
+          }}
         />
       ))}
     </Row>

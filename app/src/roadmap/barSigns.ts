@@ -98,11 +98,13 @@ export function abbreviateSign(sign: SignDetails): string {
   }
 }
 
-export function isSameSlot(first: BarSign, second: Pick<BarSign, 'type' | 'measureIndex'>): boolean {
+/** A measure holds one sign of each type, except that each of its beats can hold a fermata. */
+export function isSameSlot(first: BarSign, second: BarSign): boolean {
+  if (first.type === 'fermata' && second.type === 'fermata' && first.beat !== second.beat) return false;
   return first.type === second.type && first.measureIndex === second.measureIndex;
 }
 
-/** Adds signs in measure order, replacing any sign of the same type in the same measure. */
+/** Adds signs in measure order, replacing any sign in the same slot. */
 export function addSigns(signs: BarSign[], addedSigns: BarSign[]): BarSign[] {
   const keptSigns = signs.filter((sign) => !addedSigns.some((added) => isSameSlot(sign, added)));
   return [...keptSigns, ...addedSigns].sort((left, right) => left.measureIndex - right.measureIndex);

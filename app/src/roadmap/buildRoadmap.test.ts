@@ -1,5 +1,6 @@
 import { playedOrder } from '@tactus/core';
 
+import { addSigns } from './barSigns';
 import { buildRoadmap } from './buildRoadmap';
 import { describePlayedOrder } from './describeOrder';
 import { listRoadmapSigns } from './listSigns';
@@ -60,6 +61,21 @@ test.each([
   ['segno', 'Measure 5: no D.C. or D.S. leads to the Segno.'],
 ])('a lone %s is refused', (type, expectedMessage) => {
   expect(() => buildRoadmap([createSign(5, type)])).toThrow(expectedMessage);
+});
+
+test('a Coda whose To Coda is missing is refused for that reason', () => {
+  const signs = [createSign(8, 'daCapo'), createSign(9, 'coda')];
+  expect(() => buildRoadmap(signs)).toThrow('Measure 9: no To Coda leads to the Coda.');
+});
+
+test('two jumps to one Segno list it once', () => {
+  const jumps = [8, 16].map((at) => ({ at, to: 3 }));
+  expect(listRoadmapSigns({ jumps }).map(({ type }) => type)).toEqual(['segno', 'dalSegno', 'dalSegno']);
+});
+
+test('a measure keeps a fermata on each of two beats', () => {
+  const signs = addSigns([createSign(4, 'fermata', { beat: 2 })], [createSign(4, 'fermata', { beat: 4 })]);
+  expect(buildRoadmap(signs).holds.map(({ beat }) => beat)).toEqual([2, 4]);
 });
 
 test('the played order is described with printed numbers', () => {

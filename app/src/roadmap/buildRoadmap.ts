@@ -67,12 +67,11 @@ function buildJumps(select: SelectSigns, numbering: Roadmap): Sign<'jumps'>[] {
     ...unusedSigns,
     ...select('segno').filter(({ measure }) => !jumps.some(({ to }) => to === measure)),
   ];
-  if (unusedSign)
-    throw new RoadmapError(
-      numbering,
-      unusedSign.measure,
-      `no D.C. or D.S. leads to the ${SIGN_NAMES[unusedSign.type]}`,
-    );
+  if (unusedSign) {
+    const { type, measure } = unusedSign;
+    const missingSignName = type === 'coda' ? SIGN_NAMES.toCoda : 'D.C. or D.S.';
+    throw new RoadmapError(numbering, measure, `no ${missingSignName} leads to the ${SIGN_NAMES[type]}`);
+  }
   return jumps;
 }
 

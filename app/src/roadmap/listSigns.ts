@@ -1,13 +1,15 @@
 import { getFirstMeasure, type BarTable, type Roadmap } from '@tactus/core';
 
-import { addSigns, type BarSign, type SignDetails } from './barSigns';
+import { addSigns, isSameSlot, type BarSign, type SignDetails } from './barSigns';
 
 /** Inverse of `buildRoadmap`. */
 export function listRoadmapSigns(roadmap: Roadmap): BarSign[] {
   const firstMeasure = getFirstMeasure(roadmap);
   const signs: BarSign[] = [];
   function addSign(measure: number | undefined, details: SignDetails): void {
-    if (measure !== undefined) signs.push({ ...details, measureIndex: measure - firstMeasure });
+    if (measure === undefined) return;
+    const sign = { ...details, measureIndex: measure - firstMeasure };
+    if (!signs.some((other) => isSameSlot(other, sign))) signs.push(sign);
   }
 
   if (roadmap.pickupBeats) addSign(firstMeasure, { type: 'pickup', beats: roadmap.pickupBeats });

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useCallable } from '../data/callables';
-import { addSigns, type BarSign } from './barSigns';
+import { addSigns, isSameSlot, type BarSign } from './barSigns';
 import { buildNumbering, buildRoadmap } from './buildRoadmap';
 import { describePlayedOrder } from './describeOrder';
 import { listRoadmapSigns } from './listSigns';
@@ -23,10 +23,20 @@ function evaluateSigns(
   }
 }
 
-/** The signs being edited. They stay as they are when a save is refused or fails. */
+/** The signs being edited. They follow `piece.roadmap` unless they have unsaved changes. */
 export function useRoadmapDraft(piece: Piece) {
+  const [loadedRoadmap, setLoadedRoadmap] = useState(piece.roadmap);
   const [savedSigns, setSavedSigns] = useState(() => listRoadmapSigns(piece.roadmap));
   const [signs, setSigns] = useState(savedSigns);
+  const [removedSigns, setRemovedSigns] = useState<BarSign[]>([]);
+  const hasChanges = signs !== savedSigns;
+  if (!hasChanges && piece.roadmap !== loadedRoadmap) {
+    const serverSigns = listRoadmapSigns(piece.roadmap);
+    setLoadedRoadmap(piece.roadmap);
+    setSavedSigns(serverSigns);
+    setSigns(serverSigns);
+  }
+
   const numbering = useMemo(() => buildNumbering(signs), [signs]);
   const measureCount = piece.lastMeasure - getFirstMeasure(piece.roadmap) + 1;
   const lastMeasure = getLastMeasure(numbering, [measureCount]);
@@ -45,14 +55,26 @@ export function useRoadmapDraft(piece: Piece) {
     setSigns(newSigns);
   }
 
+  function removeSign(removedSign: BarSign): void {
+    changeSigns(signs.filter((sign) => sign !== removedSign));
+    setRemovedSigns([...removedSigns, removedSign]);
+  }
+
+  /** Lists the `detectedSigns` that the instructor has neither added nor removed. */
+  function listSuggestions(detectedSigns: BarSign[]): BarSign[] {
+    const reviewedSigns = [...signs, ...removedSigns];
+    return detectedSigns.filter((detected) => !reviewedSigns.some((sign) => isSameSlot(sign, detected)));
+  }
+
   return {
     ...evaluation,
     signs,
     numbering,
     lastMeasure,
     save,
-    hasChanges: signs !== savedSigns,
+    hasChanges,
     addSigns: (addedSigns: BarSign[]) => changeSigns(addSigns(signs, addedSigns)),
-    removeSign: (removedSign: BarSign) => changeSigns(signs.filter((sign) => sign !== removedSign)),
+    removeSign,
+    listSuggestions,
   };
 }
