@@ -11,10 +11,11 @@ import { HeroScreen } from '../components/HeroScreen';
 import { ListRow } from '../components/ListRow';
 import { Notice, OfflineNotice } from '../components/Notice';
 import { useCallable } from '../data/callables';
-import type { ClassMusic } from '../data/classMusic';
+import { findOwnSheet, type ClassMusic } from '../data/classMusic';
 import { useIsOnline } from '../data/connection';
 import { useOpenSession } from '../data/liveSessions';
-import { useBackgroundSave } from '../offline/savedSheets';
+import { FirstPagePreload } from '../offline/FirstPagePreload';
+import { useBackgroundSave, useDeviceCopy } from '../offline/savedSheets';
 import type { ClassDetailProps } from './classDetail';
 import { ClassHero } from './ClassHero';
 import { listOwnSheets } from './instrumentChoices';
@@ -77,11 +78,10 @@ export function StudentDetail(props: ClassDetailProps) {
   const [isLeaving, setIsLeaving] = useState(false);
   const hasParts = music.sheets.some((sheet) => sheet.kind === 'part');
   const openPicker = () => navigation.navigate('PickInstrument', { classId });
+  const currentPieceId = session?.pieceId ?? piece.id;
+  const likelySheet = useDeviceCopy(findOwnSheet(music, currentPieceId)?.id);
   // Downloads run in the order in which they are queued, so none is queued until the live piece is known.
-  useBackgroundSave(
-    session === undefined ? [] : listOwnSheets(music, session?.pieceId ?? piece.id),
-    music.pieces,
-  );
+  useBackgroundSave(session === undefined ? [] : listOwnSheets(music, currentPieceId), music.pieces);
 
   const hero = (
     <ClassHero name={music.classRecord.name}>
@@ -99,6 +99,7 @@ export function StudentDetail(props: ClassDetailProps) {
         <Button label="Change instrument" variant="secondary" onPress={openPicker} />
       )}
       <Button label="Leave class" variant="dangerLink" onPress={() => setIsLeaving(true)} />
+      {likelySheet && <FirstPagePreload savedSheet={likelySheet} />}
       {isLeaving && <LeaveClassDialog music={music} onClose={() => setIsLeaving(false)} />}
     </HeroScreen>
   );
