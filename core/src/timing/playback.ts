@@ -50,9 +50,9 @@ export function compilePlayback(cue: Cue): Playback {
   const timeline = buildTimeline(cue, cue.beatsPerMeasure);
   const { meterBeats, leadingBeats, speed } = getItem(timeline.measures, cue.startIndex);
   const startOffset = getOffset(timeline, cue.startIndex, cue.startBeat);
+  const hasCountIn = cue.countInBars > 0 && startOffset < timeline.endOffset;
   // The count-in runs on to a start inside a bar, so that a pickup falls on its own beat.
-  const countInBeats =
-    cue.countInBars === 0 ? 0 : cue.countInBars * meterBeats + leadingBeats + cue.startBeat;
+  const countInBeats = hasCountIn ? cue.countInBars * meterBeats + leadingBeats + cue.startBeat : 0;
 
   let period: RatePeriod = {
     atServerMs: cue.startAtServerMs + (countInBeats * MINUTE_MS) / cue.tempoBpm,

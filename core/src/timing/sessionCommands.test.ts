@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { MINUET } from '../../test/fixtures';
-import { applySessionCommand, createTransport, LIMITS } from '..';
+import { applySessionCommand, compilePlayback, createTransport, getPosition, LIMITS } from '..';
 
 const PIECE = { roadmap: {}, lastMeasure: 32 };
 const IDLE_SESSION = { ...createTransport(PIECE, 4), sequence: 0, updatedAt: 0, pieceId: 'piece' };
@@ -54,6 +54,23 @@ test.each([
 ])('a re-cue at a fermata on beat %i continues from the next beat', (beat, expected) => {
   const piece = { ...PIECE, roadmap: { holds: [{ measure: 6, beat }] } };
   expect(applySessionCommand(startSession({ piece }), { ...RECUE, piece }, 60_000)).toMatchObject(expected);
+});
+
+test('a re-cue in the countdown after a fermata does not return to the fermata', () => {
+  const piece = { ...PIECE, roadmap: { holds: [{ measure: 6, beat: 2 }] } };
+  const session = applySessionCommand(startSession({ piece }), { ...RECUE, piece }, 60_000);
+  expect(applySessionCommand(session, { ...RECUE, piece, sequence: 3 }, 61_000).startBeat).toBe(2);
+});
+
+test('a re-cue at a fermata on the last beat ends the piece with no countdown or count-in', () => {
+  const piece = { lastMeasure: 6, roadmap: { holds: [{ measure: 6, beat: 4 }] } };
+  const session = applySessionCommand(startSession({ piece }), { ...RECUE, piece, countInBars: 1 }, 60_000);
+  expect(getPosition(compilePlayback(session), 60_000).phase).toBe('ended');
+});
+
+test('a re-cue that arrives after the end does not replay the last measure', () => {
+  const session = applySessionCommand(startSession(), RECUE, 200_000);
+  expect(getPosition(compilePlayback(session), 200_000).phase).toBe('ended');
 });
 
 test('Stop records the measure to resume from', () => {

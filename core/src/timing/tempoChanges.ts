@@ -15,6 +15,16 @@ export function getTargetTempo(cue: Cue): number {
   return cue.tempoSteps.at(-1)?.tempoBpm ?? cue.tempoBpm;
 }
 
+/** Returns the cue's tempo after the steps that have taken effect by `serverMs`. */
+export function getTempoAt(cue: Cue, serverMs: number): number {
+  'worklet';
+  let { tempoBpm } = cue;
+  for (const step of cue.tempoSteps) {
+    if (step.atServerMs <= serverMs) tempoBpm = step.tempoBpm;
+  }
+  return tempoBpm;
+}
+
 /** Converts a tempo at `fromMeasure` to the tempo at `toMeasure` that keeps the ratio of the written tempos. */
 export function scaleTempo(
   piece: PieceStructure & Pick<Cue, 'beatsPerMeasure'>,

@@ -8,7 +8,7 @@ import { RoadmapError } from '../roadmap/RoadmapError';
 import type { Cue, CueSettings, MeasureOccurrence, PieceStructure, Transport } from '../schemas/cue';
 import { compilePlayback, getNextIndex } from './playback';
 import { getPosition } from './position';
-import { getTargetTempo, scaleTempo } from './tempoChanges';
+import { getTempoAt, scaleTempo } from './tempoChanges';
 import { getOpeningTempo } from './writtenMeasures';
 
 type CueStart = MeasureOccurrence & { beat?: number };
@@ -93,16 +93,23 @@ export function startTransport(
   };
 }
 
-/** Returns the start of the current measure or, at an open fermata, the beat after the fermata. */
-function getRecueStart(transport: Transport, serverMs: number): CueStart {
+/**
+ * Returns the start of the measure that is playing or, at an open fermata, the beat after the fermata.
+ * Before the music starts and after it ends, it returns the position itself.
+ */
+function getRecueStart(transport: Transport, serverMs: number): CueStart & { isAtEnd?: boolean } {
   const playback = compilePlayback(transport);
   const { order, measures } = playback.timeline;
   const { phase, index, beat } = getPosition(playback, serverMs);
-  if (phase !== 'openHold') return getOccurrence(order, index);
+  const occurrence = getOccurrence(order, index);
+  if (phase === 'playing' || phase === 'timedHold') return occurrence;
   const { beatCount } = getItem(measures, index);
+  const startBeat = phase === 'openHold' ? beat + 1 : beat;
+  if (startBeat < beatCount) return { ...occurrence, beat: startBeat };
   const nextIndex = getNextIndex(playback, index);
-  if (beat + 1 >= beatCount && nextIndex !== null) return getOccurrence(order, nextIndex);
-  return { ...getOccurrence(order, index), beat: Math.min(beat + 1, beatCount) };
+  return nextIndex === null
+    ? { ...occurrence, beat: beatCount, isAtEnd: true }
+    : getOccurrence(order, nextIndex);
 }
 
 /** Restarts a playing transport from its position at `serverMs`, after `leadMs`. */
@@ -114,10 +121,8 @@ export function recueTransport(
   leadMs: number,
 ): Transport {
   if (transport.state !== 'playing') return transport;
-  return {
-    ...transport,
-    ...createCue(piece, settings, getRecueStart(transport, serverMs), serverMs + leadMs),
-  };
+  const start = getRecueStart(transport, serverMs);
+  return { ...transport, ...createCue(piece, settings, start, start.isAtEnd ? serverMs : serverMs + leadMs) };
 }
 
 /** Stops at the start of the measure that is playing at `serverMs`. */
@@ -125,10 +130,9 @@ export function stopTransport(transport: Transport, serverMs: number): Transport
   if (transport.state !== 'playing') return transport;
   const playback = compilePlayback(transport);
   const lastStop = getOccurrence(playback.timeline.order, getPosition(playback, serverMs).index);
-  const tempoSteps = transport.tempoSteps.filter((step) => step.atServerMs <= serverMs);
   const tempoBpm = scaleTempo(
     transport,
-    getTargetTempo({ ...transport, tempoSteps }),
+    getTempoAt(transport, serverMs),
     transport.startMeasure,
     lastStop.measure,
   );
