@@ -13,7 +13,7 @@ const THREE_DIGIT_WIDTH = 40;
 /** A whole number that is typed or stepped. It shares the width of the `Row` that contains it. */
 export function NumberField(options: NumberDraftOptions) {
   const styles = useStyles();
-  const { text, error, changeText, commitDraft, stepValue } = useNumberDraft(options);
+  const { text, error, changeText, commitDraft, submitDraft, stepValue } = useNumberDraft(options);
   const { label } = options;
   const flexBasis = 2 * SIZE.target + THREE_DIGIT_WIDTH * useWindowDimensions().fontScale;
   return (
@@ -34,6 +34,7 @@ export function NumberField(options: NumberDraftOptions) {
         selectTextOnFocus
         onChangeText={changeText}
         onBlur={commitDraft}
+        onSubmitEditing={options.onSubmit && submitDraft}
         style={styles.input}
       />
       <Touchable

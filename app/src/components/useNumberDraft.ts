@@ -10,6 +10,8 @@ export interface NumberDraftOptions {
   maximum: number;
   /** Called on enter, on blur and after a step; never on a keystroke. */
   onCommit: (value: number) => void;
+  /** Called on enter, after a valid commit. */
+  onSubmit?: (value: number) => void;
   /** Delay after the last step before it is committed. Without it, each step is committed at once. */
   stepDelayMs?: number;
   /** Returns the error message for a value that is in range but not acceptable. */
@@ -23,6 +25,7 @@ export function useNumberDraft({
   minimum,
   maximum,
   onCommit,
+  onSubmit,
   stepDelayMs,
   validate,
 }: NumberDraftOptions) {
@@ -54,6 +57,10 @@ export function useNumberDraft({
     return () => clearTimeout(timer);
   }, [draft, stepDelayMs]);
 
+  function submitDraft(): void {
+    if (commitDraft()) onSubmit?.(draft ? parseTypedNumber(draft.text) : value);
+  }
+
   function stepValue(increment: number): void {
     const typedValue = parseTypedNumber(draft?.text ?? '');
     const text = String(
@@ -68,6 +75,7 @@ export function useNumberDraft({
     error: draft?.error,
     changeText: (text: string) => setDraft({ text }),
     commitDraft,
+    submitDraft,
     stepValue,
   };
 }

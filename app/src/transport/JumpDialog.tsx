@@ -1,4 +1,4 @@
-import { listOccurrenceIndexes } from '@tactus/core';
+import { listOccurrenceIndexes, type MeasureOccurrence } from '@tactus/core';
 import { useState } from 'react';
 
 import { Button } from '../components/Button';
@@ -22,15 +22,26 @@ export function JumpDialog({ controls, initialMeasure, onClose }: JumpDialogProp
   const [measure, setMeasure] = useState(initialMeasure);
   const indexes = listOccurrenceIndexes(controls.order, measure);
 
-  function jumpToPass(pass: number): void {
-    controls.jumpTo({ measure, pass });
+  function jumpAndClose(target: MeasureOccurrence): void {
+    controls.jumpTo(target);
     onClose();
+  }
+
+  function submitMeasure(typedMeasure: number): void {
+    const isPlayedOnce = listOccurrenceIndexes(controls.order, typedMeasure).length === 1;
+    if (isPlayedOnce) jumpAndClose({ measure: typedMeasure, pass: 1 });
   }
 
   return (
     <Dialog title="Jump to" isTopAligned onClose={onClose}>
       <Row>
-        <MeasureField label="Measure" piece={controls.piece} measure={measure} onCommit={setMeasure} />
+        <MeasureField
+          label="Measure"
+          piece={controls.piece}
+          measure={measure}
+          onCommit={setMeasure}
+          onSubmit={submitMeasure}
+        />
       </Row>
       {indexes.length === 0 && <Notice tone="warning" message="The roadmap skips this measure." />}
       {indexes.map((_, passIndex) => (
@@ -42,7 +53,7 @@ export function JumpDialog({ controls, initialMeasure, onClose }: JumpDialogProp
           }
           variant={passIndex === 0 ? 'primary' : 'secondary'}
           requiresValidFields
-          onPress={() => jumpToPass(passIndex + 1)}
+          onPress={() => jumpAndClose({ measure, pass: passIndex + 1 })}
         />
       ))}
     </Dialog>

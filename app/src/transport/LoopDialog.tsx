@@ -1,4 +1,4 @@
-import { findLoopRange } from '@tactus/core';
+import { findLoopRange, type MeasureRange } from '@tactus/core';
 import { useState } from 'react';
 
 import { Button } from '../components/Button';
@@ -14,23 +14,41 @@ export function LoopDialog({ controls, onClose }: { controls: CueControls; onClo
   const { piece, order, start } = controls;
   const [from, setFrom] = useState(start.measure);
   const [chosenTo, setChosenTo] = useState<number>();
-  const to = chosenTo ?? Math.min(from + DEFAULT_LOOP_MEASURES - 1, piece.lastMeasure);
-  const isPlayable = findLoopRange(order, { from, to }, 0) !== undefined;
+  const createLoop = (firstMeasure: number) => ({
+    from: firstMeasure,
+    to: chosenTo ?? Math.min(firstMeasure + DEFAULT_LOOP_MEASURES - 1, piece.lastMeasure),
+  });
+  const isPlayable = (range: MeasureRange) => findLoopRange(order, range, 0) !== undefined;
+  const loop = createLoop(from);
 
-  function startLoop(): void {
-    if (!isPlayable) return;
-    controls.changeLoop({ from, to });
+  function startLoop(range: MeasureRange): void {
+    if (!isPlayable(range)) return;
+    controls.changeLoop(range);
     onClose();
   }
 
   return (
     <Dialog title="Loop" onClose={onClose}>
       <Row>
-        <MeasureField label="First measure" piece={piece} measure={from} onCommit={setFrom} />
-        <MeasureField label="Last measure" piece={piece} measure={to} onCommit={setChosenTo} />
+        <MeasureField
+          label="First measure"
+          piece={piece}
+          measure={from}
+          onCommit={setFrom}
+          onSubmit={(measure) => startLoop(createLoop(measure))}
+        />
+        <MeasureField
+          label="Last measure"
+          piece={piece}
+          measure={loop.to}
+          onCommit={setChosenTo}
+          onSubmit={(to) => startLoop({ from, to })}
+        />
       </Row>
-      <Button label="Set loop" requiresValidFields onPress={startLoop} />
-      {!isPlayable && <Notice tone="danger" message="The last measure must be played after the first." />}
+      <Button label="Set loop" requiresValidFields onPress={() => startLoop(loop)} />
+      {!isPlayable(loop) && (
+        <Notice tone="danger" message="The last measure must be played after the first." />
+      )}
     </Dialog>
   );
 }

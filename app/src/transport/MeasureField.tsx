@@ -13,6 +13,8 @@ interface MeasureFieldProps {
   piece: PieceStructure;
   measure: number;
   onCommit: (measure: number) => void;
+  /** Called on enter, after a valid commit. */
+  onSubmit?: (measure: number) => void;
   /** When given, any other measure is refused. */
   playedMeasures?: number[];
   stepDelayMs?: number;
@@ -24,6 +26,7 @@ export function MeasureField({
   piece,
   measure,
   onCommit,
+  onSubmit,
   playedMeasures,
   stepDelayMs,
 }: MeasureFieldProps) {
@@ -33,8 +36,10 @@ export function MeasureField({
     [roadmap, lastMeasure],
   );
 
+  const findTypedMeasure = (printed: number) => findMeasureByPrintedNumber(piece, printed, measure);
+
   function validatePrintedNumber(printed: number): string | undefined {
-    const typedMeasure = findMeasureByPrintedNumber(piece, printed);
+    const typedMeasure = findTypedMeasure(printed);
     if (typedMeasure === undefined) return `This piece has no measure ${printed}.`;
     return playedMeasures?.includes(typedMeasure) === false
       ? `The roadmap skips measure ${printed}.`
@@ -49,7 +54,8 @@ export function MeasureField({
       maximum={Math.max(...printedNumbers)}
       stepDelayMs={stepDelayMs}
       validate={validatePrintedNumber}
-      onCommit={(printed) => onCommit(findMeasureByPrintedNumber(piece, printed) ?? measure)}
+      onCommit={(printed) => onCommit(findTypedMeasure(printed) ?? measure)}
+      onSubmit={onSubmit && ((printed) => onSubmit(findTypedMeasure(printed) ?? measure))}
     />
   );
 }
