@@ -42,6 +42,12 @@ test('finds repeat signs', async () => {
   expect(await detectOnlyLine(page)).toMatchObject({ measures: 3, repeatStarts: [1], repeatEnds: [1] });
 });
 
+test('finds no repeat sign at a single thin barline', async () => {
+  const page = createPage([40]);
+  for (const offset of [-0.5, 0.5]) page.fillEllipse(40.7, STAFF_Y + offset, 0.45, 0.45);
+  expect((await detectOnlyLine(page)).repeatStarts).toEqual([]);
+});
+
 test('counts no bar before a repeat sign that follows the clef', async () => {
   const page = createPage([40]).drawRepeatSign(STAFF_LEFT + 5, STAFF_Y, 1);
   expect(await detectOnlyLine(page)).toMatchObject({ measures: 2, repeatStarts: [0] });

@@ -26,13 +26,15 @@ function mergeStrokes(strips: Strip[], group: Stroke[]): Barline {
   const strokes = group.filter((stroke) => stroke.confidence >= Math.min(confidence, ACCEPTED_CONFIDENCE));
   const start = Math.min(...strokes.map((stroke) => stroke.start));
   const end = Math.max(...strokes.map((stroke) => stroke.end));
+  const isDouble = end - start > getItem(strips, 0).staff.space / 2;
   return {
     start,
     end,
     confidence,
-    isDouble: end - start > getItem(strips, 0).staff.space / 2,
-    opensRepeat: hasRepeatSign(strips, end, 1),
-    closesRepeat: hasRepeatSign(strips, start, -1),
+    isDouble,
+    // The crossbars of a natural pass for repeat dots, so a single thin barline has none.
+    opensRepeat: isDouble && hasRepeatSign(strips, end, 1),
+    closesRepeat: isDouble && hasRepeatSign(strips, start, -1),
   };
 }
 
