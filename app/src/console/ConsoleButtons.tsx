@@ -11,10 +11,9 @@ import type { ConsoleControls } from './useConsoleControls';
 interface ConsoleButtonsProps {
   session: LiveSession;
   controls: ConsoleControls;
-  onStop: () => void;
 }
 
-export function ConsoleButtons({ session, controls, onStop }: ConsoleButtonsProps) {
+export function ConsoleButtons({ session, controls }: ConsoleButtonsProps) {
   const { state, lastStart, lastStop } = session;
   const { isRunning, isStarting, isAtFermata, playFrom } = controls;
   const mainProps = { isDisabled: controls.isToggleLocked, onPress: controls.togglePlay, style: styles.main };
@@ -37,7 +36,9 @@ export function ConsoleButtons({ session, controls, onStop }: ConsoleButtonsProp
           onPress={() => playFrom(lastStop)}
         />
       )}
-      {state === 'playing' && !isRunning && <Button label="Stop" variant="secondary" onPress={onStop} />}
+      {state === 'playing' && !isRunning && (
+        <Button label="Stop" variant="secondary" onPress={controls.stop} />
+      )}
       {isRunning || isStarting ? (
         <Button label={isStarting ? 'Cancel' : 'Stop'} variant="danger" icon={Square} {...mainProps} />
       ) : (

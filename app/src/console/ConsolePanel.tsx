@@ -30,7 +30,11 @@ interface ConsolePanelProps {
 }
 
 function TempoCard({ controls }: { controls: ConsoleControls }) {
-  const stepProps = { variant: 'secondary', isDisabled: !controls.isRunning, style: styles.half } as const;
+  const getStepProps = (direction: 1 | -1) => ({
+    isDisabled: !controls.canStepTempo(direction),
+    onPress: () => controls.stepTempo(direction),
+    style: styles.half,
+  });
   return (
     <Card>
       <Row>
@@ -38,8 +42,8 @@ function TempoCard({ controls }: { controls: ConsoleControls }) {
         <TapTempoButton onCommit={(tempoBpm) => controls.changeSettings({ tempoBpm })} />
       </Row>
       <Row>
-        <Button label="Slower" icon={Turtle} onPress={() => controls.stepTempo(-1)} {...stepProps} />
-        <Button label="Faster" icon={Rabbit} onPress={() => controls.stepTempo(1)} {...stepProps} />
+        <Button label="Slower" icon={Turtle} variant="secondary" {...getStepProps(-1)} />
+        <Button label="Faster" icon={Rabbit} variant="secondary" {...getStepProps(1)} />
       </Row>
       <Row>
         <StartField label="Start measure" controls={controls} onCommit={controls.changeStart} />

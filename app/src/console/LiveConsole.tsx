@@ -74,7 +74,7 @@ function PieceConsole({ music, session, onEnded, connection, commands }: PieceCo
         footer={
           <>
             <ErrorNotice error={commands.error} />
-            <ConsoleButtons session={session} controls={controls} onStop={commands.stop} />
+            <ConsoleButtons session={session} controls={controls} />
           </>
         }
         renderPanel={(scoreButton) => (

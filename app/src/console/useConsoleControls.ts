@@ -4,6 +4,7 @@ import {
   getOccurrence,
   getPlayableStructure,
   getTargetTempo,
+  LIMITS,
   type LiveSession,
   type MeasureOccurrence,
   type Piece,
@@ -19,11 +20,22 @@ const TEMPO_STEP_BPM = 4;
 
 export type ConsoleControls = ReturnType<typeof useConsoleControls>;
 
-/** Returns where Play starts on a console that has just opened: the last start, unless a seek came after the stop. */
-function getInitialStart(session: LiveSession, playhead: Playhead): MeasureOccurrence {
+function isSameOccurrence(left: MeasureOccurrence | null, right: MeasureOccurrence | null): boolean {
+  return left?.measure === right?.measure && left?.pass === right?.pass;
+}
+
+/** Holds where Play starts. It follows each start and seek of the session, which another console may send. */
+function useStart(session: LiveSession, playhead: Playhead, isPending: boolean) {
   const cued = getOccurrence(playhead.playback.timeline.order, session.startIndex);
-  const isAtLastStop = cued.measure === session.lastStop?.measure && cued.pass === session.lastStop.pass;
-  return session.lastStart && (session.state === 'playing' || isAtLastStop) ? session.lastStart : cued;
+  const seekTarget = isSameOccurrence(cued, session.lastStop) ? null : cued;
+  const sessionStart = session.state === 'playing' ? session.lastStart : seekTarget;
+  const [start, setStart] = useState(sessionStart ?? session.lastStart ?? cued);
+  const [previousSessionStart, setPreviousSessionStart] = useState(sessionStart);
+  if (!isSameOccurrence(sessionStart, previousSessionStart)) {
+    setPreviousSessionStart(sessionStart);
+    if (sessionStart && !isPending) setStart(sessionStart);
+  }
+  return [start, setStart] as const;
 }
 
 /** The shared cue controls, with the console's own. Mount the caller anew for each piece. */
@@ -33,10 +45,11 @@ export function useConsoleControls(
   playhead: Playhead,
   commands: SessionCommands,
 ) {
-  const [start, setStart] = useState(() => getInitialStart(session, playhead));
+  const [start, setStart] = useStart(session, playhead, commands.isPending);
   const roadmapError = useMemo(() => piece && findRoadmapError(piece), [piece]);
   const controls = useCueControls({
     transport: session,
+    steppedTempoBpm: getTargetTempo(session),
     playhead,
     piece: getPlayableStructure(piece && !roadmapError ? piece : session),
     commands,
@@ -57,12 +70,23 @@ export function useConsoleControls(
       else if (!controls.isAtFermata) controls.jumpTo(newStart);
     },
 
+    canStepTempo(direction: 1 | -1): boolean {
+      const limitBpm = direction > 0 ? LIMITS.maxTempoBpm : LIMITS.minTempoBpm;
+      const isAtLimit = controls.settings.tempoBpm === limitBpm || getTargetTempo(session) === limitBpm;
+      return controls.isRunning && !controls.isCuePending && !isAtLimit;
+    },
+
     stepTempo(direction: 1 | -1): void {
       const { startAtServerMs } = session;
       const lastStep = lastStepRef.current;
       const isStepPending = commands.isPending && lastStep?.startAtServerMs === startAtServerMs;
+      // A cue's tempo is that of its start measure, whose written tempo may differ from the current one.
+      const stepBpm = Math.max(
+        1,
+        Math.round((TEMPO_STEP_BPM * getTargetTempo(session)) / controls.settings.tempoBpm),
+      );
       const tempoBpm = clampTempo(
-        (isStepPending ? lastStep.tempoBpm : getTargetTempo(session)) + direction * TEMPO_STEP_BPM,
+        (isStepPending ? lastStep.tempoBpm : getTargetTempo(session)) + direction * stepBpm,
       );
       lastStepRef.current = { tempoBpm, startAtServerMs };
       commands.stepTempo(tempoBpm);

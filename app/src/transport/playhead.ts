@@ -1,4 +1,11 @@
-import { compilePlayback, getPosition, type Playback, type Position, type Transport } from '@tactus/core';
+import {
+  compilePlayback,
+  getPosition,
+  getTempoAt,
+  type Playback,
+  type Position,
+  type Transport,
+} from '@tactus/core';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
@@ -25,7 +32,7 @@ export interface Playhead {
   clockOffsetMs: number;
   /** The position on the UI thread, updated on every frame. */
   position: DerivedValue<Position>;
-  /** Server time at which the measure, the phase or the countdown last changed. React renders from it. */
+  /** Server time at which the measure, phase, tempo step or countdown last changed. React renders from it. */
   changeTimeStore: StoreApi<number>;
 }
 
@@ -75,7 +82,9 @@ export function usePlayhead(transport: Transport, clockOffsetMs: number | null):
   useAnimatedReaction(
     () => {
       const { index, phase } = position.get();
-      return `${playback.cue.startAtServerMs} ${index} ${phase} ${getCountdownSeconds(playback, serverMs.get())}`;
+      const tempoBpm = getTempoAt(playback.cue, serverMs.get());
+      const countdownSeconds = getCountdownSeconds(playback, serverMs.get());
+      return `${playback.cue.startAtServerMs} ${index} ${phase} ${tempoBpm} ${countdownSeconds}`;
     },
     (changeKey, previousKey) => {
       if (changeKey !== previousKey) scheduleOnRN(setChangeTime, serverMs.get());

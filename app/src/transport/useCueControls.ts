@@ -3,18 +3,19 @@ import {
   findOccurrenceIndex,
   getCueSettings,
   getOccurrence,
-  getTargetTempo,
   playedOrder,
   scaleTempo,
   type CueSettings,
   type MeasureOccurrence,
   type MeasureRange,
   type PieceStructure,
+  type Position,
   type Transport,
 } from '@tactus/core';
 import { useMemo, useState } from 'react';
 
 import { readPosition, usePositionSelector, type Playhead } from './playhead';
+import { useTempoAnchor, type TempoAtMeasure } from './useTempoAnchor';
 
 /** The session's functions in the console, and their local counterparts in practice. */
 export interface TransportCommands {
@@ -27,6 +28,8 @@ export interface TransportCommands {
 
 interface CueControlsOptions {
   transport: Transport;
+  /** The transport's `tempoBpm` after the tempo steps that the next cue keeps. */
+  steppedTempoBpm: number;
   playhead: Playhead;
   /** The playable structure that the next cue will have. */
   piece: PieceStructure;
@@ -36,12 +39,15 @@ interface CueControlsOptions {
   onStartChange?: (start: MeasureOccurrence) => void;
 }
 
-/** Settings that have been sent but are not yet in `transport`. Their tempo applies at `measure`. */
-interface SentSettings {
+/** What the last command asked for, until it is in the transport. The tempo applies at `measure`. */
+interface SentCommand {
+  /** The transport at the time of sending. */
   transport: Transport;
   settings: CueSettings;
   measure: number;
-  isPlay?: boolean;
+  isPlay: boolean;
+  /** Null when the command keeps the current position. */
+  target: MeasureOccurrence | null;
 }
 
 export type CueControls = ReturnType<typeof useCueControls>;
@@ -54,51 +60,56 @@ function isInsideLoop(order: number[], loop: MeasureRange, start: MeasureOccurre
 
 /**
  * The controls that the console and practice share. The tempo shown is the one at the current measure
- * during play and at `start` otherwise; each command converts it to the measure that it starts from.
+ * until the music ends and at `start` otherwise; each command converts it to the measure that it starts from.
  */
 export function useCueControls({
   transport,
+  steppedTempoBpm,
   playhead,
   piece,
   commands,
-  start,
+  start: requestedStart,
   onStartChange,
 }: CueControlsOptions) {
   const order = useMemo(
     () => playedOrder(piece.roadmap, piece.lastMeasure),
     [piece.roadmap, piece.lastMeasure],
   );
+  // A roadmap or layout edit can remove a measure that was chosen before it.
+  const resolveOccurrence = (occurrence: MeasureOccurrence) =>
+    order.includes(occurrence.measure) ? occurrence : getOccurrence(order, 0);
+  const start = resolveOccurrence(requestedStart);
   const isPlaying = transport.state === 'playing';
-  const [sent, setSent] = useState<SentSettings>();
-  const isStarting =
-    !isPlaying && commands.isPending && sent?.transport === transport && sent.isPlay === true;
-  const base =
-    sent && (commands.isPending || sent.transport === transport)
-      ? sent
-      : {
-          settings: { ...getCueSettings(transport), tempoBpm: getTargetTempo(transport) },
-          measure: transport.startMeasure,
-        };
+  const [sent, setSent] = useState<SentCommand>();
+  if (sent && !commands.isPending && sent.transport !== transport) setSent(undefined);
+  // A command supersedes a pending one, so it must build on what that one asked for.
+  const pending = commands.isPending ? sent : undefined;
+  const isStarting = !isPlaying && pending?.transport === transport && pending.isPlay;
+  const base = sent ?? {
+    settings: { ...getCueSettings(transport), tempoBpm: steppedTempoBpm },
+    measure: transport.startMeasure,
+  };
 
-  function convertTempo(tempoBpm: number, fromMeasure: number, toMeasure: number): number {
-    return scaleTempo(
-      { ...piece, beatsPerMeasure: transport.beatsPerMeasure },
-      tempoBpm,
-      fromMeasure,
-      toMeasure,
-    );
-  }
-
+  const nextStructure = { ...piece, beatsPerMeasure: transport.beatsPerMeasure };
+  const convertTempo = ({ tempoBpm, measure }: TempoAtMeasure, toMeasure: number) =>
+    scaleTempo(nextStructure, tempoBpm, measure, toMeasure);
+  const [tempoAnchor, setTempoAnchor] = useTempoAnchor(
+    { tempoBpm: base.settings.tempoBpm, measure: base.measure },
+    sent ? nextStructure : transport,
+  );
   const getSettingsAt = (measure: number) => ({
     ...base.settings,
-    tempoBpm: convertTempo(base.settings.tempoBpm, base.measure, measure),
+    tempoBpm: convertTempo(tempoAnchor, measure),
   });
+  const getTempoMeasure = ({ measure, phase }: Position) =>
+    isPlaying && phase !== 'ended' ? measure : start.measure;
 
-  const { tempoBpm, isAtFermata, isAtEnd } = usePositionSelector(playhead, ({ measure, phase }) => ({
-    tempoBpm: getSettingsAt(isPlaying ? measure : start.measure).tempoBpm,
-    isAtFermata: phase === 'openHold',
-    isAtEnd: phase === 'ended',
+  const { tempoBpm, isAtFermata, isAtEnd } = usePositionSelector(playhead, (position) => ({
+    tempoBpm: convertTempo(tempoAnchor, getTempoMeasure(position)),
+    isAtFermata: position.phase === 'openHold',
+    isAtEnd: position.phase === 'ended',
   }));
+  const isRunning = isPlaying && !isAtFermata && !isAtEnd;
 
   /** Plays or seeks. A loop that does not contain `target` is cleared. */
   function sendCue(command: 'play' | 'seek', target: MeasureOccurrence, loop = base.settings.loop): void {
@@ -106,24 +117,40 @@ export function useCueControls({
       ...getSettingsAt(target.measure),
       loop: loop && isInsideLoop(order, loop, target) ? loop : null,
     };
-    setSent({ transport, settings, measure: target.measure, isPlay: command === 'play' });
+    setSent({ transport, settings, measure: target.measure, isPlay: command === 'play', target });
     onStartChange?.(target);
     commands[command](settings, target);
   }
 
-  /** Re-cues during play. At a fermata the change waits for Continue, because a re-cue would end the fermata. */
-  function changeSettings(change: Partial<CueSettings>): void {
-    const { index, measure } = readPosition(playhead);
-    const settings = { ...getSettingsAt(measure), ...change };
-    if (change.tempoBpm && !isPlaying)
-      settings.tempoBpm = convertTempo(change.tempoBpm, start.measure, measure);
-    setSent({ transport, settings, measure });
-    if (!isPlaying) commands.seek(settings, getOccurrence(playhead.playback.timeline.order, index));
-    else if (!isAtFermata && !isAtEnd) commands.play(settings, null);
+  /** Continues after a fermata, or stops. */
+  function sendAtPosition(command: 'play' | 'stop'): void {
+    const { measure } = readPosition(playhead);
+    const settings = getSettingsAt(measure);
+    setSent({ transport, settings, measure, isPlay: command === 'play', target: null });
+    if (command === 'play') commands.play(settings, null);
+    else commands.stop();
   }
 
-  const jumpTo = (target: MeasureOccurrence, loop?: MeasureRange) =>
-    sendCue(isPlaying && !isAtEnd ? 'play' : 'seek', target, loop);
+  /** Re-cues during play. At a fermata the change waits for Play on, because a re-cue would end the fermata. */
+  function changeSettings(change: Partial<CueSettings>): void {
+    const position = readPosition(playhead);
+    const { isPlay, target } = pending ?? { isPlay: isPlaying, target: null };
+    const current = resolveOccurrence(getOccurrence(playhead.playback.timeline.order, position.index));
+    const { measure } = target ?? current;
+    const tempo = change.tempoBpm
+      ? { tempoBpm: change.tempoBpm, measure: getTempoMeasure(position) }
+      : tempoAnchor;
+    const settings = { ...base.settings, ...change, tempoBpm: convertTempo(tempo, measure) };
+    setTempoAnchor(tempo);
+    setSent({ transport, settings, measure, isPlay, target });
+    if (!isPlay) commands.seek(settings, target ?? current);
+    else if (pending || isRunning) commands.play(settings, target);
+  }
+
+  function jumpTo(target: MeasureOccurrence, loop?: MeasureRange): void {
+    const shouldPlay = pending ? pending.isPlay : isPlaying && !isAtEnd;
+    sendCue(shouldPlay ? 'play' : 'seek', target, loop);
+  }
 
   function changeLoop(loop: MeasureRange | null): void {
     const range = loop && findLoopRange(order, loop, readPosition(playhead).index);
@@ -133,8 +160,8 @@ export function useCueControls({
 
   /** The action of the main button and the space bar. */
   function togglePlay(): void {
-    if (isAtFermata) commands.play(getSettingsAt(readPosition(playhead).measure), null);
-    else if (isStarting || (isPlaying && !isAtEnd)) commands.stop();
+    if (isAtFermata) sendAtPosition('play');
+    else if (isStarting || (isPlaying && !isAtEnd)) sendAtPosition('stop');
     else sendCue('play', start);
   }
 
@@ -147,12 +174,13 @@ export function useCueControls({
     /** True while a Play is on its way. The main button then cancels it. */
     isStarting,
     /** True while the main button stops the music. */
-    isRunning: isPlaying && !isAtFermata && !isAtEnd,
-    convertTempo,
+    isRunning,
+    isCuePending: pending !== undefined,
     changeSettings,
     changeLoop,
     jumpTo,
     playFrom: (target: MeasureOccurrence) => sendCue('play', target),
+    stop: () => sendAtPosition('stop'),
     togglePlay,
   };
 }
