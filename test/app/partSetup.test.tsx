@@ -25,11 +25,13 @@ const client = new QueryClient({
   defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
 });
 const services = { mediaStore: { getLocal: async () => 'file:///flute.pdf' } };
+const onOutdated = jest.fn();
 const PAGE_HEIGHT = 400;
 
-async function renderEditor(savedSheet = SAVED_SHEET) {
-  const editorProps = { savedSheet, pieceSheets: { piece: PIECE, sheets: [SHEET] }, onSaved: jest.fn() };
-  await renderAsync(
+function createEditor(savedSheet, serverSheet) {
+  const pieceSheets = { piece: PIECE, sheets: [serverSheet] };
+  const editorProps = { savedSheet, pieceSheets, onSaved: jest.fn(), onOutdated };
+  return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <QueryClientProvider client={client}>
@@ -42,8 +44,12 @@ async function renderEditor(savedSheet = SAVED_SHEET) {
           </NavigationContainer>
         </QueryClientProvider>
       </ServicesContext>
-    </GestureHandlerRootView>,
+    </GestureHandlerRootView>
   );
+}
+
+async function renderEditor(savedSheet = SAVED_SHEET) {
+  await renderAsync(createEditor(savedSheet, savedSheet.sheet));
   fireEvent(screen.getByTestId('page-area'), 'layout', {
     nativeEvent: { layout: { width: 300, height: PAGE_HEIGHT } },
   });
@@ -69,6 +75,7 @@ async function saveAndGetPages() {
 afterEach(() => {
   client.clear();
   saveLayout.mockClear();
+  onOutdated.mockClear();
 });
 
 test('a count that was typed but not entered is saved', async () => {
@@ -136,6 +143,32 @@ test("a line's measures are shown with their printed numbers", async () => {
   await pressControl('Line 2, 4 measures');
 
   expect(screen.getByText('Measures 105–108')).toBeVisible();
+});
+
+describe('a newer layout on the server', () => {
+  const publishLayout = (setupComplete) =>
+    screen.rerenderAsync(createEditor(SAVED_SHEET, { ...SHEET, layoutVersion: 'second', setupComplete }));
+  beforeEach(() => renderEditor());
+
+  test('replaces a draft without edits', async () => {
+    await publishLayout(true);
+
+    expect(onOutdated).toHaveBeenCalled();
+  });
+
+  test('does not replace a draft with edits', async () => {
+    await pressControl('Increase Lines per page');
+
+    await publishLayout(true);
+
+    expect(onOutdated).not.toHaveBeenCalled();
+  });
+
+  test('does not replace the draft if it comes from background detection', async () => {
+    await publishLayout(false);
+
+    expect(onOutdated).not.toHaveBeenCalled();
+  });
 });
 
 test('detection that finishes late leaves a correction alone', async () => {

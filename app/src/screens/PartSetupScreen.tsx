@@ -24,7 +24,7 @@ interface SheetSetupProps {
   isReview: boolean;
 }
 
-/** Opens the editor once the device has the sheet's current layout, and keeps it open when that changes. */
+/** Opens the editor once the device has the sheet's current layout. A newer layout never replaces edits. */
 function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   const navigation = useNavigation<ScreenProps<'PartSetup'>['navigation']>();
   const { savedSheet, query } = useSavedSheet(sheet, pieceSheets.piece);
@@ -49,10 +49,12 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   }
   return (
     <SheetEditor
+      key={openedSheet.sheet.layoutVersion}
       savedSheet={openedSheet}
       pieceSheets={pieceSheets}
       saveLabel={nextSheet ? 'Save and next' : 'Save'}
       onSaved={() => (nextSheet ? navigation.setParams({ sheetId: nextSheet.id }) : navigation.goBack())}
+      onOutdated={() => setOpenedSheet(undefined)}
     />
   );
 }

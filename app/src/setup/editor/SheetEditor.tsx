@@ -25,16 +25,18 @@ interface SheetEditorProps {
   pieceSheets: PieceSheets;
   saveLabel: string;
   onSaved: () => void;
+  /** Called when another device has saved a layout and the draft has no edits. */
+  onOutdated: () => void;
 }
 
 /** A layout, with the draft's revision and the sheet's layout version at the time of the request. */
 interface SaveRequest {
   layout: Layout;
   revision: number;
-  layoutVersion: string | null | undefined;
+  layoutVersion: string | null;
 }
 
-export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: SheetEditorProps) {
+export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved, onOutdated }: SheetEditorProps) {
   const { functions } = useServices();
   const { sheet } = savedSheet;
   const otherTotals = useMemo(
@@ -44,7 +46,7 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: She
   const otherMeasureCounts = useMemo(() => otherTotals.map((other) => other.measureCount), [otherTotals]);
   const editor = useLayoutEditor(savedSheet, otherMeasureCounts);
   const { draft, revision, detection } = editor;
-  const layoutVersion = pieceSheets.sheets.find(({ id }) => id === sheet.id)?.layoutVersion;
+  const { layoutVersion, setupComplete } = pieceSheets.sheets.find(({ id }) => id === sheet.id) ?? sheet;
   const save = useMutation({
     mutationFn: ({ layout }: SaveRequest) => saveLayout(functions, sheet, layout),
   });
@@ -57,6 +59,12 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved }: She
   useEffect(() => {
     if (isPublished) notifySaved();
   }, [isPublished]);
+
+  const isOutdated = save.isIdle && !editor.canUndo && setupComplete && layoutVersion !== sheet.layoutVersion;
+  const notifyOutdated = useEffectEvent(onOutdated);
+  useEffect(() => {
+    if (isOutdated) notifyOutdated();
+  }, [isOutdated]);
 
   const footer = (
     <>
