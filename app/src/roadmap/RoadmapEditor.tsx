@@ -121,7 +121,7 @@ const useStyles = createStyles((palette) => ({
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   music: { flex: 2 },
-  sideSummary: { width: 340, borderLeftWidth: 1, borderColor: palette.border },
+  sideSummary: { width: 340, maxWidth: '45%', borderLeftWidth: 1, borderColor: palette.border },
   bottomSummary: { flex: 1, borderTopWidth: 1, borderColor: palette.border },
   saveButton: { flexGrow: 1 },
 }));
