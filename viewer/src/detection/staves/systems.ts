@@ -36,7 +36,7 @@ export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number
 /** Groups staves that a system line, a bracket or a final barline joins. */
 export function groupSystems(page: Bitmap, staves: Staff[]): Staff[][] {
   const systems = groupAdjacent(staves, (upper, lower) =>
-    [upper.left, lower.left, Math.min(upper.right, lower.right)].some((x) =>
+    [...new Set([upper.left, lower.left, Math.min(upper.right, lower.right)])].some((x) =>
       hasConnector(page, upper, lower, x, SEARCH_RADIUS),
     ),
   );

@@ -27,13 +27,14 @@ const BARLINE_CLASS = 1;
 
 const barlineNetwork = decodeNetwork(barlineWeights);
 
-interface ClassifiedStroke {
+interface Candidate {
   columns: Run;
-  probability: number;
+  /** The classifier's result, once it is needed. */
+  probability?: number;
 }
 
-/** Memoizes the classifier, because a staff is rated again for each system that it could belong to. */
-const strokesByImage = new WeakMap<Bitmap, ClassifiedStroke[]>();
+/** Memoizes the candidates, because a staff is rated again for each system that it could belong to. */
+const candidatesByImage = new WeakMap<Bitmap, Candidate[]>();
 
 /** A vertical stroke that spans a staff. `start` and `end` are page columns. */
 export interface Stroke extends Run {
@@ -45,23 +46,31 @@ function createStroke(strip: Strip, columns: Run, confidence: number): Stroke {
   return { start: getPageX(strip, columns.start), end: getPageX(strip, columns.end), confidence };
 }
 
-function classifyStrokes(strip: Strip): ClassifiedStroke[] {
-  const strokes =
-    strokesByImage.get(strip.image) ??
-    findStrokeCandidates(strip).map((columns) => {
-      const features = extractStrokeFeatures(strip.image, Math.floor(getCentre(columns)));
-      return { columns, probability: classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0 };
-    });
-  strokesByImage.set(strip.image, strokes);
-  return strokes;
+function getCandidates(strip: Strip): Candidate[] {
+  const candidates =
+    candidatesByImage.get(strip.image) ?? findStrokeCandidates(strip).map((columns) => ({ columns }));
+  candidatesByImage.set(strip.image, candidates);
+  return candidates;
+}
+
+function classifyStroke(strip: Strip, columns: Run): number {
+  const features = extractStrokeFeatures(strip.image, Math.floor(getCentre(columns)));
+  return classifyFeatures(barlineNetwork, features)[BARLINE_CLASS] ?? 0;
+}
+
+function rateStroke(strip: Strip, candidate: Candidate, outerSides: StaffSide[]): number {
+  const shapeFactor = getShapeFactor(strip, candidate.columns, outerSides);
+  if (shapeFactor === 0) return 0;
+  candidate.probability ??= classifyStroke(strip, candidate.columns);
+  return multiplyOdds(candidate.probability, shapeFactor);
 }
 
 /** Rates the candidates of one staff, lowering the odds of those much thinner than its certain barlines. */
 function rateStrokes(strip: Strip, outerSides: StaffSide[]): Stroke[] {
-  const rated = classifyStrokes(strip).map(({ columns, probability }) => {
-    const shapeFactor = getShapeFactor(strip, columns, outerSides);
-    return { columns, confidence: shapeFactor === 0 ? 0 : multiplyOdds(probability, shapeFactor) };
-  });
+  const rated = getCandidates(strip).map((candidate) => ({
+    columns: candidate.columns,
+    confidence: rateStroke(strip, candidate, outerSides),
+  }));
   const references = rated
     .filter(
       ({ columns, confidence }) =>
