@@ -37,6 +37,19 @@ test('an instructor edits the list of pieces', async ({ openApp }) => {
   });
 });
 
+test('the piece that is shown by default stays selected when it is moved', async ({ openApp }) => {
+  const instructor = await createUser();
+  const { classId } = await createClass(instructor);
+  await addPiece(instructor, classId, { title: 'Chorale', parts: {} });
+  const page = await openApp(instructor, `/classes/${classId}`);
+
+  await getButton(page, 'Edit piece').click();
+  await getButton(page, 'Move later').click();
+
+  await expect(page.getByRole('radio')).toHaveText(['Chorale', 'First piece']);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText('First piece');
+});
+
 test('a piece copied to another class keeps its setup', async ({ openApp }) => {
   const { instructor, classId } = await createEnsemble();
   await createClass(instructor, 'Flute Choir');

@@ -20,11 +20,15 @@ export function InstructorMusic({ music, piece, onSelectPiece }: ClassDetailProp
   const [menuPiece, setMenuPiece] = useState<Piece>();
   const { classId } = piece;
   const pieceSheets = listPieceSheets(music, piece.id);
+
+  function openMenu(): void {
+    // Without a selection the first piece is shown, and a move would change which one that is.
+    onSelectPiece(piece.id);
+    setMenuPiece(piece);
+  }
+
   return (
-    <Section
-      title="Music"
-      action={<SectionLink label="Edit piece" icon={Pencil} onPress={() => setMenuPiece(piece)} />}
-    >
+    <Section title="Music" action={<SectionLink label="Edit piece" icon={Pencil} onPress={openMenu} />}>
       <PieceChips pieces={music.pieces} selectedId={piece.id} onSelect={onSelectPiece}>
         <Chip label="New piece" icon={Plus} onPress={() => setIsAddingPiece(true)} />
       </PieceChips>
