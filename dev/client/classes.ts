@@ -1,5 +1,5 @@
 import { getItem, getMembershipId, joinCodeSchema, type UploadOutput } from '@tactus/core';
-import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 
 import type { PieceSource, SheetSource } from '../music/catalog';

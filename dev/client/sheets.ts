@@ -5,7 +5,7 @@ import {
   type PageLayout,
   type UploadOutput,
 } from '@tactus/core';
-import { doc, getDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 

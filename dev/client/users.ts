@@ -1,7 +1,7 @@
 import type { CallableName, CallableRequest, CallableResponses } from '@tactus/core';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth, type Auth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 
@@ -10,6 +10,7 @@ import { getServiceUrl, PROJECT_ID, type StackConfig } from '../stack/config';
 /** One device's connection through the client SDK, subject to the rules like the app. */
 export interface Client {
   auth: Auth;
+  /** Uses REST, because the emulator can corrupt a gRPC listen stream (firebase/firebase-tools#8654). */
   firestore: Firestore;
   call<Name extends CallableName>(
     name: Name,

@@ -1,4 +1,4 @@
-import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore/lite';
 
 import { CHORALE, createEnsemble, selectParts } from '../support/classes';
 import { getButton, getField, submitDialog } from '../support/controls';

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createEvenLines } from '@tactus/core';
-import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore/lite';
 
 import { createEnsemble, MORNING_MARCH, saveLayout, selectParts } from '../support/classes';
 import { getButton, getField } from '../support/controls';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { liveSessionSchema } from '@tactus/core';
 import { signInWithCustomToken, signInWithEmailAndPassword, updatePassword } from 'firebase/auth';
-import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import { describe, expect, test } from 'vitest';
 
 import { createClass } from '../support/classes';
@@ -17,7 +17,7 @@ test('the session that a callable returns equals the stored one', async () => {
   const sessionId = (await instructor.call('sessionStart', { classId, pieceId })).session.id;
   const cue = { tempoBpm: 90, beatsPerMeasure: 4, start: { measure: 5, pass: 1 } };
   const { session } = await instructor.call('sessionPlay', { sessionId, sequence: 1, ...cue });
-  const snapshot = await getDocFromServer(doc(instructor.firestore, 'liveSessions', sessionId));
+  const snapshot = await getDoc(doc(instructor.firestore, 'liveSessions', sessionId));
   expect(liveSessionSchema.parse({ ...snapshot.data(), id: snapshot.id })).toEqual(session);
 });
 
@@ -51,7 +51,7 @@ describe('after an email code signs in to an unverified account', async () => {
 
   test("the new sign-in can use the account's data", async () => {
     await client.call('saveDisplayName', { displayName: 'New name' });
-    expect((await getDocFromServer(doc(client.firestore, 'users', uid))).get('displayName')).toBe('New name');
+    expect((await getDoc(doc(client.firestore, 'users', uid))).get('displayName')).toBe('New name');
   });
 
   test('the old password is refused', async () => {
@@ -61,7 +61,7 @@ describe('after an email code signs in to an unverified account', async () => {
   });
 
   test('the rules refuse the old ID token', async () => {
-    await expect(getDocFromServer(doc(previousClient.firestore, 'users', uid))).rejects.toMatchObject({
+    await expect(getDoc(doc(previousClient.firestore, 'users', uid))).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

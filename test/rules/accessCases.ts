@@ -3,12 +3,12 @@
 import {
   collection,
   collectionGroup,
-  getCountFromServer,
-  getDocsFromServer,
+  getCount,
+  getDocs,
   query,
   serverTimestamp,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import {
   createLineRow,
@@ -97,8 +97,7 @@ const membershipRows: Row[] = [
   [
     "count a class's memberships",
     OWNER,
-    (firestore) =>
-      getCountFromServer(query(collection(firestore, 'memberships'), where('classId', '==', 'band'))),
+    (firestore) => getCount(query(collection(firestore, 'memberships'), where('classId', '==', 'band'))),
   ],
   ['choose a part', STUDENT, updateDocument('memberships/band_student', { partId: 'flute' })],
   ['get a pick', ['student', 'owner'], getDocument('memberships/band_student/picks/march')],
@@ -183,7 +182,7 @@ const serverRows = SERVER_COLLECTIONS.flatMap((name): Row[] => [
 const collectionGroupRows = ['picks', 'presence', 'pageSettings', 'lineSettings'].map((name): Row => [
   `list the collection group ${name}`,
   NOBODY,
-  (firestore) => getDocsFromServer(collectionGroup(firestore, name)),
+  (firestore) => getDocs(collectionGroup(firestore, name)),
 ]);
 
 export const ACCESS_CASES: RulesCase[] = [

@@ -3,9 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { Firestore as AdminFirestore } from 'firebase-admin/firestore';
-import { setLogLevel, type Firestore } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 
 import { resolveFromRoot } from '../../dev/paths';
+import { TEST_STACK } from '../../dev/stack/config';
 import { DOCUMENTS } from './documents';
 
 export const RULES = readFileSync(resolveFromRoot('firestore.rules'), 'utf8');
@@ -35,6 +37,17 @@ export interface RulesCase {
   isAllowed: boolean;
 }
 
+/** Returns a REST client, for the reason given at `Client.firestore`. The test library's own clients use gRPC. */
+function createActorClient(projectId: string, actor: Actor): Firestore {
+  const identity = IDENTITIES[actor];
+  const firestore = getFirestore(initializeApp({ projectId }, `${projectId}-${actor}`));
+  const options = identity
+    ? { mockUserToken: { sub: identity.uid, email_verified: identity.isVerified } }
+    : {};
+  connectFirestoreEmulator(firestore, TEST_STACK.host, TEST_STACK.ports.firestore, options);
+  return firestore;
+}
+
 export async function createRulesEnvironment() {
   // A project of its own, so that concurrent runs on one emulator do not clear each other's documents.
   const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
@@ -42,15 +55,7 @@ export async function createRulesEnvironment() {
   const loadRules = (rules: string) => initializeTestEnvironment({ projectId, firestore: { rules } });
   const environment = await loadRules(RULES);
   const adminFirestore = new AdminFirestore({ projectId });
-  const clients = new Map(
-    ACTORS.map((actor) => {
-      const identity = IDENTITIES[actor];
-      const context = identity
-        ? environment.authenticatedContext(identity.uid, { email_verified: identity.isVerified })
-        : environment.unauthenticatedContext();
-      return [actor, context.firestore()];
-    }),
-  );
+  const clients = Object.fromEntries(ACTORS.map((actor) => [actor, createActorClient(projectId, actor)]));
 
   return {
     loadRules,
@@ -66,8 +71,7 @@ export async function createRulesEnvironment() {
     /** Returns whether the rules allow the operation. Rejects on any error other than a denial. */
     async checkOperation(actor: Actor, operation: Operation) {
       try {
-        // The modular API accepts the library's compat instance, although their types differ.
-        await operation(clients.get(actor) as unknown as Firestore, IDENTITIES[actor]?.uid ?? actor);
+        await operation(clients[actor], IDENTITIES[actor]?.uid ?? actor);
         return true;
       } catch (error) {
         if (error instanceof Error && 'code' in error && error.code === 'permission-denied') return false;

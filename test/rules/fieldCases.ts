@@ -3,7 +3,7 @@
 import { inspect } from 'node:util';
 
 import { LIMITS } from '@tactus/core';
-import { serverTimestamp, type DocumentData } from 'firebase/firestore';
+import { serverTimestamp, type DocumentData } from 'firebase/firestore/lite';
 
 import { createLineRow, createMarking, createPageRow, SHEETS } from './documents';
 import type { Actor, Operation, RulesCase } from './environment';

@@ -2,26 +2,26 @@ import {
   collection,
   deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   query,
   serverTimestamp,
   setDoc,
   updateDoc,
   where,
   type DocumentData,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import type { Operation } from './environment';
 
 export function getDocument(path: string): Operation {
-  return (firestore) => getDocFromServer(doc(firestore, path));
+  return (firestore) => getDoc(doc(firestore, path));
 }
 
 /** @param filters Equality filters by field name. */
 export function listDocuments(path: string, filters: DocumentData = {}): Operation {
   const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
-  return (firestore) => getDocsFromServer(query(collection(firestore, path), ...constraints));
+  return (firestore) => getDocs(query(collection(firestore, path), ...constraints));
 }
 
 export function setDocument(path: string, fields: DocumentData): Operation {

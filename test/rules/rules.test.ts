@@ -1,5 +1,5 @@
 import { LIMITS } from '@tactus/core';
-import { doc, serverTimestamp, writeBatch, type Firestore, type WriteBatch } from 'firebase/firestore';
+import { doc, serverTimestamp, writeBatch, type Firestore, type WriteBatch } from 'firebase/firestore/lite';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { ACCESS_CASES } from './accessCases';

@@ -6,7 +6,7 @@ import {
   type CueSettings,
   type LiveSession,
 } from '@tactus/core';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import type { Ensemble } from './classes';
 
@@ -35,7 +35,7 @@ export async function startControlledSession({ instructor, classId, pieceId }: E
       await instructor.call('sessionEnd', { sessionId: session.id });
     },
     async fetchRecord(): Promise<LiveSession> {
-      const snapshot = await getDocFromServer(doc(instructor.firestore, 'liveSessions', session.id));
+      const snapshot = await getDoc(doc(instructor.firestore, 'liveSessions', session.id));
       session = liveSessionSchema.parse({ ...snapshot.data(), id: snapshot.id });
       return session;
     },

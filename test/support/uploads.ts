@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 import { assembleLayout, lineSettingSchema, pageSettingSchema, partSchema } from '@tactus/core';
-import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 
 import { createClass } from './classes';
 import { getButton } from './controls';
