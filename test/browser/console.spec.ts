@@ -59,6 +59,20 @@ test('a tap on a bar of the score cues from there, and the space bar plays and s
   await expectSession({ state: 'stopped' });
 });
 
+test('a tap on the score counts a pickup that was added after the last cue', async ({ openApp }) => {
+  const scoreClass = await createEnsemble({
+    piece: { title: 'March', parts: {}, score: MORNING_MARCH.score },
+  });
+  const scoreSession = await startControlledSession(scoreClass);
+  const { instructor, classId, pieceId } = scoreClass;
+  await instructor.call('saveRoadmap', { pieceId, roadmap: { pickupBeats: 1 } });
+  const page = await openApp(instructor, `/classes/${classId}/console`, { viewport: VIEWPORTS.laptop });
+
+  await tapMeasure(page, MORNING_MARCH.score.layout, 6);
+
+  await expect.poll(scoreSession.fetchRecord).toMatchObject({ startMeasure: 5 });
+});
+
 test('Resume starts where the music stopped', async ({ openApp }) => {
   await session.play(1, { loop: null, tempoBpm: 120, beatsPerMeasure: 2 });
   await expect.poll(session.getCurrentMeasure).toBeGreaterThan(1);

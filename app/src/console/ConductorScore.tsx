@@ -1,4 +1,4 @@
-import type { Piece } from '@tactus/core';
+import { getFirstMeasure, type Piece } from '@tactus/core';
 import { View } from 'react-native';
 
 import { Notice } from '../components/Notice';
@@ -13,12 +13,21 @@ import { createStyles } from '../theme';
 import type { Playhead } from '../transport/playhead';
 
 interface ScoreProps {
+  piece: Piece;
   playhead: Playhead;
   onMeasurePress: (measure: number) => void;
 }
 
-function SavedScore({ savedSheet, playhead, onMeasurePress }: ScoreProps & { savedSheet: SavedSheet }) {
-  const table = useBarTable(savedSheet, playhead.playback.cue.roadmap);
+function SavedScore({
+  savedSheet,
+  piece,
+  playhead,
+  onMeasurePress,
+}: ScoreProps & { savedSheet: SavedSheet }) {
+  const cuedRoadmap = playhead.playback.cue.roadmap;
+  const table = useBarTable(savedSheet, cuedRoadmap);
+  // Not 0 when a pickup has been added or removed since the last cue.
+  const measureOffset = getFirstMeasure(piece.roadmap) - getFirstMeasure(cuedRoadmap);
   const { renderMarkings } = usePencil(savedSheet);
   return (
     <>
@@ -30,21 +39,21 @@ function SavedScore({ savedSheet, playhead, onMeasurePress }: ScoreProps & { sav
         table={table}
         playhead={playhead}
         renderOverlay={renderMarkings}
-        onBarPress={(bar) => onMeasurePress(bar.firstMeasure)}
+        onBarPress={(bar) => onMeasurePress(bar.firstMeasure + measureOffset)}
       />
     </>
   );
 }
 
 /** The score with the read line. A tap on a bar cues from there. */
-export function ConductorScore({ sheet, piece, ...scoreProps }: ScoreProps & { sheet: Sheet; piece: Piece }) {
+export function ConductorScore({ sheet, ...scoreProps }: ScoreProps & { sheet: Sheet }) {
   const savedSheet = useDeviceCopy(sheet.id);
   return (
     <View style={useStyles().pane}>
       {savedSheet ? (
         <SavedScore savedSheet={savedSheet} {...scoreProps} />
       ) : (
-        <SheetDownload sheet={sheet} piece={piece} />
+        <SheetDownload sheet={sheet} piece={scoreProps.piece} />
       )}
     </View>
   );
