@@ -1,4 +1,4 @@
-import { sum } from '../numbers';
+import { getItem, sum } from '../numbers';
 import { listCorrections, sumMeasures, type LineCheck } from './lineChecks';
 
 /** A line whose first measure number is known. */
@@ -21,11 +21,32 @@ interface Span {
 /** How many consecutive printed numbers may be discarded as misread. */
 const MAX_MISREAD_ANCHORS = 3;
 
+/** Tells whether `anchor` has only the first or last digits of the number that `reference` implies for its line. */
+function isTruncated(checks: readonly LineCheck[], anchor: Anchor, reference: Anchor): boolean {
+  const countBefore = ({ lineIndex }: Anchor) => sumMeasures(checks.slice(0, lineIndex));
+  const expected = reference.measureNumber + countBefore(anchor) - countBefore(reference);
+  const digits = String(anchor.measureNumber);
+  return (
+    expected > anchor.measureNumber &&
+    (String(expected).startsWith(digits) || String(expected).endsWith(digits))
+  );
+}
+
 function listAnchors(checks: readonly LineCheck[]): Anchor[] {
   const printedAnchors = checks.flatMap(({ line }, lineIndex) =>
     line.printedNumber === null ? [] : [{ lineIndex, measureNumber: line.printedNumber }],
   );
-  return [{ lineIndex: 0, measureNumber: 1 }, ...printedAnchors];
+  const wholeAnchors = printedAnchors.filter((anchor, index) => {
+    const nearbyAnchors = printedAnchors.slice(
+      Math.max(0, index - MAX_MISREAD_ANCHORS),
+      index + MAX_MISREAD_ANCHORS + 1,
+    );
+    return (
+      isCorroborated(checks, printedAnchors.slice(index)) ||
+      !nearbyAnchors.some((reference) => isTruncated(checks, anchor, reference))
+    );
+  });
+  return [{ lineIndex: 0, measureNumber: 1 }, ...wholeAnchors];
 }
 
 function createSpan(allChecks: readonly LineCheck[], start: Anchor, end: Anchor): Span {
@@ -67,6 +88,11 @@ function resolveSpan(span: Span): void {
   for (const check of span.checks) check.isDoubtful = true;
 }
 
+/** Tells whether the first two of `anchors` agree with the measures between them. */
+function isCorroborated(checks: readonly LineCheck[], [anchor, next]: Anchor[]): boolean {
+  return anchor !== undefined && next !== undefined && createSpan(checks, anchor, next).difference === 0;
+}
+
 /** Verifies, corrects or doubts the lines between printed measure numbers. Mutates `checks`. */
 export function applyPrintedNumbers(checks: readonly LineCheck[]): void {
   let anchors = listAnchors(checks);
@@ -74,7 +100,9 @@ export function applyPrintedNumbers(checks: readonly LineCheck[]): void {
     const [start, ...following] = anchors;
     if (!start) return;
     const spans = following.slice(0, MAX_MISREAD_ANCHORS + 1).map((end) => createSpan(checks, start, end));
-    const misreadCount = Math.max(0, spans.findIndex(isConsistent));
+    // Two numbers in a row can share a misread tens digit, but not a misread last one.
+    const isReadRight = isCorroborated(checks, following) && getItem(spans, 0).difference % 10 !== 0;
+    const misreadCount = isReadRight ? 0 : Math.max(0, spans.findIndex(isConsistent));
     const span = spans[misreadCount];
     if (span) resolveSpan(span);
     anchors = following.slice(misreadCount);

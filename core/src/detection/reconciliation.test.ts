@@ -56,6 +56,10 @@ describe('printed measure numbers', () => {
     expect(listDoubtfulIndexes([null, 5, 10, 14].map((number) => createLine(number)))).toEqual([1]);
   });
 
+  test('add doubt to two lines whose errors cancel out', () => {
+    expect(listDoubtfulIndexes([null, 5, 10, 14, 17].map((number) => createLine(number)))).toEqual([1, 3]);
+  });
+
   test('select the alternative that agrees', () => {
     const lines = [
       createLine(null),
@@ -80,6 +84,7 @@ describe('printed measure numbers', () => {
 
   test.each([
     ['one of them is misread', [null, 5, 8, 13, 17]],
+    ['the last ones are read only in part', [101, 105, 1, 13]],
     ['the piece starts with an unnumbered pickup', [null, 4, 8]],
     ['they start again in a new movement', [null, 5, 9, null, 5]],
     ['the part is an excerpt', [41, 45, 49]],

@@ -5,7 +5,14 @@ import { getLength } from './series';
 import { ACCEPTED_CONFIDENCE, findBarlines, type Barline } from './symbols/barlines';
 import { isBlankBar } from './symbols/glyphs';
 import { findHeaderEnd, skipSignatures } from './symbols/signatures';
-import { BARLINE_CLEARANCE, getColumn, getPageX, type Strip } from './symbols/strip';
+import {
+  BARLINE_CLEARANCE,
+  getColumn,
+  getPageX,
+  getRows,
+  getSymbolDensity,
+  type Strip,
+} from './symbols/strip';
 import { multiplyOdds } from './symbols/strokeShape';
 
 // In staff spaces.
@@ -17,6 +24,9 @@ const MAX_TRAILING_WIDTH = 7;
 /** The confidence of a bar that the end of the staff closes without a barline. */
 const OPEN_BAR_CONFIDENCE = 0.6;
 
+/** The confidence of such a bar at the page's margin, where a copier cuts off the closing barlines. */
+const CROPPED_BAR_CONFIDENCE = 0.95;
+
 /** The confidence of such a bar within `MAX_TRAILING_WIDTH`, where its symbols can be unrecognized signatures. */
 const SHORT_OPEN_BAR_CONFIDENCE = 0.4;
 
@@ -25,6 +35,8 @@ const ALTERNATIVE_CONFIDENCE = 0.1;
 
 /** Lowers the odds of a barline that leaves no room for a note: it is usually a time signature or a stem. */
 const NARROW_BAR_FACTOR = 0.001;
+
+const MIN_NOTES_DENSITY = 0.05;
 
 /** The horizontal structure of a system, in page columns. */
 export interface BarBoundaries {
@@ -88,17 +100,27 @@ function addBarline(strips: Strip[], boundaries: BarBoundaries, barline: Barline
   }
 }
 
-/** Adds a last bar if music follows the last barline. A staff without any barline is blank paper or text. */
+/** Gives a full line of notes whose barlines are all lost one doubtful bar. Any other is blank paper or text. */
+function closeUnbarredLine(strip: Strip, boundaries: BarBoundaries): BarBoundaries {
+  const hasNotes = getSymbolDensity(strip, strip.columns, getRows(-2, 2)) >= MIN_NOTES_DENSITY;
+  return strip.staff.lineCount === 5 && strip.staff.endsAtMargin && hasNotes
+    ? { ...boundaries, candidates: [createBoundary(boundaries.right, OPEN_BAR_CONFIDENCE)] }
+    : boundaries;
+}
+
+/** Adds a last bar if music follows the last barline. */
 function closeOpenBar(strips: Strip[], boundaries: BarBoundaries): BarBoundaries {
   const { right, minBarWidth, candidates } = boundaries;
   const trailing = { start: findMusicStart(strips, boundaries), end: right };
-  if (!candidates.some(isAccepted) || getLength(trailing) <= minBarWidth) return boundaries;
+  if (!candidates.some(isAccepted)) return closeUnbarredLine(getItem(strips, 0), boundaries);
+  if (getLength(trailing) <= minBarWidth) return boundaries;
   if (getLength(trailing) <= MAX_TRAILING_WIDTH * getItem(strips, 0).staff.space) {
     if (isBlankBar(strips, trailing)) return boundaries;
     return { ...boundaries, candidates: [...candidates, createBoundary(right, SHORT_OPEN_BAR_CONFIDENCE)] };
   }
   const innerCandidates = candidates.filter((barline) => barline.end < right - minBarWidth);
-  return { ...boundaries, candidates: [...innerCandidates, createBoundary(right, OPEN_BAR_CONFIDENCE)] };
+  const confidence = getItem(strips, 0).staff.endsAtMargin ? CROPPED_BAR_CONFIDENCE : OPEN_BAR_CONFIDENCE;
+  return { ...boundaries, candidates: [...innerCandidates, createBoundary(right, confidence)] };
 }
 
 export function findBarBoundaries(page: Bitmap, strips: Strip[]): BarBoundaries {

@@ -38,3 +38,8 @@ test('gives each page of an open book its own skew', async () => {
 test('finds no gutter on a landscape page whose staves cross the middle', () => {
   expect(findGutter(leftPage)).toBeNull();
 });
+
+test('finds the gutter beside a blank page', () => {
+  const book = createOpenBook(leftPage, new SyntheticPage().bitmap);
+  expect(findGutter(book)).toBeCloseTo(leftPage.width, -2);
+});

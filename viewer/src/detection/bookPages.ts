@@ -1,7 +1,7 @@
-import { getItem } from '@tactus/core';
+import { clamp, getItem } from '@tactus/core';
 
 import type { Bitmap } from './image/bitmap';
-import { findBest, findRuns, getCentre, getLength, getMean } from './series';
+import { findBest, findRuns, getLength, getMean } from './series';
 import { computeRidgeProfiles } from './staves/profiles';
 
 const BAND_WIDTH_PX = 16;
@@ -9,7 +9,7 @@ const BAND_WIDTH_PX = 16;
 /** Where the gutter of an open book can be, as fractions of the width. */
 const GUTTER_RANGE = { start: 0.4, end: 0.6 };
 
-/** The strength of the lines across a gutter, such as the paper's edges, relative to the emptier page's. */
+/** The strength of the lines across a gutter, such as the paper's edges, relative to the pages' mean. */
 const MAX_GUTTER_STRENGTH_SHARE = 0.08;
 
 /** Returns the strength of the thin horizontal lines that continue from each vertical band into the next. */
@@ -27,10 +27,13 @@ export function findGutter(page: Bitmap): number | null {
   const strengths = measureLineStrengths(page);
   const bands = { start: GUTTER_RANGE.start * strengths.length, end: GUTTER_RANGE.end * strengths.length };
   const sides = [strengths.slice(0, bands.start), strengths.slice(bands.end)];
-  const maxStrength = MAX_GUTTER_STRENGTH_SHARE * Math.min(...sides.map(getMean));
+  const maxStrength = MAX_GUTTER_STRENGTH_SHARE * getMean(sides.flat());
   const gaps = findRuns(bands, (band) => getItem(strengths, band) < maxStrength);
   const gutter = findBest(gaps, getLength);
-  return gutter ? getCentre(gutter) * BAND_WIDTH_PX : null;
+  if (!gutter) return null;
+  // The gap takes in a nearly empty page, so its centre can be on a staff.
+  const margin = getLength(gutter) / 4;
+  return clamp(strengths.length / 2, gutter.start + margin, gutter.end - margin) * BAND_WIDTH_PX;
 }
 
 /** Returns two copies of `ink`, each blank on one side of the line that passes `gutterX` at `skewAngle`. */

@@ -2,7 +2,14 @@ import { getItem } from '@tactus/core';
 import { expect, test } from 'vitest';
 
 import { detectPage } from './detectPage';
-import { PAGE_WIDTH, scanBitmap, STAFF_LEFT, STAFF_RIGHT, SyntheticPage } from './testing/syntheticPage';
+import {
+  PAGE_WIDTH,
+  scanBitmap,
+  STAFF_LEFT,
+  STAFF_RIGHT,
+  SyntheticPage,
+  warpBitmap,
+} from './testing/syntheticPage';
 
 const STAFF_Y = 30;
 
@@ -173,4 +180,28 @@ test.each([
 test('does not take a quarter rest on a one-line staff for a barline', async () => {
   const page = new SyntheticPage().drawStaff(STAFF_Y, [30, 50], [0]).fillRectangle(40, STAFF_Y, 0.25, 2.8);
   expect((await detectOnlyLine(page)).measures).toBe(3);
+});
+
+test('does not doubt lines whose closing barlines are all cut off', async () => {
+  const page = new SyntheticPage();
+  for (const y of [15, 30, 45]) page.drawStaff(y, [40]).drawNote(20, y).drawNote(60, y);
+  const cropped = warpBitmap(page.bitmap, (x, y) => [x < STAFF_RIGHT - 1 ? x : 0, y]);
+  const { lines } = await detectPage(async () => scanBitmap(cropped), 0);
+  expect(lines).toMatchObject(Array(3).fill({ measures: 2, doubtful: false }));
+});
+
+test('does not count a cut-time sign before an opening repeat as a bar', async () => {
+  const page = createPage([40])
+    .drawCommonTime(13, STAFF_Y)
+    .fillRectangle(13.7, STAFF_Y, 0.16, 3.5)
+    .drawRepeatSign(15.5, STAFF_Y, 1);
+  expect(await detectOnlyLine(page)).toMatchObject({ measures: 2, repeatStarts: [0] });
+});
+
+test('keeps and doubts a line of notes that lost all its barlines', async () => {
+  const page = new SyntheticPage().drawStaff(15, [40]).drawStaff(30, [50]).drawStaff(45, []);
+  for (let x = 16; x < 68; x += 3) page.drawNote(x, 44);
+  const cropped = warpBitmap(page.bitmap, (x, y) => [x < STAFF_RIGHT - 1 ? x : 0, y]);
+  const { lines } = await detectPage(async () => scanBitmap(cropped), 0);
+  expect(lines[2]).toMatchObject({ measures: 1, doubtful: true });
 });

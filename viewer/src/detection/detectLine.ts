@@ -1,40 +1,20 @@
 import { clamp, getItem, type BarReading, type DetectedLine } from '@tactus/core';
 
 import { findBarBoundaries } from './bars';
-import { getDensity, type Bitmap } from './image/bitmap';
+import type { Bitmap } from './image/bitmap';
 import { applySkew, type Point } from './image/transforms';
 import { countBarMeasures, type MeasureCount } from './multiBarRests';
 import { readMeasureNumber } from './numbers/readNumber';
 import { listReadings } from './readings';
 import type { Run } from './series';
+import { isDamaged } from './staves/damage';
 import { getBottomY, getTopY } from './staves/staff';
 import type { Strip } from './symbols/strip';
 
 const FRACTION_DIGITS = 4;
 
-/** The width of the margin that is checked after a staff's right end, in staff spaces. */
-const MARGIN_WIDTH = 2;
-const MIN_BORDER_DENSITY = 0.5;
-
 function roundFraction(value: number, minimum = 0): number {
   return Number(clamp(value, minimum, 1).toFixed(FRACTION_DIGITS));
-}
-
-/** Tells whether a staff runs into the black border of a scan, which can hide further bars. */
-function endsInBorder(page: Bitmap, { staff }: Strip): boolean {
-  const widthPx = MARGIN_WIDTH * staff.space;
-  const margin = {
-    left: Math.min(staff.right, page.width - widthPx),
-    right: staff.right + widthPx,
-    top: getTopY(staff, staff.right) - staff.space,
-    bottom: getBottomY(staff, staff.right) + staff.space,
-  };
-  return getDensity(page, margin) >= MIN_BORDER_DENSITY;
-}
-
-/** A copy that lost staff lines can have lost barlines too. */
-function isWorn({ staff }: Strip): boolean {
-  return staff.lineCount === 5 && !staff.isClear;
 }
 
 /** Memoizes `countBarMeasures`, because the alternative readings of a line share most of their bars. */
@@ -81,7 +61,7 @@ export function detectLine(page: Bitmap, skewAngle: number, strips: Strip[]): De
     rightFraction: rightEnd.x,
     skew: roundFraction((rightEnd.y - leftEnd.y) / (rightEnd.x - leftEnd.x), -1),
     source: 'detected',
-    doubtful: readings.isDoubtful || strips.every((strip) => isWorn(strip) || endsInBorder(page, strip)),
+    doubtful: readings.isDoubtful || strips.every(({ staff }) => isDamaged(page, staff)),
     printedNumber: readMeasureNumber(page, topStaff),
     alternatives: readings.alternatives.map(convertReading),
     uncertainRests: readings.uncertainRests,

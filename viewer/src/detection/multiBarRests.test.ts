@@ -44,9 +44,9 @@ test('does not doubt a whole rest without a number', async () => {
   expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 1, 1], doubtful: false });
 });
 
-test('doubts a church-style rest without a number and offers its count', async () => {
+test('counts and doubts a church-style rest without a number', async () => {
   const line = await detectOnlyLine(createPage().fillRectangle(REST_X, STAFF_Y, 0.6, 2));
-  expect(line).toMatchObject({ doubtful: true, alternatives: [{ measuresPerBar: [1, 4, 1] }] });
+  expect(line).toMatchObject({ doubtful: true, measuresPerBar: [1, 4, 1] });
 });
 
 test('ignores an unnumbered block in a bar with notes', async () => {
@@ -66,4 +66,34 @@ test('doubts a multi-bar rest whose closing barline is missing', async () => {
   const page = new SyntheticPage().drawStaff(STAFF_Y, [30]).drawNote(20, STAFF_Y).drawNote(60, STAFF_Y);
   page.drawMultiBarRest(REST_X, STAFF_Y).drawNumber(27, REST_X, STAFF_Y - 4);
   expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 27], doubtful: true });
+});
+
+test('reads a number below the staff', async () => {
+  const page = createPage()
+    .drawMultiBarRest(REST_X, STAFF_Y)
+    .drawNumber(27, REST_X, STAFF_Y + 3.6);
+  expect(await detectOnlyLine(page)).toMatchObject({ measuresPerBar: [1, 27, 1], doubtful: false });
+});
+
+test('prefers the number above a rest to one below it', async () => {
+  const page = createPage()
+    .drawMultiBarRest(REST_X, STAFF_Y)
+    .drawNumber(27, REST_X, STAFF_Y - 4)
+    .drawNumber(4, REST_X, STAFF_Y + 3.6);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 27, 1]);
+});
+
+test('reads a multi-bar rest that only thickens the middle line', async () => {
+  const page = createPage()
+    .fillRectangle(REST_X, STAFF_Y, 8, 0.25)
+    .drawNumber(27, REST_X, STAFF_Y - 4);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 27, 1]);
+});
+
+test('reads a multi-bar rest whose end a clef overlaps', async () => {
+  const page = createPage()
+    .drawMultiBarRest(REST_X, STAFF_Y)
+    .fillRectangle(REST_X + 4, STAFF_Y - 0.9, 2, 2.2)
+    .drawNumber(27, REST_X, STAFF_Y - 4);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 27, 1]);
 });

@@ -17,6 +17,7 @@ const NUMBER_HEIGHT = 2.3;
 const MAX_NUMBER_MISALIGNMENT = 1.3;
 const MAX_NUMBER_ELEVATION = 3.2;
 const MIN_NUMBER_HEIGHT = 1.1;
+const NUMBER_BELOW_ROWS = { top: 1.6, bottom: 5.8 };
 
 // How far a clef after a rest, or signatures before it, move it from its bar's centre, in staff spaces.
 const MAX_CLEF_OFFSET = 3;
@@ -45,6 +46,8 @@ export interface MeasureCount {
 interface NumberedRest {
   rest: RestSymbol;
   guesses: NumberGuess[];
+  /** True for church-style rests in a bar that holds nothing else. */
+  isAlone?: boolean;
 }
 
 const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives: [] };
@@ -75,6 +78,21 @@ function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol, upperS
   return readNumber(page, staff, region, isExpected);
 }
 
+/** Reads the number under a rest, where old editions put it if a tempo or a fermata stands above. */
+function readNumberBelow(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
+  const centre = getStaffOffset(getCentre(rest));
+  const region = {
+    left: centre - NUMBER_REGION_RADIUS,
+    right: centre + NUMBER_REGION_RADIUS,
+    ...NUMBER_BELOW_ROWS,
+  };
+  const isExpected = (bounds: Box) =>
+    Math.abs((bounds.left + bounds.right) / 2 - centre) <= MAX_NUMBER_MISALIGNMENT &&
+    bounds.bottom < region.bottom - 0.1 &&
+    getHeight(bounds) >= MIN_NUMBER_HEIGHT;
+  return readNumber(page, staff, region, isExpected);
+}
+
 /** A quarter rest can pass for a longa and a beam for a bar, so a symbol needs a number that agrees with it. */
 function isConfirmed({ rest: { impliedCount, hasInkAbove, shift }, guesses }: NumberedRest): boolean {
   if (impliedCount === null)
@@ -97,11 +115,12 @@ function findBarRest(page: Bitmap, strip: Strip, bar: Run, upperStrip?: Strip): 
   if (standardRest && isConfirmed(standardRest)) return standardRest;
 
   const glyph = findRestGlyph(strip, columns);
-  const { impliedCount, shift } = standardRest?.rest ?? {};
+  if (!standardRest?.rest.impliedCount || standardRest.rest.shift !== 0) return addNumber(glyph);
+  // Heavy printing gives a whole rest the height of a breve, which is narrower.
+  const isWideBreve = standardRest.rest.impliedCount === 2 && getLength(standardRest.rest) >= SPACE;
+  if (glyph?.impliedCount) return isWideBreve ? addNumber(glyph) : { ...standardRest, isAlone: true };
   // A note can pass for one block, but hardly for a row of them.
-  const isChurchRest =
-    impliedCount && shift === 0 && (glyph?.impliedCount || !SINGLE_BLOCK_COUNTS.includes(impliedCount));
-  return isChurchRest ? standardRest : addNumber(glyph);
+  return SINGLE_BLOCK_COUNTS.includes(standardRest.rest.impliedCount) ? addNumber(glyph) : standardRest;
 }
 
 function countRestMeasures(numbered: NumberedRest): MeasureCount {
@@ -112,10 +131,20 @@ function countRestMeasures(numbered: NumberedRest): MeasureCount {
   // Without a legible number, a whole rest is an ordinary measure.
   if (impliedCount === 1 && !isLegible) return SINGLE_MEASURE;
   const readValues = probability >= MIN_PROBABILITY ? numbered.guesses.map(({ value }) => value) : [1];
+  const impliedValues = impliedCount === null ? [] : [impliedCount];
   const [value = 1, ...alternatives] = new Set(
-    impliedCount === null ? readValues : [...readValues, impliedCount],
+    numbered.isAlone && !isLegible ? [...impliedValues, ...readValues] : [...readValues, ...impliedValues],
   );
   return { value, isDoubtful: !isLegible || impliedCount !== null || value === 1, alternatives };
+}
+
+/** Counts by the number above the rest or, if that is illegible, by a legible one below `strip`. */
+function countByEitherNumber(page: Bitmap, strip: Strip, numbered: NumberedRest): MeasureCount {
+  const { rest, guesses } = numbered;
+  const count = countRestMeasures(numbered);
+  if (!count.isDoubtful || getTopProbability(guesses) >= CERTAIN_PROBABILITY) return count;
+  const below = { rest, guesses: readNumberBelow(page, strip, rest) };
+  return getTopProbability(below.guesses) >= CERTAIN_PROBABILITY ? countRestMeasures(below) : count;
 }
 
 /** A rest is centred in its bar, so one far from the centre suggests a missed barline. */
@@ -124,7 +153,7 @@ function isOffCentre(rest: Run, columns: Run): boolean {
   return offset < -MAX_CLEF_OFFSET || offset > MAX_SIGNATURE_OFFSET;
 }
 
-/** Counts the measures in the page columns `bar`: the number above it if every staff has a multi-bar rest. */
+/** Counts the measures in the page columns `bar`: its number if every staff has a multi-bar rest. */
 export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): MeasureCount {
   // Blank staff between two barlines can be a measure or a gap between two sections.
   if (isBlankBar(strips, bar)) return { ...SINGLE_MEASURE, isDoubtful: true };
@@ -135,7 +164,9 @@ export function countBarMeasures(page: Bitmap, strips: Strip[], bar: Run): Measu
     rests.push(numbered);
   }
   const mostLegible = findBest(rests, ({ guesses }) => getTopProbability(guesses));
-  const count = mostLegible ? countRestMeasures(mostLegible) : SINGLE_MEASURE;
+  const count = mostLegible
+    ? countByEitherNumber(page, getItem(strips, strips.length - 1), mostLegible)
+    : SINGLE_MEASURE;
   const isSuspect =
     count.value > 1 && isOffCentre(getItem(rests, 0).rest, getBarColumns(getItem(strips, 0), bar));
   return isSuspect ? { ...count, isDoubtful: true } : count;

@@ -65,3 +65,14 @@ export function groupAdjacent<Item>(
   }
   return groups;
 }
+
+/** Tells whether `getShare(range, predicate)` reaches `minShare`, stopping as soon as it cannot. */
+export function hasShare(range: Run, predicate: (index: number) => boolean, minShare: number): boolean {
+  const start = Math.round(range.start);
+  const end = Math.round(range.end);
+  let possibleCount = end - start;
+  const minCount = minShare * Math.max(1, possibleCount);
+  for (let index = start; index < end && possibleCount >= minCount; index++)
+    if (!predicate(index)) possibleCount--;
+  return possibleCount >= minCount;
+}

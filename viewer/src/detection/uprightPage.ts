@@ -2,6 +2,7 @@ import type { Rotation } from '@tactus/core';
 
 import { findGutter, splitAtGutter } from './bookPages';
 import type { Bitmap } from './image/bitmap';
+import { removeStreaks } from './image/streaks';
 import { deskewBitmap, rotateBitmap } from './image/transforms';
 import { isUpsideDown } from './orientation';
 import { findStaves } from './staves/findStaves';
@@ -36,7 +37,7 @@ function createPrintedPage(bitmap: Bitmap, skewAngle: number): PrintedPage {
 }
 
 function straightenPage(ink: Bitmap, rotation: Rotation, skewAngle: number): UprightPage {
-  const rotatedInk = rotateBitmap(ink, rotation);
+  const rotatedInk = removeStreaks(rotateBitmap(ink, rotation));
   const bitmap = deskewBitmap(rotatedInk, skewAngle);
   const gutterX = findGutter(bitmap);
   if (gutterX === null) return { rotation, printedPages: [createPrintedPage(bitmap, skewAngle)] };

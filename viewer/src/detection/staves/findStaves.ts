@@ -2,11 +2,12 @@ import { getMedian } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
 import { findBest } from '../series';
+import { addFadedStaves } from './fadedStaves';
 import { findFiveLineStaves } from './fiveLineStaves';
-import { alignWithMargins } from './margins';
+import { alignWithMargins, markMarginEnds } from './margins';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
-import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
+import { getCentreY, getStaffLength, PATH_STEP_PX, sharesEnd, type Staff } from './staff';
 
 // Relative to the longest staff of the page.
 const MAX_OSSIA_SIZE = 0.87;
@@ -18,7 +19,6 @@ const MAX_SIZE_RATIO = 1.8;
 // In staff spaces from the real staff.
 const MAX_LEDGER_STACK_DISTANCE = 8.5;
 const MIN_LEDGER_STACK_INDENT = 5;
-const MAX_END_MISALIGNMENT = 2.5;
 
 /** Removes rows of notes with five ledger lines, which lie close to a staff and start after its clef. */
 function removeLedgerStacks(staves: Staff[]): Staff[] {
@@ -43,13 +43,14 @@ function removeOssias(staves: Staff[]): Staff[] {
 /** Removes rows of text, whose serifs pass for worn lines. They are oversized, or share no end with a staff. */
 function removeTextRows(staves: Staff[]): Staff[] {
   if (!staves.some(({ isClear }) => isClear)) return staves;
-  const sharesEnd = (staff: Staff, other: Staff) =>
-    Math.min(Math.abs(staff.left - other.left), Math.abs(staff.right - other.right)) <
-    MAX_END_MISALIGNMENT * staff.space;
   const maxSpace = MAX_SIZE_RATIO * getMedian(staves.map(({ space }) => space));
   return staves
     .filter(({ space }) => space <= maxSpace)
-    .filter((staff) => staff.isClear || staves.some((other) => other !== staff && sharesEnd(staff, other)));
+    .filter((staff) => staff.isClear || sharesEnd(staff, staves));
+}
+
+function sortStaves(staves: Staff[]): Staff[] {
+  return staves.toSorted((first, second) => getCentreY(first) - getCentreY(second));
 }
 
 /** Returns the staves of a deskewed page, from the top. */
@@ -57,7 +58,6 @@ export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
   const fiveLineStaves = removeOssias(removeLedgerStacks(findFiveLineStaves(page, profiles)));
   const trackedStaves = [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)];
-  return removeTextRows(alignWithMargins(page, trackedStaves)).sort(
-    (first, second) => getCentreY(first) - getCentreY(second),
-  );
+  const alignedStaves = sortStaves(alignWithMargins(page, trackedStaves));
+  return markMarginEnds(sortStaves(removeTextRows(addFadedStaves(page, alignedStaves))));
 }

@@ -2,7 +2,8 @@ import { getItem, getMedian } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
 import { findBest, getShare } from '../series';
-import { hasLineInk } from './extent';
+import { refineCurvedPath } from './curvedPaths';
+import { findStaffExtent, hasLineInk } from './extent';
 import { addIncompleteStaves } from './incompleteStaves';
 import { estimateStaffSpace, MAX_WORN_SPACE_PX, MIN_SPACE_PX } from './lineSpacing';
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
@@ -111,6 +112,12 @@ function scoreTrack(page: Bitmap, { path, spaces }: Track) {
   return { path, space, isClear, score: Math.min(...coverages) + SEED_SCORE * spaces.length };
 }
 
+function refineStaff(page: Bitmap, profiles: RidgeProfile[], staff: Staff): Staff {
+  const path = refineCurvedPath(profiles, staff.path, staff.space);
+  const extent = path === staff.path ? null : findStaffExtent(page, path, staff.space);
+  return extent ? { ...staff, path, left: extent.start, right: extent.end } : staff;
+}
+
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
   const meanProfile = averageProfiles(profiles, page.height);
   const tracks = [...trackSeeds(profiles), ...findWornTracks(profiles, meanProfile)];
@@ -119,7 +126,7 @@ export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staf
   const clearStaves = selectStaves(
     page,
     candidates.filter(({ isClear }) => isClear),
-  );
+  ).map((staff) => refineStaff(page, profiles, staff));
   const lineYs = findPeaks(meanProfile, MIN_LINE_STRENGTH);
   const trackedSpace = findBest(candidates, ({ score }) => score)?.space;
   const space = clearStaves.length > 0 ? trackedSpace : (estimateStaffSpace(lineYs) ?? trackedSpace);

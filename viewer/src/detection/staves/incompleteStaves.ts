@@ -1,5 +1,5 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findRuns, getShare, type Run } from '../series';
+import { findRuns, hasShare, type Run } from '../series';
 import type { RidgeProfile } from './profiles';
 import { selectStaves } from './selection';
 import { FIVE_LINE_OFFSETS, getPathY, overlapsStaff, type Staff } from './staff';
@@ -23,7 +23,7 @@ export function findBarlineColumns(page: Bitmap, path: number[], space: number):
       hasInk(x, top) &&
       !hasInk(x, y - BEYOND_BARLINE * space) &&
       !hasInk(x, y + BEYOND_BARLINE * space) &&
-      getShare({ start: top, end: y + BARLINE_REACH * space }, (row) => hasInk(x, row)) > 0.85
+      hasShare({ start: top, end: y + BARLINE_REACH * space }, (row) => hasInk(x, row), 0.85)
     );
   };
   return findRuns({ start: 0, end: page.width }, isBarline, space);
@@ -49,7 +49,9 @@ export function addIncompleteStaves(
       const path = trackWornStaff(profiles, y, space);
       const barlineCount = findBarlineColumns(page, path, space).length;
       // Stems can outnumber the barlines at an offset of one line, so the line count weights the score.
-      return barlineCount >= MIN_BARLINE_COUNT ? [{ path, space, score: barlineCount * countLines(y) }] : [];
+      return barlineCount >= MIN_BARLINE_COUNT
+        ? [{ path, space, isClear: false, score: barlineCount * countLines(y) }]
+        : [];
     });
   return selectStaves(page, candidates, knownStaves);
 }

@@ -19,6 +19,8 @@ const CLEF_RESOLUTION = 6;
 const MIN_CLEF_SIMILARITY = 0.5;
 const MIN_CLEF_DENSITY = 0.1;
 
+const MIN_MARGIN_STAFF_COUNT = 3;
+
 interface Margins {
   /** A staff that starts at the left margin. */
   clefStaff: Staff;
@@ -102,4 +104,12 @@ export function alignWithMargins(page: Bitmap, staves: Staff[]): Staff[] {
     .filter((staff) => !overlapsStaff(staff.path, space, alignedStaves))
     .filter((staff) => findBarlineColumns(page, staff.path, space).length >= MIN_BARLINE_COUNT);
   return [...alignedStaves, ...fadedStaves].map((staff) => alignWithClef(page, staff, clefStaff));
+}
+
+/** Sets `endsAtMargin` on each of `staves`. */
+export function markMarginEnds(staves: Staff[]): Staff[] {
+  return staves.map((staff) => {
+    const alignedCount = staves.filter(({ right }) => Math.abs(right - staff.right) <= staff.space).length;
+    return { ...staff, endsAtMargin: alignedCount >= Math.max(MIN_MARGIN_STAFF_COUNT, staves.length / 2) };
+  });
 }

@@ -1,7 +1,7 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
+import { findBest, findRuns, getCentre, getLength, getShare, hasShare, type Run } from '../series';
 import { hasLineInk } from './extent';
 import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
 import { trackSingleLine } from './singleLine';
@@ -16,6 +16,7 @@ const MAX_DROPOUT_PX = 24;
 const MIN_BARLINE_REACH_PX = 6;
 const MAX_BARLINE_REACH_PX = 60;
 const MIN_LINE_COVERAGE = 0.8;
+const OUTER_LINE_OFFSETS = [-2, -1, 1, 2];
 
 /** With more ink beside it, a line is only a path through dense noise. */
 const MAX_BACKGROUND_COVERAGE = 0.6;
@@ -33,6 +34,11 @@ const MAX_STAFF_TEXT_DISTANCE = 7;
 
 /** A barline that reaches farther than this share of the page's longer side spans two spaces each way. */
 const MAX_SPACE_SHARE = 0.0085;
+
+/** Returns the staff space of a one-line staff whose barlines reach `barlineReach` pixels to each side. */
+export function getOneLineSpace(page: Bitmap, barlineReach: number): number {
+  return barlineReach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? barlineReach / 2 : barlineReach;
+}
 
 /** Returns how many pixels of ink continue vertically from the line. */
 function measureReach(page: Bitmap, x: number, y: number, direction: number): number {
@@ -64,7 +70,7 @@ function measureSpace(page: Bitmap, path: number[], extent: Run): number | null 
   // The last crossing is the closing barline, which reaches one or two spaces to each side.
   const barlineReach = Math.min(...getReaches(Math.floor(getCentre(last))));
   if (extent.end - last.end > MAX_COURTESY_WIDTH * barlineReach) return null;
-  return barlineReach > MAX_SPACE_SHARE * Math.max(page.width, page.height) ? barlineReach / 2 : barlineReach;
+  return getOneLineSpace(page, barlineReach);
 }
 
 function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined): Staff | null {
@@ -80,7 +86,7 @@ function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined
 
 function startsLongLine(page: Bitmap, { band, y }: Seed): boolean {
   const start = band * PATH_STEP_PX;
-  return getShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y)) >= MIN_LINE_COVERAGE;
+  return hasShare({ start, end: start + SEED_LENGTH_PX }, (x) => hasLineInk(page, x, y), MIN_LINE_COVERAGE);
 }
 
 /** Ledger lines and beams also cross stems, but unlike a staff they do not start at the page's margin. */
@@ -100,7 +106,18 @@ function isStaffText(candidate: Staff, fiveLineStaves: Staff[]): boolean {
   );
 }
 
-/** Finds percussion staves in the space that `fiveLineStaves` leave free. */
+/** Tells whether `staff` has a line besides its middle one, as a worn five-line staff can. */
+export function hasOuterLine(page: Bitmap, { path, space, left, right }: Staff): boolean {
+  return OUTER_LINE_OFFSETS.some((offset) =>
+    hasShare(
+      { start: left, end: right },
+      (x) => hasLineInk(page, x, getPathY(path, x) + offset * space),
+      MIN_LINE_COVERAGE,
+    ),
+  );
+}
+
+/** Finds percussion staves, and worn staves that kept their middle line, where `fiveLineStaves` leave room. */
 export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLineStaves: Staff[]): Staff[] {
   const staves = [...fiveLineStaves];
   const visitedPaths: number[][] = [];
@@ -118,8 +135,7 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
     if (staff && isAligned(staff, fiveLineStaves) && !isStaffText(staff, fiveLineStaves)) staves.push(staff);
   }
   const oneLineStaves = staves.slice(fiveLineStaves.length);
-  return oneLineStaves.map((staff) => ({
-    ...staff,
-    space: getMedian(oneLineStaves.map(({ space }) => space)),
-  }));
+  return oneLineStaves
+    .map((staff) => ({ ...staff, space: getMedian(oneLineStaves.map(({ space }) => space)) }))
+    .map((staff) => (hasOuterLine(page, staff) ? { ...staff, lineCount: 5, isClear: false } : staff));
 }

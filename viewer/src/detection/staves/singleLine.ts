@@ -2,7 +2,7 @@ import { findBest, getMean } from '../series';
 import { MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
 import type { Seed } from './tracking';
 
-const MAX_DEVIATION_PX = 24;
+export const MAX_DEVIATION_PX = 24;
 const STEPS_PX = [0, -1, 1, -2, 2, -3, 3];
 
 /** The ridge strength that a step of one pixel between two bands costs. */

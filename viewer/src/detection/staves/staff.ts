@@ -14,13 +14,18 @@ export const SPACE_OFFSETS = [-1.5, -0.5, 0.5, 1.5];
 /** Between the middle lines of two five-line staves, in staff spaces. */
 const MIN_STAFF_DISTANCE = 5.8;
 
+/** Between the ends of two staves at one margin, in staff spaces. */
+const MAX_END_MISALIGNMENT = 2.5;
+
 /** A staff in a deskewed page, in pixels. */
 export interface Staff {
   lineCount: 1 | 5;
   /** The distance between two lines: the unit in which symbols are measured. */
   space: number;
-  /** True if five lines of similar strength were tracked. */
+  /** True if five lines of similar strength were tracked, false for a worn staff, and unset for a tracked single line. */
   isClear?: boolean;
+  /** True if most of the page's staves end in the same column as this one. */
+  endsAtMargin?: boolean;
   left: number;
   right: number;
   /** The middle line's y at the centre of each band of `PATH_STEP_PX`, across the whole page. */
@@ -43,6 +48,15 @@ export function overlapsStaff(path: readonly number[], space: number, staves: re
     const distance = Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff));
     return distance < (MIN_STAFF_DISTANCE * (space + staff.space)) / 2;
   });
+}
+
+/** Tells whether `staff` starts or ends in the same column as another of `staves`. */
+export function sharesEnd(staff: Staff, staves: readonly Staff[]): boolean {
+  const getMisalignment = (other: Staff) =>
+    Math.min(Math.abs(staff.left - other.left), Math.abs(staff.right - other.right));
+  return staves.some(
+    (other) => other !== staff && getMisalignment(other) < MAX_END_MISALIGNMENT * staff.space,
+  );
 }
 
 export function getTopY(staff: Staff, x: number): number {

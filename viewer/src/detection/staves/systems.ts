@@ -1,5 +1,5 @@
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
-import { findRuns, getShare, groupAdjacent, type Run } from '../series';
+import { findRuns, groupAdjacent, hasShare, type Run } from '../series';
 import { getBottomY, getStaffLength, getTopY, type Staff } from './staff';
 
 /** How far from the staves' ends a connecting stroke is looked for, in staff spaces. */
@@ -18,19 +18,20 @@ export function hasConnector(page: Bitmap, upper: Staff, lower: Staff, x: number
     start: Math.round(x - radius * upper.space),
     end: Math.round(x + radius * upper.space),
   };
-  const getCoverage = (column: number) =>
-    getShare(
+  const isCovered = (column: number, minShare: number) =>
+    hasShare(
       gap,
       (y) =>
         Math.max(getInk(page, column - 1, y), getInk(page, column, y), getInk(page, column + 1, y)) >=
         FAINT_INK,
+      minShare,
     );
   // A stroke has paper right beside it, unlike the speckled border of a scan.
   const isSharp = ({ start, end }: Run) =>
     start > columns.start &&
     end < columns.end &&
-    Math.min(getCoverage(start - EDGE_WIDTH_PX), getCoverage(end + EDGE_WIDTH_PX)) <= MAX_PAPER_COVERAGE;
-  return findRuns(columns, (column) => getCoverage(column) >= MIN_CONNECTOR_COVERAGE).some(isSharp);
+    [start - EDGE_WIDTH_PX, end + EDGE_WIDTH_PX].some((column) => !isCovered(column, MAX_PAPER_COVERAGE));
+  return findRuns(columns, (column) => isCovered(column, MIN_CONNECTOR_COVERAGE)).some(isSharp);
 }
 
 /** Groups staves that a system line, a bracket or a final barline joins. */

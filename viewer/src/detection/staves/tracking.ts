@@ -8,6 +8,9 @@ const STEP_OFFSETS_PX = [0, -0.5, 0.5, -1, 1];
 const SLOPE_SMOOTHING = 0.3;
 const SMOOTHING_RADIUS_BANDS = 2;
 
+/** Following known lines takes less evidence than finding them. */
+const MIN_TRACKED_STRENGTH = MIN_LINE_STRENGTH / 2;
+
 const SURVIVING_LINE_COUNT = 2;
 
 /** Notes pull a path off faint lines, so a curved path must fit this many times as well as a level one. */
@@ -27,7 +30,7 @@ function fitLines(profile: RidgeProfile, y: number, lineOffsets: number[]): numb
   const getFit = (shift: number) =>
     lineOffsets.reduce((total, offset) => total + Math.sqrt(sampleProfile(profile, y + shift + offset)), 0);
   const shift = findBest(STEP_OFFSETS_PX, getFit) ?? 0;
-  return getMedian(getStrengths(shift)) >= MIN_LINE_STRENGTH ? y + shift : null;
+  return getMedian(getStrengths(shift)) >= MIN_TRACKED_STRENGTH ? y + shift : null;
 }
 
 /** Follows parallel lines, `lineOffsets` pixels from `seed`, to both edges of the page. Returns y by band. */

@@ -1,14 +1,20 @@
-import { FAINT_INK, getInk } from '../image/bitmap';
+import { FAINT_INK, getInk, MAX_INK } from '../image/bitmap';
 import { findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { SPACE_OFFSETS } from '../staves/staff';
-import { isSolid, type RestSymbol } from './restSymbols';
+import { hasStem, isSolid, type RestSymbol } from './restSymbols';
 import { getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 
 // In staff spaces.
 const MIN_THICK_BAR_LENGTH = 2.5;
+const MIN_THIN_BAR_LENGTH = 3.5;
+const MIN_THIN_BAR_THICKNESS = 0.21;
 const MIN_BLOCK_WIDTH = 0.3;
 const THICK_BAR_CORE_HEIGHT = 0.33;
 const REST_TOP = -1.1;
+
+/** Relative to the staff line that the bar is drawn on. */
+const MIN_THIN_BAR_RATIO = 1.45;
+const THIN_BAR_ROWS = getRows(-0.33, 0.33);
 
 /** The offsets from the middle line at which the solid core of a level or slanted bar can start. */
 const THICK_BAR_OFFSETS = [-0.67, -0.5, -0.33, -0.25, -0.17, -0.08, 0, 0.17, 0.33];
@@ -27,12 +33,37 @@ function hasInkInSpace(strip: Strip, x: number, offset: number): boolean {
   );
 }
 
+/** Returns the thickness of the ink on the middle line at column `x`, in staff spaces. */
+function measureMiddleLine({ image }: Strip, x: number): number {
+  let totalInk = 0;
+  for (let y = THIN_BAR_ROWS.start; y < THIN_BAR_ROWS.end; y++)
+    totalInk += getInk(image, x, y) + getInk(image, x + 1, y);
+  return totalInk / (2 * MAX_INK * SPACE);
+}
+
+/** Finds a bar drawn with a pen, which only thickens the middle line of an otherwise blank staff. */
+function findThinBar(strip: Strip, columns: Run): Run | undefined {
+  if (strip.staff.lineCount === 1) return undefined;
+  const lineThickness = Math.min(
+    ...[columns.start + 2, columns.end - 3].map((x) => measureMiddleLine(strip, x)),
+  );
+  const minThickness = Math.max(MIN_THIN_BAR_THICKNESS, MIN_THIN_BAR_RATIO * lineThickness);
+  const isBar = (x: number) =>
+    measureMiddleLine(strip, x) >= minThickness &&
+    !SPACE_OFFSETS.some((offset) => hasInkInSpace(strip, x, offset));
+  return findRuns(columns, isBar, 2).find(
+    (bar) =>
+      getLength(bar) >= Math.max(MIN_THIN_BAR_LENGTH * SPACE, getLength(columns) / 4) &&
+      getShare({ start: bar.start - SPACE / 2, end: getCentre(bar) }, (x) => hasStem(strip, x, 0)) === 0,
+  );
+}
+
 /** Finds a level or slanted bar. A beam has noteheads in the outer spaces, or stems that leave the staff. */
 function findThickBar(strip: Strip, columns: Run): Run | undefined {
   const isThick = (x: number) =>
     THICK_BAR_OFFSETS.some((offset) => isSolid(strip, x, offset, offset + THICK_BAR_CORE_HEIGHT));
   const isBlank = (run: Run, offset: number) => getShare(run, (x) => hasInkInSpace(strip, x, offset)) === 0;
-  const hasStem = (x: number) =>
+  const hasOuterStem = (x: number) =>
     STEM_ROWS.some((rows) => getShare(rows, (y) => getInk(strip.image, x, y) >= FAINT_INK / 2) === 1);
   return findRuns(columns, isThick, 1).find((bar) => {
     if (getLength(bar) < MIN_THICK_BAR_LENGTH * SPACE) return false;
@@ -42,7 +73,7 @@ function findThickBar(strip: Strip, columns: Run): Run | undefined {
     return (
       isBlank(inside, 1.5) &&
       isBlank(inside, -1.5) &&
-      getShare({ start: bar.start - 1, end: bar.end + 1 }, hasStem) === 0
+      getShare({ start: bar.start - 1, end: bar.end + 1 }, hasOuterStem) === 0
     );
   });
 }
@@ -69,7 +100,7 @@ function findOnlyBlocks(strip: Strip, columns: Run): Run | undefined {
 
 /** Finds a rest in any edition's style, by a shape that no note has. Blocks imply one measure, as a whole rest does. */
 export function findRestGlyph(strip: Strip, columns: Run): RestSymbol | undefined {
-  const thickBar = findThickBar(strip, columns);
-  const rest = thickBar ?? findOnlyBlocks(strip, columns);
-  return rest && { ...rest, impliedCount: thickBar ? null : 1, top: REST_TOP, shift: 0 };
+  const bar = findThinBar(strip, columns) ?? findThickBar(strip, columns);
+  const rest = bar ?? findOnlyBlocks(strip, columns);
+  return rest && { ...rest, impliedCount: bar ? null : 1, top: REST_TOP, shift: 0 };
 }

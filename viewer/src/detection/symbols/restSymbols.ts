@@ -26,6 +26,9 @@ const MIN_BLOCK_WIDTH = 0.25;
 const MAX_BLOCK_WIDTH = 1.4;
 const MIN_NOTEHEAD_WIDTH = 1;
 
+/** How much of a long bar's end a change of clef can overlap, in staff spaces. */
+const MAX_CLEF_WIDTH = 2.5;
+
 /** Engravers move the rests of an upper or a lower voice by whole staff spaces. */
 const VOICE_SHIFTS = [-2, -1, 1, 2];
 const MAX_BLANK_DENSITY = 0.02;
@@ -44,7 +47,7 @@ export function isSolid({ image }: Strip, x: number, topOffset: number, bottomOf
 }
 
 /** Tells whether a stroke leaves the line at `shift` and passes the end of a multi-bar rest's serifs. */
-function hasStem({ symbols, staff }: Strip, x: number, shift: number): boolean {
+export function hasStem({ symbols, staff }: Strip, x: number, shift: number): boolean {
   const isStroke = (rows: Run) => getShare(rows, (y) => getInk(symbols, x, y) >= FAINT_INK / 2) > 0.9;
   // On a one-line staff the rest's number stands where a rising stem would.
   return (
@@ -63,7 +66,9 @@ function findHorizontalBar(strip: Strip, columns: Run, shift: number): Run | und
   const getLift = (start: number) =>
     getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift - 0.5, shift - 0.25)) -
     getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift + 0.25, shift + 0.5));
-  if (Math.abs(getLift(bar.start) - getLift(bar.end - SPACE / 2)) > MAX_TILT) return undefined;
+  const canOverlapClef = strip.staff.lineCount > 1 && getLength(bar) > 2 * MAX_CLEF_WIDTH * SPACE;
+  const clefWidth = canOverlapClef ? MAX_CLEF_WIDTH * SPACE : 0;
+  if (Math.abs(getLift(bar.start) - getLift(bar.end - clefWidth - SPACE / 2)) > MAX_TILT) return undefined;
   const isClearBelow = (x: number) =>
     getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(shift + 0.75, shift + 1.8)) < 0.15;
   return getShare(bar, isClearBelow) > 0.6 &&

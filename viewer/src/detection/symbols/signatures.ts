@@ -17,6 +17,9 @@ const MAX_TIME_SIGNATURE_WIDTH = 4;
 const MAX_TIME_SIGNATURE_GAP = 3;
 const MIN_LONGA_WIDTH = 0.33;
 
+/** In staff spaces. The stroke of a cut-time sign is a little shorter. */
+const MIN_NUMBERS_HEIGHT = 3.6;
+
 /** Stacked numbers are denser than a flagged note of the same size. */
 const MIN_NUMBERS_DENSITY = 0.27;
 
@@ -66,7 +69,7 @@ function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
   const height = glyph.bottom - glyph.top;
   const width = getLength(glyph) / SPACE;
   if (width < 1.25 || width > MAX_TIME_SIGNATURE_WIDTH || height < 1.5) return false;
-  const isStacked = height >= 3.4;
+  const isStacked = height >= MIN_NUMBERS_HEIGHT;
   const getInkWidth = (offset: number) =>
     width *
     getShare(

@@ -1,5 +1,5 @@
 import { FAINT_INK, hasInkInRow } from '../image/bitmap';
-import { getLength, getShare, type Run } from '../series';
+import { getLength, hasShare, type Run } from '../series';
 import { getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 
 // Factors on the classifier's odds. They decide only where it is unsure, as on unfamiliar editions.
@@ -25,14 +25,14 @@ export function isMergedBarline(strip: Strip, columns: Run): boolean {
   if (width < MIN_MERGED_WIDTH || width > MAX_MERGED_WIDTH) return false;
   const isSolidRow = (y: number) =>
     getSymbolDensity(strip, columns, { start: y, end: y + 1 }) >= MIN_MERGED_DENSITY;
-  return getShare(getRows(-1.7, 1.7), isSolidRow) === 1;
+  return hasShare(getRows(-1.7, 1.7), isSolidRow, 1);
 }
 
 /** Returns how much more likely a stroke's shape makes it a barline, which ends at the system's `outerSides`. */
 export function getShapeFactor(strip: Strip, columns: Run, outerSides: StaffSide[]): number {
   const widened = { start: columns.start - 1, end: columns.end + 1 };
   const isCovered = (rows: Run) =>
-    getShare(rows, (y) => hasInkInRow(strip.image, widened, y, FAINT_INK)) >= MIN_COVERAGE;
+    hasShare(rows, (y) => hasInkInRow(strip.image, widened, y, FAINT_INK), MIN_COVERAGE);
   const isComplete = isCovered(getRows(-2, 2));
   if (outerSides.some((side) => isCovered(OVERSHOOT_ROWS[side]))) return isComplete ? OVERSHOOT_FACTOR : 0;
   if (isMergedBarline(strip, columns)) return MERGED_BARLINE_FACTOR;
