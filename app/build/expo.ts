@@ -1,5 +1,6 @@
 import { execa, type Options } from 'execa';
 import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 
 import { addOfflineSupport } from './offlineSupport';
 
@@ -26,7 +27,9 @@ interface ExportOptions {
 export async function exportApp(options: ExportOptions): Promise<void> {
   const { projectDirectory, outputDirectory, cacheDirectory, args, env } = options;
   await mkdir(cacheDirectory, { recursive: true });
-  await runExpo(['export', '--output-dir', outputDirectory, ...args], {
+  // Metro's default is a single worker on a machine with two cores.
+  const workerCount = String(availableParallelism());
+  await runExpo(['export', '--output-dir', outputDirectory, '--max-workers', workerCount, ...args], {
     cwd: projectDirectory,
     env: {
       ...env,
