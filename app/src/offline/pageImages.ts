@@ -1,4 +1,4 @@
-import { UserFacingError, type Rotation } from '@tactus/core';
+import { getItem, UserFacingError, type Rotation } from '@tactus/core';
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
@@ -20,6 +20,16 @@ export interface PageImageRequest {
 
 /** Renders wait here and not in the viewer, so that one that is no longer needed can be skipped. */
 const runRender = pLimit(1);
+
+/** Returns the request for a page as the reader shows it. */
+export function createReaderImageRequest(
+  { sheet, pages }: SavedSheet,
+  pageIndex: number,
+  isInverted: boolean,
+): PageImageRequest {
+  const { rotation } = getItem(pages, pageIndex);
+  return { storageKey: sheet.storageKey, pageIndex, rotation, size: 'full', isInverted };
+}
 
 export function getImageDirectory(storageKey: string): string {
   return `pages/${storageKey}`;
@@ -83,14 +93,15 @@ export function usePageImage(request: PageImageRequest) {
 export async function prerenderPages(
   mediaStore: MediaStore,
   client: QueryClient,
-  { sheet: { id, storageKey }, pages }: SavedSheet,
+  savedSheet: SavedSheet,
   { pageCount, isInverted, signal }: { pageCount: number; isInverted: boolean; signal?: AbortSignal },
 ): Promise<void> {
-  for (const [pageIndex, { rotation }] of pages.slice(0, pageCount).entries()) {
+  const { id, storageKey } = savedSheet.sheet;
+  for (const pageIndex of savedSheet.pages.slice(0, pageCount).keys()) {
     const isRemoved = savedSheets.getEntries()[id]?.sheet.storageKey !== storageKey;
     if (isRemoved || signal?.aborted) return;
     await client.prefetchQuery(
-      createPageImageQuery(mediaStore, { storageKey, pageIndex, rotation, size: 'full', isInverted }),
+      createPageImageQuery(mediaStore, createReaderImageRequest(savedSheet, pageIndex, isInverted)),
     );
   }
 }

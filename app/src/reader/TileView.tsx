@@ -1,9 +1,8 @@
-import { getItem } from '@tactus/core';
 import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingState } from '../components/StateView';
-import { usePageImage } from '../offline/pageImages';
+import { createReaderImageRequest, usePageImage } from '../offline/pageImages';
 import type { SavedSheet } from '../offline/tables';
 import { PageImage } from '../platform/PageImage';
 import { useIsDark } from '../theme';
@@ -28,13 +27,7 @@ export const TileView = memo(function TileView({
   onLoadEnd,
 }: TileViewProps) {
   const { pageIndex, crop, frame, pageSize } = tile;
-  const image = usePageImage({
-    storageKey: savedSheet.sheet.storageKey,
-    pageIndex,
-    rotation: getItem(savedSheet.pages, pageIndex).rotation,
-    size: 'full',
-    isInverted: useIsDark(),
-  });
+  const image = usePageImage(createReaderImageRequest(savedSheet, pageIndex, useIsDark()));
   useEffect(() => {
     if (image.isError) onLoadEnd?.();
   }, [image.isError, onLoadEnd]);
