@@ -1,14 +1,15 @@
 import { createClass, createEnsemble, THREE_PAGE_STUDY } from '../support/classes';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { getPageImage } from '../support/reader';
 import { chooseFiles } from '../support/uploads';
 import { createUser } from '../support/users';
 
 /** Returns width / height of the picture that the reader shows for a page. */
 function getImageAspectRatio(page, pageNumber) {
-  return page
-    .getByRole('img', { name: `Page ${pageNumber}`, exact: true })
-    .evaluate((image) => image.decode().then(() => image.naturalWidth / image.naturalHeight));
+  return getPageImage(page, pageNumber).evaluate((image) =>
+    image.decode().then(() => image.naturalWidth / image.naturalHeight),
+  );
 }
 
 test('check 4: an uploaded part is listed with its pages and "Needs setup"', async ({ openApp }) => {
