@@ -45,6 +45,7 @@ export async function readOwnedSession(transaction: Transaction, sessionId: stri
 export function writeSession(transaction: Transaction, { id, updatedAt, ...fields }: LiveSession): void {
   transaction.set(collections.liveSessions.doc(id), {
     ...fields,
+    roadmap: JSON.stringify(fields.roadmap),
     updatedAt: Timestamp.fromMillis(updatedAt),
     expiresAt: fields.state === 'ended' ? Timestamp.fromMillis(updatedAt + ENDED_SESSION_RETENTION_MS) : null,
   });

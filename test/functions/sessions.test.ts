@@ -99,8 +99,16 @@ describe('commands', () => {
     const roadmap = { repeats: [{ from: 1, to: 8 }] };
     await sendPlay(1);
     await owner.call('saveRoadmap', { pieceId, roadmap });
-    expect((await readSession())?.roadmap).toEqual({});
+    expect((await readSession())?.roadmap).toBe('{}');
     expect((await sendPlay(2)).session.roadmap).toEqual(roadmap);
+  });
+
+  test('a command keeps the roadmap of a session stored in format 1, and rewrites it as text', async () => {
+    const { sessionId, sendPlay, sendStop, readSession } = await openConsole();
+    await sendPlay(1);
+    await firestore.doc(`liveSessions/${sessionId}`).update({ roadmap: { repeats: [{ from: 1, to: 8 }] } });
+    await sendStop(2);
+    expect((await readSession())?.roadmap).toBe('{"repeats":[{"from":1,"to":8}]}');
   });
 
   test('Play names the measure of a roadmap that a shorter layout made unplayable', async () => {

@@ -98,6 +98,8 @@ export const liveSessionSchema = transportSchema.extend({
   id,
   classId: id,
   pieceId: id,
+  /** JSON text, which Firestore delivers faster than nested maps. Sessions in format 1 hold a map. */
+  roadmap: z.preprocess((value) => (typeof value === 'string' ? JSON.parse(value) : value), roadmapSchema),
   /** Sequence number of the last command applied. */
   sequence: count,
   startedBy: id,
