@@ -1,24 +1,30 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-/** Returns the Android project files as `expo prebuild` would generate them from app.json. */
-function introspectAndroidProject() {
+/** Returns the native project files as `expo prebuild` would generate them from app.json. */
+function introspectNativeProjects() {
   const json = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
     {
       cwd: path.join(__dirname, '../../app'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_WEB_APP_URL: 'https://Tactus.school.example/',
+      },
       encoding: 'utf8',
     },
   );
-  return JSON.parse(json)._internal.modResults.android;
+  return JSON.parse(json)._internal.modResults;
 }
 
-const { manifest, gradleProperties } = introspectAndroidProject();
+const { android, ios } = introspectNativeProjects();
+const { manifest, gradleProperties } = android;
+const [mainActivity] = manifest.manifest.application[0].activity;
 
 test('connecting a pedal does not recreate the Android activity', () => {
-  const [mainActivity] = manifest.manifest.application[0].activity;
   expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
     expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
   );
@@ -37,4 +43,23 @@ test("the app's Android manifest requests only network access", () => {
     .filter((permission) => permission.$['tools:node'] !== 'remove')
     .map((permission) => permission.$['android:name']);
   expect(requestedPermissions).toEqual(['android.permission.INTERNET']);
+});
+
+test("the Android app registers the web app's invitation links", () => {
+  const verifiedFilter = mainActivity['intent-filter'].find((filter) => filter.$?.['android:autoVerify']);
+  expect(verifiedFilter.data).toEqual([
+    {
+      $: {
+        'android:scheme': 'https',
+        'android:host': 'tactus.school.example',
+        'android:pathPrefix': '/join/',
+      },
+    },
+  ]);
+});
+
+test("the iOS app is associated with the web app's domain", () => {
+  expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:tactus.school.example',
+  ]);
 });

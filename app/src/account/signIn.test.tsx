@@ -71,12 +71,15 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
-it('opens a link that arrived while signed out', async () => {
-  await startSignedOut();
-  getLinkingURL.mockReturnValue('tactus://join/K7M2QX');
-  await submitCredentials();
-  expect(await screen.findByLabelText('Join code')).toHaveDisplayValue('K7M2QX');
-});
+it.each(['tactus://join/K7M2QX', 'https://tactus.school.example/join/K7M2QX'])(
+  'opens %s, which arrived while signed out',
+  async (url) => {
+    await startSignedOut();
+    getLinkingURL.mockReturnValue(url);
+    await submitCredentials();
+    expect(await screen.findByLabelText('Join code')).toHaveDisplayValue('K7M2QX');
+  },
+);
 
 it('says why to sign in when a join link opened the app', async () => {
   getLinkingURL.mockReturnValue('tactus://join/K7M2QX');

@@ -35,7 +35,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       onStateChange={restoreFocus}
       // Unlike the default, `getLinkingURL` also returns a link that arrived while signed out.
       linking={{
-        prefixes: [createURL('/')],
+        // The operating system passes on only the HTTPS links that `withInvitationLinks` registers.
+        prefixes: [createURL('/'), 'https://*'],
         config: isSignedIn ? SIGNED_IN_LINKING_CONFIG : SIGNED_OUT_LINKING_CONFIG,
         getInitialURL: getLinkingURL,
       }}
