@@ -59,18 +59,33 @@ test('a tap on a bar of the score cues from there, and the space bar plays and s
   await expectSession({ state: 'stopped' });
 });
 
-test('a tap on the score counts a pickup that was added after the last cue', async ({ openApp }) => {
+test('a tap on the score counts a pickup that was added during play', async ({ openApp }) => {
   const scoreClass = await createEnsemble({
     piece: { title: 'March', parts: {}, score: MORNING_MARCH.score },
   });
   const scoreSession = await startControlledSession(scoreClass);
   const { instructor, classId, pieceId } = scoreClass;
+  await scoreSession.play(1, { ...SLOW_CUE, beatsPerMeasure: 24 });
   await instructor.call('saveRoadmap', { pieceId, roadmap: { pickupBeats: 1 } });
   const page = await openApp(instructor, `/classes/${classId}/console`, { viewport: VIEWPORTS.laptop });
 
   await tapMeasure(page, MORNING_MARCH.score.layout, 6);
 
   await expect.poll(scoreSession.fetchRecord).toMatchObject({ startMeasure: 5 });
+});
+
+test('while stopped, a roadmap edit renumbers the console and the readers at once', async ({ openApp }) => {
+  const editedClass = await createEnsemble({ instruments: ['Flute'] });
+  await startControlledSession(editedClass);
+  const { instructor, students, classId, pieceId } = editedClass;
+  const consolePage = await openApp(instructor, `/classes/${classId}/console`);
+  const reader = await openApp(students[0], `/classes/${classId}/live`);
+  await expectMeasure(reader, 1);
+
+  await instructor.call('saveRoadmap', { pieceId, roadmap: { numbering: [{ measure: 1, printed: 101 }] } });
+
+  await expectMeasure(consolePage, 101);
+  await expectMeasure(reader, 101);
 });
 
 test('Resume starts where the music stopped', async ({ openApp }) => {

@@ -26,7 +26,7 @@ function SavedScore({
 }: ScoreProps & { savedSheet: SavedSheet }) {
   const cuedRoadmap = playhead.playback.cue.roadmap;
   const table = useBarTable(savedSheet, cuedRoadmap);
-  // Not 0 when a pickup has been added or removed since the last cue.
+  // Not 0 when a pickup has been added or removed during play.
   const measureOffset = getFirstMeasure(piece.roadmap) - getFirstMeasure(cuedRoadmap);
   const { renderMarkings } = usePencil(savedSheet);
   return (

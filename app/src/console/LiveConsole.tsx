@@ -2,11 +2,12 @@ import type { LiveSession } from '@tactus/core';
 
 import { ErrorNotice } from '../components/Notice';
 import { listPieceSheets, type ClassMusic } from '../data/classMusic';
+import type { LiveConnection } from '../live/liveStore';
 import { RosterButton } from '../live/RosterButton';
 import { useLiveConnection } from '../live/useLiveConnection';
 import { useSessionCommands, type SessionCommands } from '../live/useSessionCommands';
+import { useSessionPlayhead } from '../live/useSessionPlayhead';
 import { usePreference } from '../offline/preferences';
-import { usePlayhead } from '../transport/playhead';
 import { Readout } from '../transport/Readout';
 import { describeConnection } from '../transport/status';
 import { useClick } from '../transport/useClick';
@@ -26,14 +27,14 @@ interface LiveConsoleProps {
 }
 
 interface PieceConsoleProps extends LiveConsoleProps {
-  connection: ReturnType<typeof useLiveConnection>;
+  connection: LiveConnection;
   commands: SessionCommands;
 }
 
 function PieceConsole({ music, session, onEnded, connection, commands }: PieceConsoleProps) {
   const piece = music.pieces.find(({ id }) => id === session.pieceId);
   const score = listPieceSheets(music, session.pieceId).find(({ kind }) => kind === 'score');
-  const playhead = usePlayhead(session, connection.clockOffsetMs);
+  const playhead = useSessionPlayhead(session, piece, connection.clockOffsetMs);
   const controls = useConsoleControls(session, piece, playhead, commands);
   const dialogs = useCueDialogs(controls);
   const [hasClick] = usePreference('hasConsoleClick');

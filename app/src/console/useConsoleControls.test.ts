@@ -1,7 +1,7 @@
 import { applySessionCommand, createTransport, CUE_LEAD_MS } from '@tactus/core';
 import { act, renderHook } from '@testing-library/react-native';
 
-import { usePlayhead } from '../transport/playhead';
+import { useSessionPlayhead } from '../live/useSessionPlayhead';
 import { useConsoleControls } from './useConsoleControls';
 
 const SLOW_ENDING = {
@@ -24,7 +24,7 @@ function renderConsole(roadmap = {}) {
   let session = { ...createTransport(piece, 4), sequence: 0, updatedAt: Date.now() };
   const pendingCommands = [];
   const { result, rerender } = renderHook(() =>
-    useConsoleControls(session, piece, usePlayhead(session, 0), {
+    useConsoleControls(session, piece, useSessionPlayhead(session, piece, 0), {
       play: (settings, start) => pendingCommands.push({ type: 'play', ...settings, start }),
       seek: (settings, start) => pendingCommands.push({ type: 'seek', ...settings, start }),
       stepTempo: (tempoBpm) => pendingCommands.push({ type: 'stepTempo', tempoBpm }),
@@ -115,7 +115,42 @@ describe('while a command is pending', () => {
   });
 });
 
+describe('Faster sets the tempo of the next cue when pressed', () => {
+  const FERMATA = { holds: [{ measure: 1, beat: 4 }] };
+
+  test.each([
+    ['just before a fermata', FERMATA, CUE_LEAD_MS],
+    ['at a fermata', FERMATA, 10_000],
+    ['in the last measure', {}, 18_000],
+    ['after the end', {}, 30_000],
+  ])('%s', (_name, roadmap, elapsedMs) => {
+    const { completeAction, advanceTime, getSession, result } = renderConsole(roadmap);
+    completeAction('togglePlay');
+    advanceTime(elapsedMs);
+    expect(result.current.canStepTempo(1)).toBe(true);
+    completeAction('stepTempo', 1);
+    advanceTime(10_000);
+    completeAction('togglePlay');
+    expect(getSession()).toMatchObject({ state: 'playing', tempoBpm: 104 });
+  });
+
+  test('while stopped', () => {
+    const { completeAction, getSession } = renderConsole();
+    completeAction('stepTempo', 1);
+    expect(getSession()).toMatchObject({ state: 'idle', tempoBpm: 104 });
+  });
+});
+
 describe('with written tempos', () => {
+  test('Play on takes the tempo of the section that follows the fermata', () => {
+    const roadmap = { ...SLOW_INTRODUCTION, holds: [{ measure: 1, beat: 4 }] };
+    const { completeAction, advanceTime, getSession } = renderConsole(roadmap);
+    completeAction('togglePlay');
+    advanceTime(10_000);
+    completeAction('togglePlay');
+    expect(getSession()).toMatchObject({ startMeasure: 2, tempoBpm: 120 });
+  });
+
   test.each([100, 60])('a tempo of %i survives a Stop in a slower section', (tempoBpm) => {
     const { completeAction, advanceTime, getSession } = renderConsole(SLOW_ENDING);
     completeAction('changeSettings', { tempoBpm });
@@ -162,6 +197,13 @@ describe('with written tempos', () => {
 });
 
 describe('after a roadmap edit', () => {
+  test('Play from the top includes a pickup that was added', () => {
+    const { completeAction, editRoadmap, getSession } = renderConsole();
+    editRoadmap({ pickupBeats: 1 });
+    completeAction('togglePlay');
+    expect(getSession()).toMatchObject({ state: 'playing', startMeasure: 0 });
+  });
+
   test('Play starts at the top if its start measure was removed', () => {
     const { completeAction, editRoadmap, getSession } = renderConsole({ pickupBeats: 1 });
     editRoadmap({});

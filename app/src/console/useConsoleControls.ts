@@ -26,7 +26,8 @@ function isSameOccurrence(left: MeasureOccurrence | null, right: MeasureOccurren
 
 /** Holds where Play starts. It follows each start and seek of the session, which another console may send. */
 function useStart(session: LiveSession, playhead: Playhead, isPending: boolean) {
-  const cued = getOccurrence(playhead.playback.timeline.order, session.startIndex);
+  const { timeline, cue } = playhead.playback;
+  const cued = getOccurrence(timeline.order, cue.startIndex);
   const seekTarget = isSameOccurrence(cued, session.lastStop) ? null : cued;
   const sessionStart = session.state === 'playing' ? session.lastStart : seekTarget;
   const [start, setStart] = useState(sessionStart ?? session.lastStart ?? cued);
@@ -59,6 +60,22 @@ export function useConsoleControls(
   const lastStepRef = useRef<{ tempoBpm: number; startAtServerMs: number }>(undefined);
   const [isToggleLocked, setIsToggleLocked] = useState(false);
 
+  function sendTempoStep(direction: 1 | -1): void {
+    const { startAtServerMs } = session;
+    const lastStep = lastStepRef.current;
+    const isStepPending = commands.isPending && lastStep?.startAtServerMs === startAtServerMs;
+    // A cue's tempo is that of its start measure, whose written tempo may differ from the current one.
+    const stepBpm = Math.max(
+      1,
+      Math.round((TEMPO_STEP_BPM * getTargetTempo(session)) / controls.settings.tempoBpm),
+    );
+    const tempoBpm = clampTempo(
+      (isStepPending ? lastStep.tempoBpm : getTargetTempo(session)) + direction * stepBpm,
+    );
+    lastStepRef.current = { tempoBpm, startAtServerMs };
+    commands.stepTempo(tempoBpm);
+  }
+
   return {
     ...controls,
     roadmapError,
@@ -72,24 +89,15 @@ export function useConsoleControls(
 
     canStepTempo(direction: 1 | -1): boolean {
       const limitBpm = direction > 0 ? LIMITS.maxTempoBpm : LIMITS.minTempoBpm;
-      const isAtLimit = controls.settings.tempoBpm === limitBpm || getTargetTempo(session) === limitBpm;
-      return controls.isRunning && !controls.isCuePending && !isAtLimit;
+      if (controls.settings.tempoBpm === limitBpm) return false;
+      return !controls.isRunning || (!controls.isCuePending && getTargetTempo(session) !== limitBpm);
     },
 
+    /** While the music is not running, this sets the tempo of the next cue. */
     stepTempo(direction: 1 | -1): void {
-      const { startAtServerMs } = session;
-      const lastStep = lastStepRef.current;
-      const isStepPending = commands.isPending && lastStep?.startAtServerMs === startAtServerMs;
-      // A cue's tempo is that of its start measure, whose written tempo may differ from the current one.
-      const stepBpm = Math.max(
-        1,
-        Math.round((TEMPO_STEP_BPM * getTargetTempo(session)) / controls.settings.tempoBpm),
-      );
-      const tempoBpm = clampTempo(
-        (isStepPending ? lastStep.tempoBpm : getTargetTempo(session)) + direction * stepBpm,
-      );
-      lastStepRef.current = { tempoBpm, startAtServerMs };
-      commands.stepTempo(tempoBpm);
+      if (controls.isRunning) return sendTempoStep(direction);
+      const tempoBpm = clampTempo(controls.settings.tempoBpm + direction * TEMPO_STEP_BPM);
+      controls.changeSettings({ tempoBpm });
     },
 
     /** Play and Stop share a button, so it is locked while the second tap of a double tap could land. */

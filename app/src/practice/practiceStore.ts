@@ -1,6 +1,10 @@
 import {
   applySpeedTrainer,
+  compilePlayback,
   createTransport,
+  getNextPassTempo,
+  getPosition,
+  getTempoAt,
   playedOrder,
   recueTransport,
   seekTransport,
@@ -33,6 +37,18 @@ function restoreTransport(
   return seekTransport(transport, piece, { ...transport, tempoBpm: state.tempoBpm }, start);
 }
 
+/** Stops at the tempo of the current pass, without the speed trainer's later steps. */
+function pauseTransport(transport: Transport): Transport {
+  const nowMs = Date.now();
+  return stopTransport(transport, nowMs, getTempoAt(transport, nowMs));
+}
+
+/** True if `recued` continues `previous` from an open fermata on the last beat of the loop. */
+function startsNextPass(previous: Transport, recued: Transport): boolean {
+  const { phase } = getPosition(compilePlayback(previous), recued.startAtServerMs);
+  return phase === 'openHold' && recued.startMeasure === recued.loop?.from && recued.startBeat === 0;
+}
+
 /** A transport that exists only on this device and runs on its own clock. */
 export function createPracticeStore(
   piece: PieceStructure,
@@ -48,12 +64,15 @@ export function createPracticeStore(
         const cued = start
           ? startTransport(transport, piece, settings, start, Date.now())
           : recueTransport(transport, piece, settings, Date.now(), 0);
-        return { transport: speedTrainer ? applySpeedTrainer(cued, speedTrainer) : cued };
+        if (!speedTrainer) return { transport: cued };
+        const isNextPass = !start && startsNextPass(transport, cued);
+        const tempoBpm = isNextPass ? getNextPassTempo(cued.tempoBpm, speedTrainer) : cued.tempoBpm;
+        return { transport: applySpeedTrainer({ ...cued, tempoBpm }, speedTrainer) };
       }),
     seek: (settings, start) =>
       set(({ transport }) => ({ transport: seekTransport(transport, piece, settings, start) })),
-    stop: () => set(({ transport }) => ({ transport: stopTransport(transport, Date.now()) })),
+    stop: () => set(({ transport }) => ({ transport: pauseTransport(transport) })),
     setSpeedTrainer: (speedTrainer) =>
-      set(({ transport }) => ({ speedTrainer, transport: stopTransport(transport, Date.now()) })),
+      set(({ transport }) => ({ speedTrainer, transport: pauseTransport(transport) })),
   }));
 }

@@ -51,6 +51,33 @@ describe('on the second pass of the speed trainer', () => {
   });
 });
 
+describe('with an open fermata in the loop, the speed trainer', () => {
+  function playToFermata(hold) {
+    const result = renderPractice({ holds: [hold] });
+    act(() => result.current.controls.changeLoop({ from: 1, to: 2 }));
+    act(() => result.current.practice.setSpeedTrainer({ incrementBpm: 5, goalBpm: 108 }));
+    act(() => result.current.controls.togglePlay());
+    advanceTime(1.8 * MEASURE_MS);
+    return result;
+  }
+
+  test('raises the tempo up to the goal when the fermata ends the loop', () => {
+    const result = playToFermata({ measure: 2, beat: 4 });
+    for (const expectedBpm of [105, 108, 108]) {
+      act(() => result.current.controls.togglePlay());
+      advanceTime(1.7 * MEASURE_MS);
+      expect(result.current.readout.tempoBpm).toBe(expectedBpm);
+    }
+  });
+
+  test('does not count the time at the fermata as passes', () => {
+    const result = playToFermata({ measure: 1, beat: 3 });
+    advanceTime(3 * MEASURE_MS);
+    act(() => result.current.controls.togglePlay());
+    expect(result.current.practice.transport.tempoBpm).toBe(100);
+  });
+});
+
 describe('after a fermata and the end', () => {
   function playThroughFermata() {
     const result = renderPractice({ holds: [{ measure: 3, beat: 4 }] });

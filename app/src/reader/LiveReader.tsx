@@ -11,9 +11,9 @@ import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/StateView';
 import { findOwnSheet, type ClassMusic } from '../data/classMusic';
 import { useLiveConnection } from '../live/useLiveConnection';
+import { useSessionPlayhead } from '../live/useSessionPlayhead';
 import { usePreference } from '../offline/preferences';
 import { useDeviceCopy } from '../offline/savedSheets';
-import { usePlayhead } from '../transport/playhead';
 import { Readout } from '../transport/Readout';
 import { describeConnection } from '../transport/status';
 import { useClick } from '../transport/useClick';
@@ -40,8 +40,8 @@ export function LiveReader({ music, session }: { music: ClassMusic; session: Liv
   const savedSheet = useDeviceCopy(sheet?.id);
   const downloadStatus = savedSheet?.sheet.layoutVersion === sheet?.layoutVersion ? 'ready' : 'downloading';
   const connection = useLiveConnection(session.id, sheet ? downloadStatus : 'noPart');
-  const playhead = usePlayhead(session, connection.clockOffsetMs);
-  const table = useBarTable(savedSheet, session.roadmap);
+  const playhead = useSessionPlayhead(session, piece, connection.clockOffsetMs);
+  const table = useBarTable(savedSheet, playhead.playback.cue.roadmap);
   const [hasClick, toggleClick] = usePreference('hasLiveClick');
   const clickMessage = useClick(playhead, hasClick);
 

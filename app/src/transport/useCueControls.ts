@@ -1,8 +1,9 @@
 import {
   findLoopRange,
-  findOccurrenceIndex,
   getCueSettings,
+  getEnclosingLoop,
   getOccurrence,
+  getRecueStart,
   playedOrder,
   scaleTempo,
   type CueSettings,
@@ -51,12 +52,6 @@ interface SentCommand {
 }
 
 export type CueControls = ReturnType<typeof useCueControls>;
-
-function isInsideLoop(order: number[], loop: MeasureRange, start: MeasureOccurrence): boolean {
-  const index = findOccurrenceIndex(order, start) ?? 0;
-  const range = findLoopRange(order, loop, index);
-  return range !== undefined && range.fromIndex <= index && index <= range.toIndex;
-}
 
 /**
  * The controls that the console and practice share. The tempo shown is the one at the current measure
@@ -113,10 +108,7 @@ export function useCueControls({
 
   /** Plays or seeks. A loop that does not contain `target` is cleared. */
   function sendCue(command: 'play' | 'seek', target: MeasureOccurrence, loop = base.settings.loop): void {
-    const settings = {
-      ...getSettingsAt(target.measure),
-      loop: loop && isInsideLoop(order, loop, target) ? loop : null,
-    };
+    const settings = { ...getSettingsAt(target.measure), loop: getEnclosingLoop(order, loop, target) };
     setSent({ transport, settings, measure: target.measure, isPlay: command === 'play', target });
     onStartChange?.(target);
     commands[command](settings, target);
@@ -124,7 +116,7 @@ export function useCueControls({
 
   /** Continues after a fermata, or stops. */
   function sendAtPosition(command: 'play' | 'stop'): void {
-    const { measure } = readPosition(playhead);
+    const { measure } = getRecueStart(playhead.playback, readPosition(playhead));
     const settings = getSettingsAt(measure);
     setSent({ transport, settings, measure, isPlay: command === 'play', target: null });
     if (command === 'play') commands.play(settings, null);
@@ -136,7 +128,7 @@ export function useCueControls({
     const position = readPosition(playhead);
     const { isPlay, target } = pending ?? { isPlay: isPlaying, target: null };
     const current = resolveOccurrence(getOccurrence(playhead.playback.timeline.order, position.index));
-    const { measure } = target ?? current;
+    const { measure } = target ?? (isPlay ? getRecueStart(playhead.playback, position) : current);
     const tempo = change.tempoBpm
       ? { tempoBpm: change.tempoBpm, measure: getTempoMeasure(position) }
       : tempoAnchor;

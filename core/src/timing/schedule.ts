@@ -23,13 +23,17 @@ function* iterateMeasures(playback: Playback, serverMs: number) {
   }
 }
 
-/** Returns the time of the first barline at or after `serverMs`, or null if playback halts before one. */
-export function findNextBarlineMs(playback: Playback, serverMs: number): number | null {
+/**
+ * Returns the first time at or after `serverMs` at which the tempo may change: the next barline or, if none
+ * remains, the time at which playback halts at an open fermata or the end.
+ */
+export function findTempoStepMs(playback: Playback, serverMs: number): number {
   const earliestMs = Math.max(serverMs, getItem(playback.periods, 0).atServerMs);
   for (const { atServerMs } of iterateMeasures(playback, earliestMs)) {
     if (atServerMs >= earliestMs) return atServerMs;
   }
-  return null;
+  const haltProgress = playback.openHold?.progress ?? playback.timeline.endOffset;
+  return Math.max(earliestMs, getServerMs(playback, haltProgress));
 }
 
 function listCountInClicks({ cue, timeline, periods }: Playback): Click[] {

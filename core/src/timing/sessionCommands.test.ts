@@ -80,6 +80,11 @@ test('Stop records the measure to resume from', () => {
   });
 });
 
+test('Stop keeps a tempo step whose barline was not reached', () => {
+  const session = applySessionCommand(startSession(), { type: 'stepTempo', sequence: 2, tempoBpm: 64 }, 2000);
+  expect(applySessionCommand(session, { ...STOP, sequence: 3 }, 2500).tempoBpm).toBe(64);
+});
+
 describe('ordering', () => {
   test('a retried Play changes nothing', () => {
     const session = startSession();

@@ -3,7 +3,7 @@ import { CUE_LEAD_MS, LIMITS } from '../limits';
 import type { ParsedRequest } from '../schemas/callables';
 import type { PieceStructure, Transport } from '../schemas/cue';
 import type { LiveSession } from '../schemas/records';
-import { addTempoStep } from './tempoChanges';
+import { addTempoStep, getTargetTempo } from './tempoChanges';
 import { createTransport, recueTransport, seekTransport, startTransport, stopTransport } from './transport';
 
 /** A console's request, with the records that the server read for it. */
@@ -37,7 +37,7 @@ function runCommand(session: LiveSession, command: SessionCommand, serverMs: num
         ? addTempoStep(session, command.tempoBpm, serverMs + CUE_LEAD_MS)
         : session;
     case 'stop':
-      return stopTransport(session, serverMs);
+      return stopTransport(session, serverMs, getTargetTempo(session));
   }
 }
 

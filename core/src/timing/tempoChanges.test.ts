@@ -20,6 +20,19 @@ test('a second step before the same barline replaces the first', () => {
   expect(cue.tempoSteps).toEqual([{ atServerMs: 4000, tempoBpm: 68 }]);
 });
 
+test.each([
+  ['an open fermata', { roadmap: { holds: [{ measure: 1, beat: 4 }] } }, 3000],
+  ['the end', { lastMeasure: 1 }, 4000],
+])('a step with no barline before %s takes effect there', (_name, piece, atServerMs) => {
+  expect(addTempoStep(createPlayingCue(piece), 64, 1500).tempoSteps).toEqual([{ atServerMs, tempoBpm: 64 }]);
+});
+
+test('a step requested after the end takes effect at the earliest time', () => {
+  expect(addTempoStep(createPlayingCue({ lastMeasure: 1 }), 64, 5000).tempoSteps).toEqual([
+    { atServerMs: 5000, tempoBpm: 64 },
+  ]);
+});
+
 test('Faster and Slower never make the position jump', () => {
   const presses = fc.array(
     fc.record({ delayMs: fc.nat(9000), tempoBpm: fc.integer({ min: 30, max: 240 }) }),
@@ -56,6 +69,14 @@ test('the speed trainer raises the tempo on each pass up to the goal', () => {
   expect(cue.tempoSteps).toEqual([
     { atServerMs: 8000, tempoBpm: 80 },
     { atServerMs: 14_000, tempoBpm: 90 },
+  ]);
+});
+
+test('the speed trainer schedules no step past an open fermata', () => {
+  const roadmap = { holds: [{ measure: 1, beat: 3 }] };
+  const cue = createPlayingCue({ roadmap, measure: 2, loop: { from: 1, to: 2 } });
+  expect(applySpeedTrainer(cue, { incrementBpm: 20, goalBpm: 120 }).tempoSteps).toEqual([
+    { atServerMs: 4000, tempoBpm: 80 },
   ]);
 });
 

@@ -3,7 +3,7 @@ import { LIMITS, MINUTE_MS } from '../limits';
 import { clamp, getItem } from '../numbers';
 import type { Cue, PieceStructure } from '../schemas/cue';
 import { compilePlayback, getServerMs } from './playback';
-import { findNextBarlineMs } from './schedule';
+import { findTempoStepMs } from './schedule';
 import { listWrittenMeasures } from './writtenMeasures';
 
 export function clampTempo(tempoBpm: number): number {
@@ -38,7 +38,7 @@ export function scaleTempo(
   return clampTempo((tempoBpm * getSpeedAt(toMeasure)) / getSpeedAt(fromMeasure));
 }
 
-/** Changes the tempo at the first barline at or after `earliestServerMs`, leaving all earlier positions unchanged. */
+/** Changes the tempo no earlier than `earliestServerMs`, leaving all earlier positions unchanged. */
 export function addTempoStep<Value extends Cue>(
   cue: Value,
   tempoBpm: number,
@@ -50,11 +50,11 @@ export function addTempoStep<Value extends Cue>(
       `One run can have ${LIMITS.tempoStepsPerCue} tempo changes at most. Stop and play again.`,
     );
   }
-  const atServerMs = findNextBarlineMs(
+  const atServerMs = findTempoStepMs(
     compilePlayback({ ...cue, tempoSteps: committedSteps }),
     earliestServerMs,
   );
-  return atServerMs === null ? cue : { ...cue, tempoSteps: [...committedSteps, { atServerMs, tempoBpm }] };
+  return { ...cue, tempoSteps: [...committedSteps, { atServerMs, tempoBpm }] };
 }
 
 export interface SpeedTrainer {
@@ -62,22 +62,27 @@ export interface SpeedTrainer {
   goalBpm: number;
 }
 
-/** Raises the tempo of a looping cue at the start of each pass until it reaches the goal. */
-export function applySpeedTrainer<Value extends Cue>(
-  cue: Value,
-  { incrementBpm, goalBpm }: SpeedTrainer,
-): Value {
+/** Returns the tempo of the pass that follows one at `tempoBpm`. A tempo above the goal is kept. */
+export function getNextPassTempo(tempoBpm: number, { incrementBpm, goalBpm }: SpeedTrainer): number {
+  return clamp(goalBpm, tempoBpm, tempoBpm + incrementBpm);
+}
+
+/** Raises the tempo of a looping cue at the start of each pass, until the goal or an open fermata. */
+export function applySpeedTrainer<Value extends Cue>(cue: Value, trainer: SpeedTrainer): Value {
   const playback = compilePlayback({ ...cue, tempoSteps: [] });
   if (!playback.loop) return cue;
   const { fromOffset, length } = playback.loop;
   const passBeats = length * getItem(playback.timeline.measures, cue.startIndex).speed;
+  const haltProgress = playback.openHold?.progress ?? Infinity;
 
   const tempoSteps: Cue['tempoSteps'] = [];
-  let atServerMs = getServerMs(playback, fromOffset + length);
+  let passProgress = fromOffset + length;
+  let atServerMs = getServerMs(playback, passProgress);
   let { tempoBpm } = cue;
-  while (tempoBpm < goalBpm) {
-    tempoBpm = Math.min(goalBpm, tempoBpm + incrementBpm);
+  while (tempoBpm < trainer.goalBpm && passProgress <= haltProgress) {
+    tempoBpm = getNextPassTempo(tempoBpm, trainer);
     tempoSteps.push({ atServerMs, tempoBpm });
+    passProgress += length;
     atServerMs += (passBeats * MINUTE_MS) / tempoBpm;
   }
   return { ...cue, tempoSteps };

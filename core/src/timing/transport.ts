@@ -5,10 +5,17 @@ import { getFirstMeasure, getPrintedNumber } from '../roadmap/numbering';
 import { findLoopRange, findOccurrenceIndex, getOccurrence } from '../roadmap/occurrences';
 import { playedOrder } from '../roadmap/playedOrder';
 import { RoadmapError } from '../roadmap/RoadmapError';
-import type { Cue, CueSettings, MeasureOccurrence, PieceStructure, Transport } from '../schemas/cue';
-import { compilePlayback, getNextIndex } from './playback';
-import { getPosition } from './position';
-import { getTempoAt, scaleTempo } from './tempoChanges';
+import type {
+  Cue,
+  CueSettings,
+  MeasureOccurrence,
+  MeasureRange,
+  PieceStructure,
+  Transport,
+} from '../schemas/cue';
+import { compilePlayback, getNextIndex, type Playback } from './playback';
+import { getPosition, type Position } from './position';
+import { scaleTempo } from './tempoChanges';
 import { getOpeningTempo } from './writtenMeasures';
 
 type CueStart = MeasureOccurrence & { beat?: number };
@@ -78,6 +85,31 @@ export function seekTransport(
   return { ...transport, ...createCue(piece, settings, start, 0), state };
 }
 
+/** Returns `loop` if it contains `start`, and null otherwise. */
+export function getEnclosingLoop(
+  order: number[],
+  loop: MeasureRange | null,
+  start: MeasureOccurrence,
+): MeasureRange | null {
+  const index = findOccurrenceIndex(order, start) ?? 0;
+  const range = loop && findLoopRange(order, loop, index);
+  return range && range.fromIndex <= index && index <= range.toIndex ? loop : null;
+}
+
+/**
+ * Moves an idle or stopped transport onto the current structure of its piece. A playing transport is
+ * returned as it is, because all devices must play from the same version.
+ */
+export function rebaseTransport(transport: Transport, piece: PieceStructure): Transport {
+  if (transport.state === 'playing' || findRoadmapError(piece)) return transport;
+  const { roadmap, lastMeasure } = getPlayableStructure(piece);
+  const order = playedOrder(roadmap, lastMeasure);
+  const cued = getOccurrence(playedOrder(transport.roadmap, transport.lastMeasure), transport.startIndex);
+  const start = transport.startIndex > 0 && order.includes(cued.measure) ? cued : getOccurrence(order, 0);
+  const loop = getEnclosingLoop(order, transport.loop, start);
+  return seekTransport(transport, piece, { ...transport, loop }, start);
+}
+
 export function startTransport(
   transport: Transport,
   piece: PieceStructure,
@@ -97,10 +129,11 @@ export function startTransport(
  * Returns the start of the measure that is playing or, at an open fermata, the beat after the fermata.
  * Before the music starts and after it ends, it returns the position itself.
  */
-function getRecueStart(transport: Transport, serverMs: number): CueStart & { isAtEnd?: boolean } {
-  const playback = compilePlayback(transport);
+export function getRecueStart(
+  playback: Playback,
+  { phase, index, beat }: Position,
+): CueStart & { isAtEnd?: boolean } {
   const { order, measures } = playback.timeline;
-  const { phase, index, beat } = getPosition(playback, serverMs);
   const occurrence = getOccurrence(order, index);
   if (phase === 'playing' || phase === 'timedHold') return occurrence;
   const { beatCount } = getItem(measures, index);
@@ -121,21 +154,20 @@ export function recueTransport(
   leadMs: number,
 ): Transport {
   if (transport.state !== 'playing') return transport;
-  const start = getRecueStart(transport, serverMs);
+  const playback = compilePlayback(transport);
+  const start = getRecueStart(playback, getPosition(playback, serverMs));
   return { ...transport, ...createCue(piece, settings, start, start.isAtEnd ? serverMs : serverMs + leadMs) };
 }
 
-/** Stops at the start of the measure that is playing at `serverMs`. */
-export function stopTransport(transport: Transport, serverMs: number): Transport {
+/**
+ * Stops at the start of the measure that is playing at `serverMs`.
+ * @param steppedTempoBpm the transport's `tempoBpm` after the tempo steps that the next cue keeps.
+ */
+export function stopTransport(transport: Transport, serverMs: number, steppedTempoBpm: number): Transport {
   if (transport.state !== 'playing') return transport;
   const playback = compilePlayback(transport);
   const lastStop = getOccurrence(playback.timeline.order, getPosition(playback, serverMs).index);
-  const tempoBpm = scaleTempo(
-    transport,
-    getTempoAt(transport, serverMs),
-    transport.startMeasure,
-    lastStop.measure,
-  );
+  const tempoBpm = scaleTempo(transport, steppedTempoBpm, transport.startMeasure, lastStop.measure);
   return { ...seekTransport(transport, transport, { ...transport, tempoBpm }, lastStop), lastStop };
 }
 
