@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { getPlayableStructure, LIMITS, pieceSchema, playedOrder, type Piece } from '@tactus/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -47,13 +49,18 @@ export const createPiece = defineCallable('createPiece', {}, ({ requestId, class
   }),
 );
 
-export const saveRoadmap = defineCallable('saveRoadmap', {}, ({ pieceId, roadmap }, caller) =>
+export const saveRoadmap = defineCallable('saveRoadmap', {}, (request, caller) =>
   runTransaction(async (transaction) => {
-    await readOwnedPiece(transaction, pieceId, caller.uid);
+    const { pieceId, roadmap, removedRepeatSigns, baseRoadmap } = request;
+    const piece = await readOwnedPiece(transaction, pieceId, caller.uid);
+    const isAlreadySaved = isDeepStrictEqual(piece.roadmap, roadmap);
+    if (baseRoadmap && !isAlreadySaved && !isDeepStrictEqual(piece.roadmap, baseRoadmap)) {
+      throw new Refusal('aborted', 'This roadmap was changed on another device.');
+    }
     const lastMeasure = computeLastMeasure(roadmap, await readPieceSheets(transaction, pieceId));
     // Throws a `RoadmapError` if the roadmap cannot be played.
     playedOrder(roadmap, getPlayableStructure({ roadmap, lastMeasure }).lastMeasure);
-    transaction.update(collections.pieces.doc(pieceId), { roadmap, lastMeasure });
+    transaction.update(collections.pieces.doc(pieceId), { roadmap, removedRepeatSigns, lastMeasure });
     return {};
   }),
 );

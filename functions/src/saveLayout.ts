@@ -43,6 +43,15 @@ function validateLayout({ storageKey, pages }: LayoutRequest, sheet: Sheet, piec
   }
 }
 
+/** Returns whether `request` would overwrite a change that the instructor made after `request.base`. */
+function hasConflict({ base, settings }: LayoutRequest, sheet: Sheet): boolean {
+  if (!base) return false;
+  const isDetectedLayout = !sheet.setupComplete && sheet.measureCount > 0;
+  const hasNewerLayout = sheet.layoutVersion !== base.layoutVersion && !isDetectedLayout;
+  const hasNewerMeter = ![base.beatsPerMeasure, settings.beatsPerMeasure].includes(sheet.beatsPerMeasure);
+  return hasNewerLayout || hasNewerMeter;
+}
+
 async function replaceRows(transaction: Transaction, sheet: Sheet, rows: LayoutRows): Promise<void> {
   const reference = getSheetReference(sheet);
   const rowsByPath = new Map<string, object>();
@@ -63,9 +72,11 @@ async function writeLayout(transaction: Transaction, request: LayoutRequest, use
   const piece = await readOwnedPiece(transaction, sheet.pieceId, userId);
   const isAwaitingLayout = sheet.layoutVersion === null && sheet.storageKey === request.storageKey;
   if (!request.isConfirmed && !isAwaitingLayout) return;
+  const layoutVersion = request.requestId ?? randomUUID();
+  if (sheet.layoutVersion === layoutVersion) return;
   validateLayout(request, sheet, piece);
+  if (hasConflict(request, sheet)) throw new Refusal('aborted', 'This setup was changed on another device.');
 
-  const layoutVersion = randomUUID();
   const rows = createLayoutRows(request.pages, sheet.id, layoutVersion);
   const measureCount = countMeasures(request.pages);
   const savedSheet: Sheet = {

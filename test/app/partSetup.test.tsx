@@ -26,11 +26,12 @@ const client = new QueryClient({
 });
 const services = { mediaStore: { getLocal: async () => 'file:///flute.pdf' } };
 const onOutdated = jest.fn();
+const onSaved = jest.fn();
 const PAGE_HEIGHT = 400;
 
 function createEditor(savedSheet, serverSheet) {
   const pieceSheets = { piece: PIECE, sheets: [serverSheet] };
-  const editorProps = { savedSheet, pieceSheets, onSaved: jest.fn(), onOutdated };
+  const editorProps = { savedSheet, pieceSheets, onSaved, onOutdated };
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
@@ -76,6 +77,7 @@ afterEach(() => {
   client.clear();
   saveLayout.mockClear();
   onOutdated.mockClear();
+  onSaved.mockClear();
 });
 
 test('a count that was typed but not entered is saved', async () => {
@@ -169,6 +171,20 @@ describe('a newer layout on the server', () => {
 
     expect(onOutdated).not.toHaveBeenCalled();
   });
+});
+
+test('a retry after a lost response repeats the request and closes the editor', async () => {
+  saveLayout.mockRejectedValueOnce(new Error('No response'));
+  await renderEditor();
+  await pressControl('Save');
+  await screen.findByText('Something went wrong. Try again.');
+  const firstEdit = saveLayout.mock.calls[0][2];
+  await screen.rerenderAsync(createEditor(SAVED_SHEET, { ...SHEET, layoutVersion: firstEdit.requestId }));
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(onSaved).toHaveBeenCalled());
+  expect(saveLayout.mock.calls[1][2]).toEqual(firstEdit);
 });
 
 test('detection that finishes late leaves a correction alone', async () => {

@@ -3,12 +3,13 @@ import { createEvenLines } from '@tactus/core';
 import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore/lite';
 
 import { createEnsemble, MORNING_MARCH, saveLayout, selectParts } from '../support/classes';
-import { getButton, getField } from '../support/controls';
+import { getButton, getField, submitDialog } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/pages';
 import { readPartLayout } from '../support/uploads';
 
 const FLUTE = MORNING_MARCH.parts.Flute;
+const MANUAL_PAGES = [{ rotation: 0, lines: createEvenLines(2, 4, 'portrait') }];
 
 async function openFluteSetup(openApp, flute = FLUTE, options = {}) {
   const { instructor, classId, pieceId, partIds } = await createEnsemble({
@@ -23,7 +24,7 @@ async function openFluteSetup(openApp, flute = FLUTE, options = {}) {
     const piece = await getDoc(doc(instructor.firestore, 'pieces', pieceId));
     return { ...(await readPartLayout(instructor, partIds.Flute)), lastMeasure: piece.get('lastMeasure') };
   }
-  return { page, saveAndReadLayout };
+  return { page, instructor, partId: partIds.Flute, saveAndReadLayout };
 }
 
 async function dragElement(locator, deltaX, deltaY) {
@@ -121,10 +122,9 @@ test('background detection leaves a layout that was saved while it ran', async (
   const { instructor, partIds } = await createEnsemble({
     piece: { title: 'March', parts: { Flute: { pdf: FLUTE.pdf } } },
   });
-  const manualPages = [{ rotation: 0, lines: createEvenLines(2, 4, 'portrait') }];
   const page = await openApp(instructor);
   await page.route(/saveLayout/, async (route) => {
-    await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, manualPages);
+    await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, MANUAL_PAGES);
     await route.continue();
   });
   const detectedLayoutSave = page.waitForResponse(/saveLayout/, { timeout: 60_000 });
@@ -132,5 +132,55 @@ test('background detection leaves a layout that was saved while it ran', async (
   await getButton(page, /^Concert Band/).click();
   await detectedLayoutSave;
 
-  expect((await readPartLayout(instructor, partIds.Flute)).pages).toEqual(manualPages);
+  expect((await readPartLayout(instructor, partIds.Flute)).pages).toEqual(MANUAL_PAGES);
+});
+
+test('confirming detected layouts leaves a correction that another device saved', async ({ openApp }) => {
+  const { instructor, classId, pieceId, partIds } = await createEnsemble({
+    piece: { title: 'March', parts: { Flute: { pdf: FLUTE.pdf } } },
+  });
+  const page = await openApp(instructor, `/classes/${classId}`);
+  await getButton(page, 'Confirm Flute').waitFor({ timeout: 60_000 });
+  async function saveCorrectionFirst(route) {
+    await saveLayout(instructor, { kind: 'part', id: partIds.Flute }, MANUAL_PAGES, 3);
+    await route.continue();
+  }
+  await page.route(/:commit/, saveCorrectionFirst, { times: 1 });
+  const commit = page.waitForResponse((response) => response.url().includes(':commit') && response.ok());
+
+  await getButton(page, 'Confirm Flute').click();
+  await commit;
+
+  expect((await readPartLayout(instructor, partIds.Flute)).part.beatsPerMeasure).toBe(3);
+  expect((await getDoc(doc(instructor.firestore, 'pieces', pieceId))).get('lastMeasure')).toBe(8);
+});
+
+test.describe("a save after another device's", () => {
+  async function openConflict(openApp) {
+    const setup = await openFluteSetup(openApp);
+    await getButton(setup.page, 'Increase Beats per measure').click();
+    await saveLayout(setup.instructor, { kind: 'part', id: setup.partId }, MANUAL_PAGES);
+    await getButton(setup.page, 'Save').click();
+    return setup;
+  }
+
+  test('replaces it when the instructor says so', async ({ openApp }) => {
+    const { page, instructor, partId } = await openConflict(openApp);
+
+    await submitDialog(page, 'Save mine instead');
+
+    await getButton(page, 'Undo').waitFor({ state: 'hidden' });
+    expect((await readPartLayout(instructor, partId)).part).toMatchObject({
+      lineCount: 8,
+      beatsPerMeasure: 5,
+    });
+  });
+
+  test('can be dropped for the other version', async ({ openApp }) => {
+    const { page } = await openConflict(openApp);
+
+    await submitDialog(page, 'Use the other version');
+
+    await expect(page.getByText('8 measures', { exact: true })).toBeVisible();
+  });
 });

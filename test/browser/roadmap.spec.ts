@@ -1,11 +1,12 @@
 import { playedOrder } from '@tactus/core';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { createEnsemble, MORNING_MARCH } from '../support/classes';
 import { getButton, getField, submitDialog } from '../support/controls';
 import { startControlledSession } from '../support/faultProxySession';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/pages';
-import { enterNumber, tapMeasure } from '../support/reader';
+import { enterNumber } from '../support/reader';
 
 const { Flute } = MORNING_MARCH.parts;
 
@@ -20,7 +21,7 @@ async function openEditor(openApp, options) {
 }
 
 async function addEnding(page, measure, endingNumber) {
-  await tapMeasure(page, Flute.layout, measure);
+  await page.getByTestId(`bar-${measure}`).click();
   await getButton(page, 'Ending').click();
   await getField(page, 'Ending number').fill(endingNumber);
   await getField(page, 'Measures under the bracket').fill('2');
@@ -69,4 +70,51 @@ test('a sign goes to a measure that was typed but not entered', async ({ openApp
   await getField(page, 'Measure').fill('25');
   await submitDialog(page, 'Segno');
   await expect(getButton(page, 'Remove Segno from measure 25')).toBeAttached();
+});
+
+test('on a narrow phone, the labels of a bar with many signs stand above its music', async ({ openApp }) => {
+  const { ensemble, page } = await openEditor(openApp, { viewport: { width: 320, height: 568 } });
+  const roadmap = {
+    marks: [{ measure: 1, label: 'Introduction' }],
+    meters: [{ measure: 1, beats: 4 }],
+    tempos: [{ measure: 1, bpm: 120 }],
+    holds: [{ measure: 1, beat: 4 }],
+  };
+  await ensemble.instructor.call('saveRoadmap', { pieceId: ensemble.pieceId, roadmap });
+  await expect(page.getByTestId('sign-label')).toHaveCount(4);
+
+  const lowestLabel = await page.getByTestId('sign-label').last().boundingBox();
+  const picture = await page.getByTestId('line-picture').first().boundingBox();
+  expect(lowestLabel.y + lowestLabel.height).toBeLessThanOrEqual(picture.y);
+});
+
+test('a removed repeat sign is not suggested when the roadmap is reopened', async ({ openApp }) => {
+  const { page } = await openEditor(openApp);
+  await getButton(page, 'Add them').click();
+  await getButton(page, 'Remove Start repeat from measure 25').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Saved').waitFor();
+
+  await page.reload();
+
+  await getButton(page, 'Remove End repeat from measure 32').waitFor();
+  await page.getByTestId('bar-1').waitFor();
+  await expect(getButton(page, 'Add them')).toBeHidden();
+});
+
+test("saving over another device's roadmap needs the instructor's decision", async ({ openApp }) => {
+  const { ensemble, page } = await openEditor(openApp);
+  const { instructor, pieceId } = ensemble;
+  const readRoadmap = async () => (await getDoc(doc(instructor.firestore, 'pieces', pieceId))).get('roadmap');
+  await getButton(page, 'Add them').click();
+  await instructor.call('saveRoadmap', { pieceId, roadmap: { pickupBeats: 1 } });
+
+  await getButton(page, 'Save').click();
+  await submitDialog(page, 'Keep editing');
+  expect(await readRoadmap()).toEqual({ pickupBeats: 1 });
+
+  await getButton(page, 'Save').click();
+  await submitDialog(page, 'Save mine instead');
+  await getButton(page, 'Saved').waitFor();
+  expect((await readRoadmap()).repeats).toEqual([{ from: 25, to: 32, times: 2 }]);
 });

@@ -29,8 +29,8 @@ function seedPieces({ classId }: TestClass, count: number) {
   }));
 }
 
-const saveRoadmap = ({ owner, pieceId }: TestClass, roadmap: Roadmap) =>
-  owner.call('saveRoadmap', { pieceId, roadmap });
+const saveRoadmap = ({ owner, pieceId }: TestClass, roadmap: Roadmap, baseRoadmap?: Roadmap) =>
+  owner.call('saveRoadmap', { pieceId, roadmap, baseRoadmap });
 
 describe('createPiece', () => {
   test('appends one piece, also when retried', async () => {
@@ -70,6 +70,19 @@ describe('saveRoadmap', () => {
       'Measure 17',
     );
     expect((await readDocument(`pieces/${band.pieceId}`))?.roadmap).toEqual({});
+  });
+
+  test('does not replace a roadmap that is newer than baseRoadmap', async () => {
+    const band = await createClass();
+    await saveRoadmap(band, { pickupBeats: 1 }, {});
+    await expectRefusal(saveRoadmap(band, { pickupBeats: 2 }, {}), 'aborted', 'another device');
+    expect((await readDocument(`pieces/${band.pieceId}`))?.roadmap).toEqual({ pickupBeats: 1 });
+  });
+
+  test('accepts a retry with the same baseRoadmap', async () => {
+    const band = await createClass();
+    await saveRoadmap(band, { pickupBeats: 1 }, {});
+    expect(await saveRoadmap(band, { pickupBeats: 1 }, {})).toEqual({});
   });
 
   test('allows 5,000 measures and no more', async () => {

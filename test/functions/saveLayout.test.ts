@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   assembleLayout,
   createEvenLines,
@@ -159,5 +161,51 @@ describe('a detected layout', () => {
     const { sheet, saveLayout } = await createSheet(WITHOUT_LAYOUT);
     await saveLayout([createPage(2)], { isConfirmed: false, storageKey: 'classes/band/old.pdf' });
     expect(await readDocument(sheet.path)).toMatchObject({ layoutVersion: null });
+  });
+});
+
+describe('a layout with a base', () => {
+  const EMPTY_BASE = { layoutVersion: null, beatsPerMeasure: 4 };
+
+  test('replaces the layout that it is based on', async () => {
+    const { sheet, saveLayout } = await createSheet(WITHOUT_LAYOUT);
+    const requestId = randomUUID();
+    await saveLayout([createPage(1)], { requestId });
+    await saveLayout([createPage(2)], { base: { layoutVersion: requestId, beatsPerMeasure: 3 } });
+    expect(await readLayout(sheet.path)).toEqual([createPage(2)]);
+  });
+
+  test.each([1, 0])('does not replace a newer layout of %i lines', async (lineCount) => {
+    const { sheet, saveLayout } = await createSheet(WITHOUT_LAYOUT);
+    await saveLayout([createPage(lineCount)]);
+    await expectRefusal(saveLayout([createPage(2)], { base: EMPTY_BASE }), 'aborted', 'another device');
+    expect(await readLayout(sheet.path)).toEqual([createPage(lineCount)]);
+  });
+
+  test('does not replace a newer beatsPerMeasure', async () => {
+    const { saveLayout } = await createSheet({ ...WITHOUT_LAYOUT, beatsPerMeasure: 6 });
+    await expectRefusal(saveLayout([createPage(2)], { base: EMPTY_BASE }), 'aborted');
+  });
+
+  test('replaces a layout that was detected after the base', async () => {
+    const { sheet, saveLayout } = await createSheet(WITHOUT_LAYOUT);
+    await saveLayout([createPage(1)], { isConfirmed: false });
+    await saveLayout([createPage(2)], { base: EMPTY_BASE });
+    expect(await readLayout(sheet.path)).toEqual([createPage(2)]);
+  });
+
+  test('is accepted from only one of two concurrent saves', async () => {
+    const { saveLayout } = await createSheet(WITHOUT_LAYOUT);
+    const outcomes = await raceCalls(2, (index) => saveLayout([createPage(index + 1)], { base: EMPTY_BASE }));
+    expect(outcomes).toEqual({ ok: 1, aborted: 1 });
+  });
+
+  test('changes nothing when it is retried', async () => {
+    const { sheet, saveLayout } = await createSheet(WITHOUT_LAYOUT);
+    const request = { requestId: randomUUID(), base: EMPTY_BASE };
+    await saveLayout([createPage(1)], request);
+    const expected = await readDocument(sheet.path);
+    await saveLayout([createPage(1)], request);
+    expect(await readDocument(sheet.path)).toEqual(expected);
   });
 });

@@ -9,7 +9,7 @@ import { httpsCallable, type Functions, type FunctionsError } from 'firebase/fun
 
 import { useServices } from '../config/services';
 import { runOnline } from './connection';
-import { ConnectionError } from './errors';
+import { ConflictError, ConnectionError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const BULK_TIMEOUT_MS = 540_000;
@@ -26,7 +26,8 @@ const CONNECTION_ERROR_CODES = ['functions/internal', 'functions/unavailable', '
 
 function translateError(error: FunctionsError): Error {
   const refusal = refusalDetailsSchema.safeParse(error.details);
-  if (refusal.success) return new UserFacingError(refusal.data.userMessage, { cause: error });
+  const RefusalError = error.code === 'functions/aborted' ? ConflictError : UserFacingError;
+  if (refusal.success) return new RefusalError(refusal.data.userMessage, { cause: error });
   return CONNECTION_ERROR_CODES.includes(error.code) ? new ConnectionError() : error;
 }
 

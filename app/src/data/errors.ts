@@ -7,6 +7,9 @@ export class ConnectionError extends UserFacingError {
   }
 }
 
+/** The server refused a request because the data that it was based on has changed. */
+export class ConflictError extends UserFacingError {}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }

@@ -4,6 +4,9 @@ import {
   getLastMeasure,
   lineSettingSchema,
   pageSettingSchema,
+  pieceSchema,
+  scoreFileSchema,
+  type LayoutBase,
   type LayoutSettings,
   type PageLayout,
   type Piece,
@@ -13,9 +16,10 @@ import {
   collection,
   doc,
   getDocsFromServer,
+  runTransaction,
   serverTimestamp,
-  writeBatch,
   type Firestore,
+  type Transaction,
 } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type * as z from 'zod';
@@ -31,6 +35,11 @@ const TIMEOUT_PER_PAGE_MS = 200;
 export interface Layout {
   settings: LayoutSettings;
   pages: PageLayout[];
+}
+
+export interface LayoutEdit extends Layout {
+  requestId: string;
+  base: LayoutBase;
 }
 
 /** A piece with its score and all of its parts. */
@@ -90,8 +99,8 @@ async function sendLayout(
 }
 
 /** Saves the instructor's layout. One without lines stores its rotations and leaves `setupComplete` false. */
-export function saveLayout(functions: Functions, sheet: Sheet, layout: Layout): Promise<void> {
-  return sendLayout(functions, sheet, layout, true);
+export function saveLayout(functions: Functions, sheet: Sheet, edit: LayoutEdit): Promise<void> {
+  return sendLayout(functions, sheet, edit, true);
 }
 
 /** Saves an unconfirmed layout, unless the sheet has received a layout or another file since it was read. */
@@ -99,26 +108,40 @@ export function saveDetectedLayout(functions: Functions, sheet: Sheet, layout: L
   return sendLayout(functions, sheet, layout, false);
 }
 
-/** Marks the saved layouts of `sheets` as set up, and gives `beatsPerMeasure` to every sheet that was not. */
+/**
+ * Marks the layouts of `confirmedSheets` as set up, and gives `beatsPerMeasure` to every sheet that was not.
+ * A sheet that has since been set up is left unchanged, and one with another layout or file is not confirmed.
+ */
 export async function confirmLayouts(
   firestore: Firestore,
-  pieceSheets: PieceSheets,
-  sheets: Sheet[],
+  { piece, sheets }: PieceSheets,
+  confirmedSheets: Sheet[],
   beatsPerMeasure: number,
 ): Promise<void> {
-  const isConfirmed = (sheet: Sheet) => sheets.some(({ id }) => id === sheet.id);
-  const measureCounts = pieceSheets.sheets
-    .filter((sheet) => sheet.setupComplete || isConfirmed(sheet))
-    .map((sheet) => sheet.measureCount);
-  const lastMeasure = getLastMeasure(pieceSheets.piece.roadmap, measureCounts);
-  const batch = writeBatch(firestore);
-  for (const sheet of pieceSheets.sheets.filter(({ setupComplete }) => !setupComplete)) {
-    batch.update(getSheetReference(firestore, sheet), {
-      setupComplete: isConfirmed(sheet),
-      beatsPerMeasure,
-      updatedAt: serverTimestamp(),
-    });
+  const pieceReference = doc(firestore, 'pieces', piece.id);
+
+  async function updateSheets(transaction: Transaction): Promise<void> {
+    const [pieceSnapshot, ...sheetSnapshots] = await Promise.all([
+      transaction.get(pieceReference),
+      ...sheets.map((sheet) => transaction.get(getSheetReference(firestore, sheet))),
+    ]);
+    const measureCounts: number[] = [];
+    for (const snapshot of sheetSnapshots) {
+      const stored = parseSnapshot(scoreFileSchema, snapshot);
+      const isConfirmed = confirmedSheets.some(
+        ({ id, layoutVersion }) => id === stored.id && layoutVersion === stored.layoutVersion,
+      );
+      if (stored.setupComplete || isConfirmed) measureCounts.push(stored.measureCount);
+      if (stored.setupComplete) continue;
+      transaction.update(snapshot.ref, {
+        setupComplete: isConfirmed,
+        beatsPerMeasure,
+        updatedAt: serverTimestamp(),
+      });
+    }
+    const { roadmap } = parseSnapshot(pieceSchema, pieceSnapshot);
+    transaction.update(pieceReference, { lastMeasure: getLastMeasure(roadmap, measureCounts) });
   }
-  batch.update(doc(firestore, 'pieces', pieceSheets.piece.id), { lastMeasure });
-  await runOnline(() => batch.commit());
+
+  await runOnline(() => runTransaction(firestore, updateSheets));
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Piece } from '@tactus/core';
+import { buildBarTable, type Piece } from '@tactus/core';
 import { useQuery } from '@tanstack/react-query';
 import Route from 'lucide-react-native/icons/route';
 
@@ -9,16 +9,20 @@ import { ListRow } from '../components/ListRow';
 import { useServices } from '../config/services';
 import { createLayoutQuery } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
-import { listRoadmapSigns } from './listSigns';
+import { excludeSigns, listDetectedSigns, listPieceSigns } from './listSigns';
 import { getDefaultSheet, listRoadmapSheets } from './roadmapSheets';
 
 function RoadmapRow({ piece, sheet }: { piece: Piece; sheet: Sheet }) {
   const navigation = useNavigation();
   const { firestore } = useServices();
-  const signCount = listRoadmapSigns(piece.roadmap).length;
-  const { data: pages = [] } = useQuery({ ...createLayoutQuery(firestore, sheet), enabled: signCount === 0 });
-  const hasDetectedRepeats = pages.some((page) => page.lines.some((line) => line.repeatEnds.length > 0));
-  const needsRepeats = signCount === 0 && hasDetectedRepeats;
+  const signCount = listPieceSigns(piece).length;
+  const hasRepeats = Boolean(piece.roadmap.repeats?.length);
+  const { data: pages = [] } = useQuery({ ...createLayoutQuery(firestore, sheet), enabled: !hasRepeats });
+  const suggestedSigns = excludeSigns(
+    listDetectedSigns(buildBarTable(pages, 1)),
+    piece.removedRepeatSigns ?? [],
+  );
+  const needsRepeats = !hasRepeats && suggestedSigns.some(({ type }) => type === 'repeatEnd');
   const summary = signCount === 0 ? 'Repeats, tempos and marks' : formatCount(signCount, 'sign');
   return (
     <ListRow

@@ -8,14 +8,17 @@ import { Button } from '../components/Button';
 import { formatCount } from '../components/format';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { Row } from '../components/Row';
+import { SaveConflictDialog } from '../components/SaveConflictDialog';
 import { Screen } from '../components/Screen';
 import { Column, ScrollArea } from '../components/ScreenFrame';
 import { UnsavedChangesGuard } from '../components/UnsavedChangesGuard';
+import { ConflictError } from '../data/errors';
 import type { Sheet } from '../data/sheets';
 import { useDeviceCopy } from '../offline/savedSheets';
 import { SheetDownload } from '../reader/SheetDownload';
 import { useBarTable } from '../reader/useBarTable';
 import { createStyles } from '../theme';
+import type { BarSign } from './barSigns';
 import { listDetectedSigns } from './listSigns';
 import { RoadmapMusic } from './RoadmapMusic';
 import { getDefaultSheet } from './roadmapSheets';
@@ -27,18 +30,43 @@ function EditorFooter({ draft, onAddSign }: { draft: RoadmapDraft; onAddSign: ()
   const { save, hasChanges, roadmapError } = draft;
   return (
     <>
-      <ErrorNotice error={roadmapError ?? save.error} />
+      {save.error instanceof ConflictError ? (
+        <SaveConflictDialog
+          message={save.error.message}
+          onOverwrite={draft.overwriteRoadmap}
+          onDiscardEdits={draft.discardChanges}
+          onClose={save.reset}
+        />
+      ) : (
+        <ErrorNotice error={roadmapError ?? save.error} />
+      )}
       <Row>
         <Button label="Add sign" variant="secondary" icon={Plus} onPress={onAddSign} />
         <Button
           label={save.isSuccess ? 'Saved' : 'Save'}
           isBusy={save.isPending}
           isDisabled={!hasChanges || roadmapError !== undefined}
-          onPress={save.mutate}
+          onPress={draft.saveChanges}
           style={useStyles().saveButton}
         />
       </Row>
     </>
+  );
+}
+
+function RepeatSuggestion({ draft, signs, sheet }: { draft: RoadmapDraft; signs: BarSign[]; sheet: Sheet }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Notice
+        icon={Sparkles}
+        message={`Found ${formatCount(signs.length, 'repeat sign')} in ${sheet.instrument}.`}
+      />
+      <Row style={styles.suggestionActions}>
+        <Button label="Ignore them" variant="link" onPress={() => draft.removeSigns(signs)} />
+        <Button label="Add them" variant="link" icon={Plus} onPress={() => draft.addSigns(signs)} />
+      </Row>
+    </View>
   );
 }
 
@@ -73,6 +101,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
             <RoadmapMusic
               savedSheet={savedSheet}
               table={table}
+              numbering={draft.numbering}
               signs={draft.signs}
               onBarPress={setEditedBar}
             />
@@ -84,13 +113,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
           <ScrollArea>
             <Column>
               {suggestedSigns.length > 0 && (
-                <Notice
-                  icon={Sparkles}
-                  message={`Found ${formatCount(suggestedSigns.length, 'repeat sign')} in ${sheet.instrument}.`}
-                  action={
-                    <Button label="Add them" variant="link" onPress={() => draft.addSigns(suggestedSigns)} />
-                  }
-                />
+                <RepeatSuggestion draft={draft} signs={suggestedSigns} sheet={sheet} />
               )}
               <RoadmapSummary
                 draft={draft}
@@ -108,7 +131,7 @@ export function RoadmapEditor({ piece, sheets }: { piece: Piece; sheets: Sheet[]
           initialBar={editedBar}
           signs={draft.signs}
           onAdd={(sign) => draft.addSigns([sign])}
-          onRemove={draft.removeSign}
+          onRemove={(sign) => draft.removeSigns([sign])}
           onClose={() => setEditedBar(undefined)}
         />
       )}
@@ -123,5 +146,6 @@ const useStyles = createStyles((palette) => ({
   music: { flex: 2 },
   sideSummary: { width: 340, maxWidth: '45%', borderLeftWidth: 1, borderColor: palette.border },
   bottomSummary: { flex: 1, borderTopWidth: 1, borderColor: palette.border },
+  suggestionActions: { justifyContent: 'flex-end' },
   saveButton: { flexGrow: 1 },
 }));

@@ -4,6 +4,7 @@ import { Chip } from '../components/Chip';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
 import type { Sheet } from '../data/sheets';
+import { isRepeatSign } from './barSigns';
 import { SignList } from './SignList';
 import type { RoadmapDraft } from './useRoadmapDraft';
 
@@ -17,10 +18,10 @@ interface RoadmapSummaryProps {
 export function RoadmapSummary({ draft, sheets, shownSheet, onShowSheet }: RoadmapSummaryProps) {
   return (
     <>
-      {draft.signs.length === 0 && (
+      {draft.signs.every(isRepeatSign) && (
         <AppText color="muted">
-          Tap a bar to add a pickup, a repeat, a jump, a fermata, a mark or a change of meter or tempo. Every
-          part follows it.
+          Tap a bar to add a pickup, a repeat, an ending, a D.C. or D.S., a fermata, a mark or a change of
+          meter or tempo. Every part follows it.
         </AppText>
       )}
       <Section title="Played order">
@@ -32,7 +33,11 @@ export function RoadmapSummary({ draft, sheets, shownSheet, onShowSheet }: Roadm
       </Section>
       {draft.signs.length > 0 && (
         <Section title="Signs">
-          <SignList numbering={draft.numbering} signs={draft.signs} onRemove={draft.removeSign} />
+          <SignList
+            numbering={draft.numbering}
+            signs={draft.signs}
+            onRemove={(sign) => draft.removeSigns([sign])}
+          />
         </Section>
       )}
       {sheets.length > 1 && (

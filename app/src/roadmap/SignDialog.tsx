@@ -7,7 +7,14 @@ import { Dialog } from '../components/Dialog';
 import { useCommitFields } from '../components/FieldScope';
 import { Row } from '../components/Row';
 import { MeasureField } from '../transport/MeasureField';
-import { CLOSING_SIGNS, SIGN_NAMES, type BarSign, type SignDetails, type SignType } from './barSigns';
+import {
+  CLOSING_SIGNS,
+  listSignsInRange,
+  SIGN_NAMES,
+  type BarSign,
+  type SignDetails,
+  type SignType,
+} from './barSigns';
 import { SignDetailsForm } from './SignDetailsForm';
 import { SignList } from './SignList';
 
@@ -71,9 +78,7 @@ export function SignDialog({ piece, initialBar, signs, onAdd, onRemove, onClose 
   }
 
   if (!chosenType) {
-    const barSigns = signs.filter(
-      ({ measureIndex }) => firstMeasure + measureIndex >= bar.from && firstMeasure + measureIndex <= bar.to,
-    );
+    const barSigns = listSignsInRange(signs, firstMeasure, bar);
     return (
       <Dialog title="Add a sign" isTopAligned onClose={onClose}>
         <Row>

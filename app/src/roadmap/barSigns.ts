@@ -1,4 +1,6 @@
 // The editor works with signs as they are printed, one per bar. `buildRoadmap` pairs them into a `Roadmap`.
+import type { MeasureRange, RepeatSign } from '@tactus/core';
+
 import { formatCount, formatOrdinal } from '../components/format';
 
 export type SignDetails =
@@ -40,6 +42,10 @@ export const SIGN_NAMES: Record<SignType, string> = {
 
 /** Signs that act at the closing barline. On a multi-bar rest they belong to its last measure. */
 export const CLOSING_SIGNS: SignType[] = ['repeatEnd', 'daCapo', 'dalSegno', 'fine', 'toCoda'];
+
+export function isRepeatSign(sign: BarSign): sign is BarSign & RepeatSign {
+  return sign.type === 'repeatStart' || sign.type === 'repeatEnd';
+}
 
 export function describeSign(sign: SignDetails): string {
   const name = SIGN_NAMES[sign.type];
@@ -86,9 +92,9 @@ export function abbreviateSign(sign: SignDetails): string {
     case 'shortBar':
       return `${sign.beats}♩`;
     case 'tempo':
-      return `♩=${sign.bpm}`;
+      return `♩= ${sign.bpm}`;
     case 'ramp':
-      return `→${sign.bpm}`;
+      return `→ ${sign.bpm}`;
     case 'mark':
       return `[${sign.label}]`;
     case 'number':
@@ -102,6 +108,16 @@ export function abbreviateSign(sign: SignDetails): string {
 export function isSameSlot(first: BarSign, second: BarSign): boolean {
   if (first.type === 'fermata' && second.type === 'fermata' && first.beat !== second.beat) return false;
   return first.type === second.type && first.measureIndex === second.measureIndex;
+}
+
+export function listSignsInRange(
+  signs: BarSign[],
+  firstMeasure: number,
+  { from, to }: MeasureRange,
+): BarSign[] {
+  return signs.filter(
+    ({ measureIndex }) => firstMeasure + measureIndex >= from && firstMeasure + measureIndex <= to,
+  );
 }
 
 /** Adds signs in measure order, replacing any sign in the same slot. */

@@ -1,4 +1,4 @@
-import { getFirstMeasure, type BarTable, type Roadmap } from '@tactus/core';
+import { getFirstMeasure, type BarTable, type Piece, type RepeatSign, type Roadmap } from '@tactus/core';
 
 import { addSigns, isSameSlot, type BarSign, type SignDetails } from './barSigns';
 
@@ -38,6 +38,24 @@ export function listRoadmapSigns(roadmap: Roadmap): BarSign[] {
     addSign(coda, { type: 'coda' });
   }
   return addSigns([], signs);
+}
+
+/** Returns the `signs` whose type and measure match none of `excludedSigns`. */
+export function excludeSigns<Sign extends BarSign | RepeatSign>(
+  signs: Sign[],
+  excludedSigns: (BarSign | RepeatSign)[],
+): Sign[] {
+  return signs.filter(
+    (sign) =>
+      !excludedSigns.some(
+        ({ type, measureIndex }) => type === sign.type && measureIndex === sign.measureIndex,
+      ),
+  );
+}
+
+/** Lists the signs as the instructor saved them: without a removed opening sign that a repeat implies. */
+export function listPieceSigns({ roadmap, removedRepeatSigns = [] }: Piece): BarSign[] {
+  return excludeSigns(listRoadmapSigns(roadmap), removedRepeatSigns);
 }
 
 /** Lists the repeat signs that detection found on a sheet. */

@@ -1,14 +1,31 @@
-import { getFirstMeasure, getLastMeasure, playedOrder, RoadmapError, type Piece } from '@tactus/core';
+import {
+  getFirstMeasure,
+  getLastMeasure,
+  playedOrder,
+  RoadmapError,
+  type Piece,
+  type RepeatSign,
+  type Roadmap,
+} from '@tactus/core';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { useCallable } from '../data/callables';
-import { addSigns, isSameSlot, type BarSign } from './barSigns';
+import { addSigns, isRepeatSign, type BarSign } from './barSigns';
 import { buildNumbering, buildRoadmap } from './buildRoadmap';
 import { describePlayedOrder } from './describeOrder';
-import { listRoadmapSigns } from './listSigns';
+import { excludeSigns, listPieceSigns } from './listSigns';
 
 export type RoadmapDraft = ReturnType<typeof useRoadmapDraft>;
+
+interface DraftSigns {
+  signs: BarSign[];
+  removedRepeatSigns: RepeatSign[];
+}
+
+function getDraftSigns(piece: Piece): DraftSigns {
+  return { signs: listPieceSigns(piece), removedRepeatSigns: piece.removedRepeatSigns ?? [] };
+}
 
 function evaluateSigns(
   signs: BarSign[],
@@ -23,18 +40,20 @@ function evaluateSigns(
   }
 }
 
-/** The signs being edited. They follow `piece.roadmap` unless they have unsaved changes. */
+/** The signs being edited. They follow `piece` unless they have unsaved changes. */
 export function useRoadmapDraft(piece: Piece) {
-  const [loadedRoadmap, setLoadedRoadmap] = useState(piece.roadmap);
-  const [savedSigns, setSavedSigns] = useState(() => listRoadmapSigns(piece.roadmap));
-  const [signs, setSigns] = useState(savedSigns);
-  const [removedSigns, setRemovedSigns] = useState<BarSign[]>([]);
-  const hasChanges = signs !== savedSigns;
-  if (!hasChanges && piece.roadmap !== loadedRoadmap) {
-    const serverSigns = listRoadmapSigns(piece.roadmap);
-    setLoadedRoadmap(piece.roadmap);
-    setSavedSigns(serverSigns);
-    setSigns(serverSigns);
+  const [loadedPiece, setLoadedPiece] = useState(piece);
+  const [baseRoadmap, setBaseRoadmap] = useState(piece.roadmap);
+  const [savedDraft, setSavedDraft] = useState(() => getDraftSigns(piece));
+  const [draft, setDraft] = useState(savedDraft);
+  const { signs, removedRepeatSigns } = draft;
+  const hasChanges = draft !== savedDraft;
+  if (!hasChanges && piece !== loadedPiece) {
+    const serverDraft = getDraftSigns(piece);
+    setLoadedPiece(piece);
+    setBaseRoadmap(piece.roadmap);
+    setSavedDraft(serverDraft);
+    setDraft(serverDraft);
   }
 
   const numbering = useMemo(() => buildNumbering(signs), [signs]);
@@ -44,26 +63,30 @@ export function useRoadmapDraft(piece: Piece) {
 
   const saveRoadmap = useCallable('saveRoadmap');
   const save = useMutation({
-    async mutationFn() {
-      await saveRoadmap({ pieceId: piece.id, roadmap: buildRoadmap(signs) });
-      setSavedSigns(signs);
+    async mutationFn(replacedRoadmap: Roadmap) {
+      const roadmap = buildRoadmap(signs);
+      await saveRoadmap({ pieceId: piece.id, roadmap, removedRepeatSigns, baseRoadmap: replacedRoadmap });
+      // `piece` is older than this save, so it must not be loaded.
+      setLoadedPiece(piece);
+      setBaseRoadmap(roadmap);
+      setSavedDraft(draft);
     },
   });
 
-  function changeSigns(newSigns: BarSign[]): void {
+  function changeDraft(newDraft: DraftSigns): void {
     save.reset();
-    setSigns(newSigns);
+    setDraft(newDraft);
   }
 
-  function removeSign(removedSign: BarSign): void {
-    changeSigns(signs.filter((sign) => sign !== removedSign));
-    setRemovedSigns([...removedSigns, removedSign]);
-  }
-
-  /** Lists the `detectedSigns` that the instructor has neither added nor removed. */
-  function listSuggestions(detectedSigns: BarSign[]): BarSign[] {
-    const reviewedSigns = [...signs, ...removedSigns];
-    return detectedSigns.filter((detected) => !reviewedSigns.some((sign) => isSameSlot(sign, detected)));
+  /** Removes signs of the draft, or suggested ones. Repeat signs among them are not suggested again. */
+  function removeSigns(removedSigns: BarSign[]): void {
+    const repeatSigns = removedSigns
+      .filter(isRepeatSign)
+      .map(({ type, measureIndex }) => ({ type, measureIndex }));
+    changeDraft({
+      signs: signs.filter((sign) => !removedSigns.includes(sign)),
+      removedRepeatSigns: [...removedRepeatSigns, ...repeatSigns],
+    });
   }
 
   return {
@@ -73,8 +96,17 @@ export function useRoadmapDraft(piece: Piece) {
     lastMeasure,
     save,
     hasChanges,
-    addSigns: (addedSigns: BarSign[]) => changeSigns(addSigns(signs, addedSigns)),
-    removeSign,
-    listSuggestions,
+    addSigns: (addedSigns: BarSign[]) =>
+      changeDraft({
+        signs: addSigns(signs, addedSigns),
+        removedRepeatSigns: excludeSigns(removedRepeatSigns, addedSigns),
+      }),
+    removeSigns,
+    /** Lists the `detectedSigns` that the instructor has neither added nor removed. */
+    listSuggestions: (detectedSigns: BarSign[]) =>
+      excludeSigns(detectedSigns, [...signs, ...removedRepeatSigns]),
+    saveChanges: () => save.mutate(baseRoadmap),
+    overwriteRoadmap: () => save.mutate(piece.roadmap),
+    discardChanges: () => changeDraft(savedDraft),
   };
 }

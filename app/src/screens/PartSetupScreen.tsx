@@ -32,12 +32,18 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   const nextSheet = findNextReview(reviews, pieceSheets.sheets, sheet.id)?.sheet;
 
   const [openedSheet, setOpenedSheet] = useState<SavedSheet>();
+  const [reopenCount, setReopenCount] = useState(0);
   const isCurrent =
     savedSheet?.sheet.storageKey === sheet.storageKey &&
     savedSheet.sheet.layoutVersion === sheet.layoutVersion;
   if (!openedSheet && isCurrent) {
     const beatsPerMeasure = getInitialBeatsPerMeasure(sheet, pieceSheets.sheets);
     setOpenedSheet({ ...savedSheet, sheet: { ...sheet, beatsPerMeasure }, piece: pieceSheets.piece });
+  }
+
+  function reopenEditor(): void {
+    setOpenedSheet(undefined);
+    setReopenCount(reopenCount + 1);
   }
 
   if (!openedSheet) {
@@ -49,12 +55,12 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   }
   return (
     <SheetEditor
-      key={openedSheet.sheet.layoutVersion}
+      key={reopenCount}
       savedSheet={openedSheet}
       pieceSheets={pieceSheets}
       saveLabel={nextSheet ? 'Save and next' : 'Save'}
       onSaved={() => (nextSheet ? navigation.setParams({ sheetId: nextSheet.id }) : navigation.goBack())}
-      onOutdated={() => setOpenedSheet(undefined)}
+      onOutdated={reopenEditor}
     />
   );
 }

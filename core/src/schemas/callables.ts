@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { cueSettingsSchema, measureOccurrenceSchema } from './cue';
 import {
+  beatsPerMeasureSchema,
   classNameSchema,
   displayNameSchema,
   emailCodeSchema,
@@ -17,7 +18,7 @@ import {
 } from './fields';
 import { layoutSettingsSchema, rotationSchema, staffLineSchema } from './layout';
 import { sheetKindSchema, type LiveSession, type SheetKind } from './records';
-import { roadmapSchema } from './roadmap';
+import { removedRepeatSignsSchema, roadmapSchema } from './roadmap';
 
 /** Random ID of one user action. A repeated call with the same ID returns the first call's result. */
 const requestId = z.uuid();
@@ -46,10 +47,17 @@ const pageLayoutSchema = z.object({
     .max(LIMITS.linesPerPdfPage, `A page can have ${LIMITS.linesPerPdfPage} lines at most.`),
 });
 
+/** Confirming detected layouts sets `beatsPerMeasure` without a new `layoutVersion`, so a save compares both. */
+const layoutBaseSchema = z.strictObject({
+  layoutVersion: id.nullable(),
+  beatsPerMeasure: beatsPerMeasureSchema,
+});
+
 /** `sequence` is one more than the highest that the console has seen or sent; see `applySessionCommand`. */
 const command = {
   sessionId: id,
-  sequence: z.int().min(1).max(1e9),
+  /** 0 never applies; the console sends it to warm the function. */
+  sequence: z.int().min(0).max(1e9),
   /** A stalled request that arrives after this time is refused: its console has reported it as failed. */
   deadlineServerMs: z.number().nullish(),
 };
@@ -71,7 +79,13 @@ export const callableRequestSchemas = {
 
   createPiece: z.strictObject({ requestId, classId: id, title: pieceTitleSchema }),
   copyPiece: z.strictObject({ requestId, pieceId: id, targetClassId: id }),
-  saveRoadmap: z.strictObject({ pieceId: id, roadmap: roadmapSchema }),
+  saveRoadmap: z.strictObject({
+    pieceId: id,
+    roadmap: roadmapSchema,
+    removedRepeatSigns: removedRepeatSignsSchema.default([]),
+    /** The roadmap that was edited. If given, the save is refused as `aborted` when the piece has another. */
+    baseRoadmap: roadmapSchema.optional(),
+  }),
   deletePiece: z.strictObject({ pieceId: id }),
 
   beginUpload: z.strictObject({ requestId, classId: id, byteSize: pdfByteSizeSchema }),
@@ -94,6 +108,10 @@ export const callableRequestSchemas = {
     pages: z.array(pageLayoutSchema).max(LIMITS.pdfPages),
     /** False for a detected layout, which is stored only if the file has none and does not complete the set-up. */
     isConfirmed: z.boolean(),
+    /** Becomes the sheet's `layoutVersion`. */
+    requestId: requestId.optional(),
+    /** The sheet that was edited. If given, the save is refused as `aborted` when the instructor has changed it. */
+    base: layoutBaseSchema.optional(),
   }),
   deletePart: z.strictObject({ partId: id }),
   deleteScore: z.strictObject({ scoreId: id }),
@@ -155,6 +173,7 @@ export interface CallableResponses {
 export type CallableName = keyof typeof callableRequestSchemas;
 export type CallableRequest<Name extends CallableName> = z.input<(typeof callableRequestSchemas)[Name]>;
 export type ParsedRequest<Name extends CallableName> = z.output<(typeof callableRequestSchemas)[Name]>;
+export type LayoutBase = z.infer<typeof layoutBaseSchema>;
 export type UploadOutput = z.input<typeof uploadOutputSchema>;
 
 /** The `details` of a callable's error when it carries a sentence to show to the user. */

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { transportSchema } from './cue';
 import { measureSchema } from './fields';
 import { layoutSettingsSchema, rotationSchema, staffLineSchema } from './layout';
-import { roadmapSchema } from './roadmap';
+import { removedRepeatSignsSchema, roadmapSchema } from './roadmap';
 
 // Each schema parses `{ ...document.data(), id: document.id }`. `id` is not a stored field.
 
@@ -56,6 +56,7 @@ export const pieceSchema = z.object({
   title: z.string(),
   order: z.number(),
   roadmap: roadmapSchema,
+  removedRepeatSigns: removedRepeatSignsSchema.optional(),
   lastMeasure: measureSchema,
 });
 

@@ -55,6 +55,12 @@ export const roadmapSchema = z.strictObject({
   numbering: createSignListSchema({ measure, printed: measure }),
 });
 
+/** Repeat signs that the instructor removed. `measureIndex` counts from the first measure, pickup included. */
+export const removedRepeatSignsSchema = z
+  .array(z.strictObject({ type: z.enum(['repeatStart', 'repeatEnd']), measureIndex: measure }))
+  .max(2 * LIMITS.measuresPerPiece);
+
+export type RepeatSign = z.infer<typeof removedRepeatSignsSchema>[number];
 export type Roadmap = z.infer<typeof roadmapSchema>;
 export type SignKind = Exclude<keyof Roadmap, 'pickupBeats'>;
 export type Sign<Kind extends SignKind> = NonNullable<Roadmap[Kind]>[number];

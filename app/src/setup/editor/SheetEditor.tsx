@@ -1,5 +1,4 @@
 import { countMeasures } from '@tactus/core';
-import { useMutation } from '@tanstack/react-query';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,16 +7,18 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ErrorNotice } from '../../components/Notice';
 import { Row } from '../../components/Row';
+import { SaveConflictDialog } from '../../components/SaveConflictDialog';
 import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
-import { useServices } from '../../config/services';
-import { saveLayout, type Layout, type PieceSheets } from '../../data/layouts';
+import { ConflictError } from '../../data/errors';
+import type { PieceSheets } from '../../data/layouts';
 import type { SavedSheet } from '../../offline/tables';
 import { createLayout } from '../draft/draft';
 import { listOtherTotals } from '../measureTotals';
 import { EditorPanes } from './EditorPanes';
 import { MeasureTotal } from './MeasureTotal';
 import { useLayoutEditor } from './useLayoutEditor';
+import { useLayoutSave } from './useLayoutSave';
 
 interface SheetEditorProps {
   /** The sheet as it was when the editor opened. */
@@ -25,19 +26,11 @@ interface SheetEditorProps {
   pieceSheets: PieceSheets;
   saveLabel: string;
   onSaved: () => void;
-  /** Called when another device has saved a layout and the draft has no edits. */
+  /** Called when another device has saved a layout and the draft has no edits to keep. */
   onOutdated: () => void;
 }
 
-/** A layout, with the draft's revision and the sheet's layout version at the time of the request. */
-interface SaveRequest {
-  layout: Layout;
-  revision: number;
-  layoutVersion: string | null;
-}
-
 export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved, onOutdated }: SheetEditorProps) {
-  const { functions } = useServices();
   const { sheet } = savedSheet;
   const otherTotals = useMemo(
     () => listOtherTotals(pieceSheets.sheets, sheet.id),
@@ -46,21 +39,17 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved, onOut
   const otherMeasureCounts = useMemo(() => otherTotals.map((other) => other.measureCount), [otherTotals]);
   const editor = useLayoutEditor(savedSheet, otherMeasureCounts);
   const { draft, revision, detection } = editor;
-  const { layoutVersion, setupComplete } = pieceSheets.sheets.find(({ id }) => id === sheet.id) ?? sheet;
-  const save = useMutation({
-    mutationFn: ({ layout }: SaveRequest) => saveLayout(functions, sheet, layout),
-  });
-  // An edit made while the save was in flight keeps the editor open.
-  const isSaved = save.isSuccess && save.variables.revision === revision;
+  const currentSheet = pieceSheets.sheets.find(({ id }) => id === sheet.id) ?? sheet;
+  const save = useLayoutSave(currentSheet, revision);
+  const { mutation, isSaved, isPublished } = save;
 
-  // The next screen reads the sheet from its listener, which reports the save after the commit has resolved.
-  const isPublished = isSaved && save.variables.layoutVersion !== layoutVersion;
+  // The next screen reads the sheet from its listener, so it opens only once that has reported the save.
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (isPublished) notifySaved();
   }, [isPublished]);
 
-  const isOutdated = save.isIdle && !editor.canUndo && setupComplete && layoutVersion !== sheet.layoutVersion;
+  const isOutdated = save.isOutdated && mutation.isIdle && !editor.canUndo;
   const notifyOutdated = useEffectEvent(onOutdated);
   useEffect(() => {
     if (isOutdated) notifyOutdated();
@@ -69,7 +58,16 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved, onOut
   const footer = (
     <>
       <ErrorNotice error={editor.editError} />
-      <ErrorNotice error={save.error} />
+      {mutation.error instanceof ConflictError ? (
+        <SaveConflictDialog
+          message={mutation.error.message}
+          onOverwrite={() => save.overwriteLayout(createLayout(draft))}
+          onDiscardEdits={onOutdated}
+          onClose={mutation.reset}
+        />
+      ) : (
+        <ErrorNotice error={mutation.error} />
+      )}
       <Row>
         <MeasureTotal
           measureCount={countMeasures(draft.pages)}
@@ -79,9 +77,9 @@ export function SheetEditor({ savedSheet, pieceSheets, saveLabel, onSaved, onOut
         <Button
           label={saveLabel}
           requiresValidFields
-          isBusy={save.isPending || isSaved}
+          isBusy={mutation.isPending || isSaved}
           isDisabled={detection.isRunning}
-          onPress={() => save.mutate({ layout: createLayout(draft), revision, layoutVersion })}
+          onPress={() => save.submitLayout(createLayout(draft))}
           style={styles.saveButton}
         />
       </Row>
