@@ -4,6 +4,12 @@ import { expect, expectToFollow, test } from '../support/faultProxyFixtures';
 const HOUR_MS = 3_600_000;
 const SILENT_DROP_DETECTION_MS = 20_000;
 
+/** Runs in the page, and disables the timers of the periodic probe and the heartbeat. */
+function disableLongIntervals(): void {
+  const { setInterval } = window;
+  window.setInterval = (callback, intervalMs) => (intervalMs < 1000 ? setInterval(callback, intervalMs) : 0);
+}
+
 for (const fault of ['reset', 'stall'] as const) {
   test(`after a ${fault}, the reader shows "Reconnecting…" and then the cue that it missed`, async ({
     session,
@@ -24,6 +30,16 @@ for (const fault of ['reset', 'stall'] as const) {
     await expect(page.getByText('Waiting for instructor')).toBeVisible();
   });
 }
+
+test('a reset is noticed without waiting for the next probe', async ({ session, faultProxy, openReader }) => {
+  await session.play();
+  const page = await openReader({ prepareContext: (context) => context.addInitScript(disableLongIntervals) });
+  await expectToFollow(page, session);
+
+  faultProxy.setFault('reset');
+
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+});
 
 test('an offline reader shows "Reconnecting…" and keeps counting', async ({ session, openReader }) => {
   await session.play();

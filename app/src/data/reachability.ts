@@ -8,12 +8,7 @@ export async function probeFirestore(firestoreOrigin: string): Promise<void> {
   const request = new AbortController();
   const timeout = setTimeout(() => request.abort(), PROBE_TIMEOUT_MS);
   try {
-    await fetch(firestoreOrigin, {
-      method: 'HEAD',
-      mode: 'no-cors',
-      cache: 'no-store',
-      signal: request.signal,
-    });
+    await fetch(firestoreOrigin, { mode: 'no-cors', cache: 'no-store', signal: request.signal });
   } finally {
     clearTimeout(timeout);
   }

@@ -97,7 +97,7 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
     clearInterval(resetCheckTimer);
   }
 
-  return { sendHeartbeat, expectEcho, recordEcho, startRecovery, stop };
+  return { sendHeartbeat, expectEcho, recordEcho, checkForReset, startRecovery, stop };
 }
 
 export type ConnectionMonitor = ReturnType<typeof startConnectionMonitor>;
