@@ -15,8 +15,14 @@ interface ConsoleHeroProps {
   actions: ReactNode;
 }
 
+function joinLabels(label: string, detail: string | undefined): string {
+  return detail ? `${label} · ${detail}` : label;
+}
+
 export function ConsoleHero({ title, playhead, overrideMessage, actions }: ConsoleHeroProps) {
-  const { printedMeasure, tempoBpm, message } = useReadout(playhead, true);
+  const { printedMeasure, passLabel, loopLabel, tempoBpm, message } = useReadout(playhead, true);
+  const alertMessage = overrideMessage ?? message;
+  const stateLabel = playhead.isPlaying ? `Playing at ${tempoBpm} BPM` : 'Stopped';
   return (
     <>
       <HeroBar>
@@ -27,7 +33,7 @@ export function ConsoleHero({ title, playhead, overrideMessage, actions }: Conso
         {actions}
       </HeroBar>
       <AppText color="heroMuted" isCentered>
-        Measure
+        {joinLabels('Measure', passLabel)}
       </AppText>
       <AppText
         testID="measure-readout"
@@ -40,13 +46,8 @@ export function ConsoleHero({ title, playhead, overrideMessage, actions }: Conso
         {printedMeasure}
       </AppText>
       <BeatDots playhead={playhead} isOnHero />
-      <AppText
-        role="status"
-        variant="label"
-        color={(overrideMessage ?? message) ? 'gold' : 'heroMuted'}
-        isCentered
-      >
-        {overrideMessage ?? message ?? (playhead.isPlaying ? `Playing at ${tempoBpm} BPM` : 'Stopped')}
+      <AppText role="status" variant="label" color={alertMessage ? 'gold' : 'heroMuted'} isCentered>
+        {alertMessage ?? joinLabels(stateLabel, loopLabel)}
       </AppText>
     </>
   );

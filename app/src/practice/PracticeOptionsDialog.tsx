@@ -69,7 +69,7 @@ function SpeedTrainerOptions({
 
 export function PracticeOptionsDialog({ practice, controls, dialogs, onClose }: PracticeOptionsDialogProps) {
   return (
-    <Dialog title="Practice options" onClose={onClose}>
+    <Dialog title="Practice options" isTopAligned onClose={onClose}>
       <CueOptions controls={controls} dialogs={dialogs} onLeave={onClose}>
         <PreferenceChip label="Click" name="hasPracticeClick" />
       </CueOptions>

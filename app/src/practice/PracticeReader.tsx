@@ -63,7 +63,7 @@ export function PracticeReader({ savedSheet }: { savedSheet: SavedSheet }) {
               controls={controls}
               playhead={playhead}
               table={table}
-              overrideMessage={clickMessage}
+              overrideMessage={controls.isAtFermata ? 'Fermata · press Play' : clickMessage}
             />
             {isOptionsOpen && (
               <PracticeOptionsDialog

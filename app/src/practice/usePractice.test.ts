@@ -26,6 +26,21 @@ beforeAll(async () => {
   jest.useFakeTimers();
 });
 
+test('the readout names the loop in printed numbers', () => {
+  const result = renderPractice({ numbering: [{ measure: 1, printed: 11 }] });
+  act(() => result.current.controls.changeLoop({ from: 2, to: 3 }));
+  expect(result.current.readout.loopLabel).toBe('Loop 12–13');
+});
+
+test.each([
+  [1, undefined],
+  [2, '2nd time'],
+])('the readout labels pass %i of a repeated measure as %s', (pass, expectedLabel) => {
+  const result = renderPractice({ repeats: [{ from: 1, to: 2 }] });
+  act(() => result.current.controls.jumpTo({ measure: 2, pass }));
+  expect(result.current.readout.passLabel).toBe(expectedLabel);
+});
+
 describe('on the second pass of the speed trainer', () => {
   function playToSecondPass(measureCount) {
     const result = renderPractice();

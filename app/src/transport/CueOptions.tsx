@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '../components/Chip';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
+import { describeLoop } from './status';
 import type { CueControls } from './useCueControls';
 import type { CueDialogs } from './useCueDialogs';
 
@@ -68,11 +69,7 @@ export function CueOptions({ controls, dialogs, onLeave, children }: CueOptionsP
           {children}
           <Chip
             role="switch"
-            label={
-              loop
-                ? `Loop ${getPrintedNumber(roadmap, loop.from)}–${getPrintedNumber(roadmap, loop.to)}`
-                : 'Loop'
-            }
+            label={loop ? describeLoop(roadmap, loop) : 'Loop'}
             isSelected={loop !== null}
             onPress={() => (loop ? controls.changeLoop(null) : leaveAndRun(dialogs.openLoop))}
           />

@@ -1,10 +1,12 @@
 import type { BarTable } from '@tactus/core';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { createStyles, RADIUS } from '../theme';
 import { BeatDots } from './BeatDots';
 import type { Playhead } from './playhead';
+import type { PlayStatus } from './status';
 import { useReadout } from './useReadout';
 
 interface ReadoutProps {
@@ -15,41 +17,65 @@ interface ReadoutProps {
   overrideMessage?: string;
 }
 
+interface FigureProps {
+  label: string;
+  value: number;
+  testID: string;
+  style?: ViewStyle;
+}
+
+// `Figure` and `Status` are memoized because `Readout` renders at every barline.
+const Figure = memo(function Figure({ label, value, testID, style }: FigureProps) {
+  return (
+    <View style={[useStyles().figure, style]}>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+      <AppText testID={testID} variant="number">
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+const Status = memo(function Status({
+  playhead,
+  message,
+  isUrgent,
+}: Partial<PlayStatus> & { playhead: Playhead }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.centre}>
+      <BeatDots playhead={playhead} />
+      <View
+        role="status"
+        style={[styles.status, message !== undefined && (isUrgent ? styles.urgent : styles.calm)]}
+      >
+        <AppText variant="label" color={isUrgent ? 'onFill' : 'info'} isCentered>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
 /** The measure, the beat, the status and the tempo. Its height is constant, so the music above it never moves. */
 export function Readout({ playhead, isLive, table, overrideMessage }: ReadoutProps) {
   const styles = useStyles();
-  const readout = useReadout(playhead, isLive, table);
-  const message = overrideMessage ?? readout.message;
-  const isUrgent = overrideMessage === undefined && readout.isUrgent;
+  const { printedMeasure, passLabel, loopLabel, tempoBpm, message, isUrgent } = useReadout(
+    playhead,
+    isLive,
+    table,
+  );
   return (
     <View style={styles.readout}>
-      <View style={styles.figure}>
-        <AppText variant="caption" color="muted">
-          Measure
-        </AppText>
-        <AppText testID="measure-readout" variant="number">
-          {readout.printedMeasure}
-        </AppText>
-      </View>
-      <View style={styles.centre}>
-        <BeatDots playhead={playhead} />
-        <View
-          role="status"
-          style={[styles.status, message !== undefined && (isUrgent ? styles.urgent : styles.calm)]}
-        >
-          <AppText variant="label" color={isUrgent ? 'onFill' : 'info'} isCentered>
-            {message}
-          </AppText>
-        </View>
-      </View>
-      <View style={[styles.figure, styles.tempo]}>
-        <AppText variant="caption" color="muted">
-          BPM
-        </AppText>
-        <AppText testID="tempo-readout" variant="number">
-          {readout.tempoBpm}
-        </AppText>
-      </View>
+      <Figure label={passLabel ?? 'Measure'} value={printedMeasure} testID="measure-readout" />
+      <Status
+        playhead={playhead}
+        message={overrideMessage ?? message ?? loopLabel}
+        isUrgent={overrideMessage === undefined && isUrgent}
+      />
+      <Figure label="BPM" value={tempoBpm} testID="tempo-readout" style={styles.tempo} />
     </View>
   );
 }

@@ -4,10 +4,14 @@ import {
   getPrintedNumber,
   locateMeasure,
   type BarTable,
+  type MeasureRange,
   type Playback,
   type Position,
+  type Roadmap,
   type Transport,
 } from '@tactus/core';
+
+import type { LiveConnection } from '../live/liveStore';
 
 export interface PlayStatus {
   message: string;
@@ -62,11 +66,12 @@ export function describePosition(
   return table && describeRest(table, playback, position);
 }
 
+export function describeLoop(roadmap: Roadmap, { from, to }: MeasureRange): string {
+  return `Loop ${getPrintedNumber(roadmap, from)}–${getPrintedNumber(roadmap, to)}`;
+}
+
 /** Returns what is wrong with a live device's connection, if anything. */
-export function describeConnection(
-  { state }: Transport,
-  connection: { isReconnecting: boolean; clockOffsetMs: number | null },
-): string | undefined {
+export function describeConnection({ state }: Transport, connection: LiveConnection): string | undefined {
   if (connection.isReconnecting) return 'Reconnecting…';
   return state === 'playing' && connection.clockOffsetMs === null ? 'Syncing…' : undefined;
 }
