@@ -38,7 +38,8 @@ export function createDocumentQueue(readFile: (fileUri: string) => Promise<Blob>
     if (current?.fileUri !== fileUri) {
       await current?.loadingTask.destroy();
       current = undefined;
-      const file = await readFile(fileUri);
+      // `readFile` runs on a browser's main thread, where a large file triggers a full garbage collection.
+      const file = await (fileUri.startsWith('blob:') ? fetch(fileUri) : readFile(fileUri));
       current = { fileUri, loadingTask: loadDocument(await file.arrayBuffer()) };
     }
     return current.loadingTask.promise;
