@@ -98,7 +98,7 @@ describe('a saved part', () => {
       getViewer(),
       process.env.EXPO_OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone',
     );
-    expect(getImageUri(await screen.findByLabelText('Page 2'))).toContain('dark');
+    await waitFor(() => expect(getImageUri(screen.getByLabelText('Page 2'))).toContain('dark'));
     await expectMeasure('9');
   });
 

@@ -1,6 +1,11 @@
 import { createEnsemble, MORNING_MARCH, selectParts, THREE_PAGE_STUDY } from '../support/classes';
 import { getButton } from '../support/controls';
-import { blockFileWrite, getPageImagePattern, releaseFileWrite } from '../support/deviceFiles';
+import {
+  blockFileWrite,
+  getPageImagePattern,
+  releaseFileWrite,
+  waitForBlockedWrite,
+} from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/pages';
 import {
@@ -23,7 +28,9 @@ const getTile = (page, pageNumber) =>
   page.getByTestId('tile').filter({ has: page.getByAltText(`Page ${pageNumber}`) });
 
 let ensemble;
+let studyClass;
 test.beforeAll(async () => {
+  studyClass = await createEnsemble({ piece: THREE_PAGE_STUDY, instruments: ['Flute'] });
   ensemble = await createEnsemble({
     piece: selectParts(MORNING_MARCH, ['Clarinet 1']),
     instruments: ['Clarinet 1'],
@@ -35,6 +42,12 @@ async function openAndTurnToPage2(openApp) {
   await page.keyboard.press('PageDown');
   await getPageImage(page, 2).waitFor();
   return page;
+}
+
+function openStudyWithBlockedWrite(openApp, pathPattern) {
+  return openPractice(openApp, studyClass, {
+    prepareContext: (context) => blockFileWrite(context, pathPattern),
+  });
 }
 
 test('the next line shows before a page turn, and the next page is already drawn', async ({ openApp }) => {
@@ -51,10 +64,7 @@ test('the next line shows before a page turn, and the next page is already drawn
 });
 
 test('a jump keeps the current page on screen until its target is drawn', async ({ openApp }) => {
-  const studyClass = await createEnsemble({ piece: THREE_PAGE_STUDY, instruments: ['Flute'] });
-  const page = await openPractice(openApp, studyClass, {
-    prepareContext: (context) => blockFileWrite(context, getPageImagePattern(2)),
-  });
+  const page = await openStudyWithBlockedWrite(openApp, getPageImagePattern(2));
 
   await enterNumber(page, 'From measure', 17);
   await expectMeasure(page, 17);
@@ -62,6 +72,57 @@ test('a jump keeps the current page on screen until its target is drawn', async 
 
   await releaseFileWrite(page);
   await expect(getTile(page, 3)).toHaveCSS('opacity', '1');
+});
+
+test('a turn by hand keeps the current page on screen until its target is drawn', async ({ openApp }) => {
+  const page = await openStudyWithBlockedWrite(openApp, getPageImagePattern(2));
+  await page.keyboard.press('PageDown');
+  await getPageImage(page, 2).waitFor();
+
+  await page.keyboard.press('PageDown');
+  await expect(page.getByText('Turning to page 3…')).toBeVisible();
+  await expect(getTile(page, 2)).toHaveCSS('opacity', '1');
+
+  await releaseFileWrite(page);
+  await expect(getTile(page, 3)).toHaveCSS('opacity', '1');
+});
+
+test('a second turn by hand counts from the page that is still being drawn', async ({ openApp }) => {
+  const page = await openStudyWithBlockedWrite(openApp, getPageImagePattern(1));
+
+  await page.keyboard.press('PageDown');
+  await page.keyboard.press('PageDown');
+
+  await expect(page.getByText('Turning to page 3…')).toBeVisible();
+});
+
+test('the music stays on screen until its dark page is drawn', async ({ openApp }) => {
+  const page = await openStudyWithBlockedWrite(openApp, /-dark\.jpg$/);
+
+  await getSwitch(page, 'Dark page').click();
+  await waitForBlockedWrite(page);
+
+  await expect(getPageImage(page, 1)).toBeVisible();
+});
+
+test('every frame shows a page when the read line jumps back by one', async ({ openApp }) => {
+  const page = await openPractice(openApp, studyClass);
+  await getTile(page, 2).waitFor();
+  const setElapsedSeconds = await playWithFrozenClock(page);
+  await setElapsedSeconds(17 * MEASURE_SECONDS);
+  await getPageImage(page, 3).waitFor();
+  const visibleTileCounts = await page.getByTestId('music').evaluateHandle((music) => {
+    const counts = [];
+    new MutationObserver(() =>
+      counts.push(music.querySelectorAll('[data-testid="tile"][style*="opacity: 1"]').length),
+    ).observe(music, { attributes: true, subtree: true });
+    return counts;
+  });
+
+  await setElapsedSeconds(9 * MEASURE_SECONDS);
+  await expect(getTile(page, 2)).toHaveCSS('opacity', '1');
+
+  expect(new Set(await visibleTileCounts.jsonValue())).toEqual(new Set([1]));
 });
 
 test('the read line is hidden on a page that was turned to by hand', async ({ openApp }) => {

@@ -1,5 +1,5 @@
 import { getItem, UserFacingError, type Rotation } from '@tactus/core';
-import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
 import type { MediaStore } from '../config/mediaStore';
@@ -84,20 +84,36 @@ function createPageImageQuery(mediaStore: MediaStore, request: PageImageRequest)
   });
 }
 
-/** Its data is the URI of the page's picture, which is drawn once and then kept on the device. */
+/**
+ * Its data is the URI of the page's picture, which is drawn once and then kept on the device. While it is
+ * being drawn, the data is the picture with the opposite `isInverted`, if that one has been loaded.
+ */
 export function usePageImage(request: PageImageRequest) {
-  return useQuery(createPageImageQuery(useServices().mediaStore, request));
+  const { mediaStore } = useServices();
+  const client = useQueryClient();
+  const oppositeQuery = createPageImageQuery(mediaStore, { ...request, isInverted: !request.isInverted });
+  return useQuery({
+    ...createPageImageQuery(mediaStore, request),
+    placeholderData: () => client.getQueryData(oppositeQuery.queryKey),
+  });
 }
 
-/** Draws a sheet's first pages one at a time, so that a page needed on screen waits for at most one of them. */
+interface PrerenderOptions {
+  firstPageIndex?: number;
+  pageCount: number;
+  isInverted: boolean;
+  signal?: AbortSignal;
+}
+
+/** Draws pages one at a time, so that a page needed on screen waits for at most one of them. */
 export async function prerenderPages(
   mediaStore: MediaStore,
   client: QueryClient,
   savedSheet: SavedSheet,
-  { pageCount, isInverted, signal }: { pageCount: number; isInverted: boolean; signal?: AbortSignal },
+  { firstPageIndex = 0, pageCount, isInverted, signal }: PrerenderOptions,
 ): Promise<void> {
   const { id, storageKey } = savedSheet.sheet;
-  for (const pageIndex of savedSheet.pages.slice(0, pageCount).keys()) {
+  for (const pageIndex of [...savedSheet.pages.keys()].slice(firstPageIndex, firstPageIndex + pageCount)) {
     const isRemoved = savedSheets.getEntries()[id]?.sheet.storageKey !== storageKey;
     if (isRemoved || signal?.aborted) return;
     await client.prefetchQuery(

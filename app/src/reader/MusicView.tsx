@@ -8,23 +8,20 @@ import { createStyles, IsDarkContext } from '../theme';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
 import { SceneView, type SceneViewHandle, type SceneViewProps } from './SceneView';
-import { usePrerenderedPages } from './usePrerenderedPages';
 import { useViewSize } from './useViewSize';
 
 const EMPTY_TABLE = buildBarTable([], 1);
 
 interface MusicViewProps extends Omit<SceneViewProps, 'scene' | 'onTap'> {
   isLineView?: boolean;
-  hasReadLine?: boolean;
   onBarPress?: (bar: PrintedBar) => void;
 }
 
-function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...sceneProps }: MusicViewProps) {
+function MeasuredMusicView({ isLineView, onBarPress, ...sceneProps }: MusicViewProps) {
   const styles = useStyles();
   const { savedSheet, table } = sceneProps;
   const { size: viewport, viewRef, handleLayout } = useViewSize();
   const sceneViewRef = useRef<SceneViewHandle>(null);
-  usePrerenderedPages(savedSheet, sceneProps.playhead.isPlaying);
 
   const scene = useMemo(() => {
     if (!viewport) return undefined;
@@ -44,7 +41,6 @@ function MeasuredMusicView({ isLineView, hasReadLine = true, onBarPress, ...scen
           ref={sceneViewRef}
           listPreviousPageIndexes={() => sceneViewRef.current?.listVisiblePageIndexes() ?? []}
           scene={scene}
-          table={hasReadLine ? table : undefined}
           onTap={(pageIndex, { x, y }) => {
             const bar = table && findBarAtPoint(table, pageIndex, x, y);
             if (bar) onBarPress?.(bar);

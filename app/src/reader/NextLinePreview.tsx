@@ -55,18 +55,22 @@ function PreviewPanel({
 /** Shows the next line to be played while it is off screen: on another page, or across a repeat or a jump. */
 export function NextLinePreview({ scene, table, playhead, zoom, ...context }: NextLinePreviewProps) {
   const { playback, isPlaying } = playhead;
-  const index = usePositionSelector(playhead, (position) => position.index);
-  const { barIndex } = locateMeasure(table, getItem(playback.timeline.order, index), 0);
-  const destination = isPlaying ? findDestination(scene, table, playback, index) : undefined;
-  const preview = destination && createPreview(scene, table, barIndex, destination, zoom);
-  if (!preview) return null;
-  return (
-    <PreviewPanel
-      {...context}
-      {...preview}
-      label={`Next: measure ${getPrintedNumber(playback.cue.roadmap, destination.measure)}`}
-    />
+
+  function findPreview(index: number) {
+    const destination = findDestination(scene, table, playback, index);
+    if (!destination) return undefined;
+    const { barIndex } = locateMeasure(table, getItem(playback.timeline.order, index), 0);
+    const preview = createPreview(scene, table, barIndex, destination, zoom);
+    const label = `Next: measure ${getPrintedNumber(playback.cue.roadmap, destination.measure)}`;
+    return preview && { ...preview, label };
+  }
+
+  // Null for the measures that have no preview, so that they cause no render.
+  const previewIndex = usePositionSelector(playhead, ({ index }) =>
+    isPlaying && findPreview(index) ? index : null,
   );
+  const preview = previewIndex === null ? undefined : findPreview(previewIndex);
+  return preview && <PreviewPanel {...context} {...preview} />;
 }
 
 const useStyles = createStyles((palette) => ({

@@ -1,4 +1,4 @@
-import { getItem, locateMeasure, type BarTable } from '@tactus/core';
+import { getItem, locateMeasure } from '@tactus/core';
 import { useImperativeHandle, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,28 +6,19 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { StrokeTool } from '../markings/strokes';
 import { getLayerStyle } from '../platform/layers';
-import { readPosition, usePositionSelector, type Playhead } from '../transport/playhead';
+import { readPosition, usePositionSelector } from '../transport/playhead';
 import { NextLinePreview } from './NextLinePreview';
+import { PendingTurn } from './PendingTurn';
 import { ReadLine } from './ReadLine';
-import type { Scene } from './scene/geometry';
 import { getInitialView, listVisiblePageIndexes } from './scene/initialView';
-import { findDestination, getBarRow } from './scene/lookahead';
-import { listMountedTileIndexes, type ViewWindow } from './scene/mountedTiles';
-import { SceneTile } from './SceneTile';
+import { getBarRow } from './scene/lookahead';
+import { SceneTiles, type SceneContent } from './SceneTiles';
 import { StrokePreview } from './StrokePreview';
-import type { TileContent } from './TileView';
-import { readCamera, useCamera, type CameraValues } from './useCamera';
-import { useLoadedTiles, type LoadedTiles } from './useLoadedTiles';
+import { readCamera, useCamera, useRoundedZoom } from './useCamera';
+import { useLoadedTiles } from './useLoadedTiles';
 import { useReadHead } from './useReadHead';
 import { useSceneGestures, type SceneHandlers } from './useSceneGestures';
 import { useSceneWheel } from './useSceneWheel';
-
-interface SceneContent extends TileContent {
-  scene: Scene;
-  playhead: Playhead;
-  /** The bars that the read line follows. Without them there is no read line. */
-  table: BarTable | undefined;
-}
 
 export interface SceneViewProps extends SceneContent, SceneHandlers {
   strokeTool?: StrokeTool;
@@ -41,41 +32,6 @@ interface SceneHandoverProps {
   ref: Ref<SceneViewHandle>;
   /** Lists the visible pages of the scene that this one replaces. */
   listPreviousPageIndexes: () => number[];
-}
-
-function SceneTiles({
-  scene,
-  table,
-  playhead,
-  camera,
-  view,
-  ...content
-}: SceneContent & { camera: CameraValues; view: ViewWindow; loadedTiles: LoadedTiles }) {
-  const tileIndexes = usePositionSelector(playhead, ({ index, measure }) => {
-    const barIndexes = table
-      ? [
-          locateMeasure(table, measure, 0).barIndex,
-          findDestination(scene, table, playhead.playback, index)?.barIndex,
-        ]
-      : [];
-    const rows = barIndexes
-      .filter((barIndex) => barIndex !== undefined)
-      .map((barIndex) => getBarRow(scene, barIndex));
-    return listMountedTileIndexes(scene, view, rows);
-  });
-  return tileIndexes.map((tileIndex) => {
-    const tile = getItem(scene.tiles, tileIndex);
-    return (
-      <SceneTile
-        key={tileIndex}
-        {...content}
-        tile={tile}
-        tileIndex={tileIndex}
-        visibleSpreadIndex={camera.spreadIndex}
-        isHidden={tile.spreadIndex !== view.spreadIndex}
-      />
-    );
-  });
 }
 
 /** Draws a scene. Its pages, markings and read line move under one transform. */
@@ -94,7 +50,8 @@ export function SceneView({
     const row = table && getBarRow(scene, locateMeasure(table, readPosition(playhead).measure, 0).barIndex);
     return getInitialView(scene, row, playhead.isPlaying ? [] : listPreviousPageIndexes());
   });
-  const { camera, view } = useCamera(scene, initialView);
+  const camera = useCamera(scene, initialView);
+  const roundedZoom = useRoundedZoom(camera);
   useImperativeHandle(ref, () => ({
     listVisiblePageIndexes: () => listVisiblePageIndexes(scene, camera.spreadIndex.get(), readCamera(camera)),
   }));
@@ -121,7 +78,7 @@ export function SceneView({
             cameraStyle,
           ]}
         >
-          <SceneTiles {...content} camera={camera} view={view} loadedTiles={loadedTiles} />
+          <SceneTiles {...content} camera={camera} initialView={initialView} loadedTiles={loadedTiles} />
           {table && <ReadLine head={head} playhead={playhead} camera={camera} loadedTiles={loadedTiles} />}
         </Animated.View>
         {table && (
@@ -132,15 +89,16 @@ export function SceneView({
             playhead={playhead}
             head={head}
             camera={camera}
-            zoom={view.zoom}
+            zoom={roundedZoom}
           />
         )}
+        {scene.mode === 'page' && <PendingTurn scene={scene} camera={camera} loadedTiles={loadedTiles} />}
         {strokeTool && (
           <StrokePreview
             points={strokePoints}
             camera={camera}
             tool={strokeTool}
-            pageWidth={getItem(scene.tiles, 0).pageSize.width * view.zoom}
+            pageWidth={getItem(scene.tiles, 0).pageSize.width * roundedZoom}
           />
         )}
       </View>

@@ -39,11 +39,12 @@ export const TileView = memo(function TileView({
           label={`Page ${pageIndex + 1}`}
           uri={image.data}
           onLoadEnd={onLoadEnd}
-          style={[
-            styles.page,
-            pageSize,
-            { left: -crop.left * pageSize.width, top: -crop.top * pageSize.height },
-          ]}
+          style={{
+            position: 'absolute',
+            left: -crop.left * pageSize.width,
+            top: -crop.top * pageSize.height,
+            ...pageSize,
+          }}
         />
       ) : (
         <PendingState
@@ -59,5 +60,4 @@ export const TileView = memo(function TileView({
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden' },
-  page: { position: 'absolute' },
 });

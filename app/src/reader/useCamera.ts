@@ -1,11 +1,10 @@
-import { useMemo, useState } from 'react';
-import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useMemo } from 'react';
+import { useDerivedValue, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { clampCamera, clampZoom, unprojectPoint, type Camera, type SceneBounds } from './scene/camera';
 import type { Point, Scene } from './scene/geometry';
 import type { InitialView } from './scene/initialView';
-import type { ViewWindow } from './scene/mountedTiles';
+import { useSharedValueState } from './useSharedValueState';
 
 const SCROLL_DURATION_MS = 350;
 
@@ -19,6 +18,8 @@ export interface CameraValues {
   y: SharedValue<number>;
   zoom: SharedValue<number>;
   spreadIndex: SharedValue<number>;
+  /** Differs from `spreadIndex` while a turn by hand waits for its pages to load. */
+  targetSpreadIndex: SharedValue<number>;
 }
 
 export function readCamera({ x, y, zoom }: CameraValues): Camera {
@@ -64,34 +65,20 @@ export function scrollCamera(values: CameraValues, requestedY: number): void {
   values.y.set(isNear ? withTiming(y, { duration: SCROLL_DURATION_MS }) : y);
 }
 
-export function useCamera({ viewport, contentHeight }: Scene, initialView: InitialView) {
+export function useCamera({ viewport, contentHeight }: Scene, initialView: InitialView): CameraValues {
   const x = useSharedValue(0);
   const y = useSharedValue(initialView.y);
   const zoom = useSharedValue(1);
   const spreadIndex = useSharedValue(initialView.spreadIndex);
-  const camera = useMemo(
-    (): CameraValues => ({ bounds: { viewport, contentHeight }, x, y, zoom, spreadIndex }),
-    [viewport, contentHeight, x, y, zoom, spreadIndex],
+  const targetSpreadIndex = useSharedValue(initialView.spreadIndex);
+  return useMemo(
+    () => ({ bounds: { viewport, contentHeight }, x, y, zoom, spreadIndex, targetSpreadIndex }),
+    [viewport, contentHeight, x, y, zoom, spreadIndex, targetSpreadIndex],
   );
+}
 
-  const [view, setView] = useState<ViewWindow & { zoom: number }>({
-    spreadIndex: initialView.spreadIndex,
-    screenIndex: Math.floor(-initialView.y / viewport.height),
-    zoom: 1,
-  });
-  useAnimatedReaction(
-    () => ({
-      spreadIndex: spreadIndex.get(),
-      screenIndex: Math.floor(-y.get() / zoom.get() / viewport.height),
-      zoom: 1 + Math.ceil((zoom.get() - 1) / ZOOM_STEP) * ZOOM_STEP,
-    }),
-    (current, previous) => {
-      const isSame =
-        current.spreadIndex === previous?.spreadIndex &&
-        current.screenIndex === previous.screenIndex &&
-        current.zoom === previous.zoom;
-      if (!isSame) scheduleOnRN(setView, current);
-    },
-  );
-  return { camera, view };
+/** Returns the zoom for rendering, rounded up to a `ZOOM_STEP`. */
+export function useRoundedZoom({ zoom }: CameraValues): number {
+  const roundedZoom = useDerivedValue(() => 1 + Math.ceil((zoom.get() - 1) / ZOOM_STEP) * ZOOM_STEP);
+  return useSharedValueState(roundedZoom, 1);
 }

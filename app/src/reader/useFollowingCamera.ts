@@ -38,6 +38,7 @@ export function useFollowingCamera({ head, playhead, camera, loadedTiles }: Foll
       const hasMoved = hasNewTarget.get() || (isPlaying && current.rowOffset !== previous.rowOffset);
       if (!hasMoved || !current.isLoaded) return;
       camera.x.set(current.target.x);
+      camera.targetSpreadIndex.set(current.row.spreadIndex);
       if (camera.spreadIndex.get() !== current.row.spreadIndex) {
         camera.spreadIndex.set(current.row.spreadIndex);
         camera.y.set(current.target.y);

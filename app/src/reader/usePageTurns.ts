@@ -1,7 +1,7 @@
 import { useKeys } from '../transport/useKeys';
 import { clampCamera } from './scene/camera';
 import type { Scene } from './scene/geometry';
-import { moveCamera, readCamera, scrollCamera, zoomCameraBy, type CameraValues } from './useCamera';
+import { readCamera, scrollCamera, zoomCameraBy, type CameraValues } from './useCamera';
 
 /** Share of the viewport that a turn scrolls by, where the content scrolls. */
 const SCROLL_RATIO = 0.75;
@@ -21,14 +21,14 @@ export function usePageTurns(scene: Scene, camera: CameraValues, isDriven: boole
       ...current,
       y: current.y - direction * viewport.height * SCROLL_RATIO,
     });
-    if (Math.abs(y - current.y) > 1) {
+    const isTurnPending = camera.targetSpreadIndex.get() !== camera.spreadIndex.get();
+    if (!isTurnPending && Math.abs(y - current.y) > 1) {
       scrollCamera(camera, y);
       return true;
     }
-    const spreadIndex = camera.spreadIndex.get() + direction;
+    const spreadIndex = camera.targetSpreadIndex.get() + direction;
     if (spreadIndex < 0 || spreadIndex >= scene.spreadCount) return false;
-    camera.spreadIndex.set(spreadIndex);
-    moveCamera(camera, { ...current, x: 0, y: direction > 0 ? 0 : -Infinity });
+    camera.targetSpreadIndex.set(spreadIndex);
     return true;
   };
 

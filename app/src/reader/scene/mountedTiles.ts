@@ -1,41 +1,45 @@
 import { getItem } from '@tactus/core';
 
-import type { Scene, SceneRow, Tile } from './geometry';
+import type { Scene, Tile } from './geometry';
 
-/** The spread on screen, and how many viewport heights the content is scrolled by, rounded down. */
+/** A spread, and the content y of the viewport's top edge, rounded down by less than a viewport height. */
 export interface ViewWindow {
   spreadIndex: number;
-  screenIndex: number;
+  top: number;
 }
 
-function isInRange({ frame }: Tile, top: number, bottom: number): boolean {
-  return frame.y + frame.height >= top && frame.y <= bottom;
+/** How far line view mounts tiles from `top`, in viewport heights. */
+const OVERSCAN = { above: 1, below: 2.5 };
+
+function isInWindow({ mode, viewport }: Scene, { spreadIndex, frame }: Tile, window: ViewWindow): boolean {
+  if (spreadIndex !== window.spreadIndex) return false;
+  return (
+    mode === 'page' ||
+    (frame.y + frame.height >= window.top - OVERSCAN.above * viewport.height &&
+      frame.y <= window.top + OVERSCAN.below * viewport.height)
+  );
+}
+
+/** Lists the tiles of `windows` in ascending order. A view that React reorders would be drawn again. */
+export function listWindowTileIndexes(scene: Scene, ...windows: ViewWindow[]): number[] {
+  return [...scene.tiles.keys()].filter((tileIndex) =>
+    windows.some((window) => isInWindow(scene, getItem(scene.tiles, tileIndex), window)),
+  );
 }
 
 /**
- * Lists the tiles to keep drawn: those on screen first, then those around `rows` (the read line's row
- * and its destination), then those one turn away. Their number does not depend on the length of the part.
+ * Lists the tiles to keep drawn: those in `view`, those of `turnSpreadIndexes`, and those around
+ * `readLineTileIndexes`. Their number does not depend on the length of the part.
  */
 export function listMountedTileIndexes(
   scene: Scene,
-  { spreadIndex, screenIndex }: ViewWindow,
-  rows: SceneRow[],
+  view: ViewWindow,
+  turnSpreadIndexes: number[],
+  readLineTileIndexes: number[],
 ): number[] {
-  const { height } = scene.viewport;
-  const selectTiles = (isSelected: (tile: Tile) => boolean) =>
-    scene.tiles.flatMap((tile, index) => (isSelected(tile) ? [index] : []));
-  const selectScreen = (spread: number, top: number) =>
-    selectTiles(
-      (tile) =>
-        tile.spreadIndex === spread &&
-        (scene.mode === 'page' || isInRange(tile, top - height, top + 2.5 * height)),
-    );
-
-  const tileIndexes = [
-    ...selectScreen(spreadIndex, screenIndex * height),
-    ...rows.flatMap((row) => selectScreen(row.spreadIndex, getItem(scene.tiles, row.tileIndex).frame.y)),
-    ...selectScreen(spreadIndex + 1, 0),
-    ...selectScreen(spreadIndex - 1, 0),
-  ];
-  return [...new Set(tileIndexes)];
+  const turnWindows = turnSpreadIndexes.map((spreadIndex) => ({ ...view, spreadIndex }));
+  const readLineWindows = readLineTileIndexes
+    .map((tileIndex) => getItem(scene.tiles, tileIndex))
+    .map(({ spreadIndex, frame }) => ({ spreadIndex, top: frame.y }));
+  return listWindowTileIndexes(scene, view, ...turnWindows, ...readLineWindows);
 }

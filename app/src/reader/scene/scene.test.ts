@@ -104,7 +104,5 @@ test('page view does not crop a page whose lines are only spread evenly', () => 
 
 test('of 100 pages, only the current one, its neighbours and the destination are mounted', () => {
   const scene = buildPageScene(...createSheet(100, 10), PHONE);
-  expect(listMountedTileIndexes(scene, { spreadIndex: 50, screenIndex: 0 }, [scene.rows[0]])).toEqual([
-    50, 0, 51, 49,
-  ]);
+  expect(listMountedTileIndexes(scene, { spreadIndex: 50, top: 0 }, [51, 49], [0])).toEqual([0, 49, 50, 51]);
 });
