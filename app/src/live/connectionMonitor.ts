@@ -4,7 +4,7 @@ const PROBE_INTERVAL_MS = 500;
 const RESET_CHECK_INTERVAL_MS = 1000;
 const MAX_RECONNECT_TIMEOUT_MS = 16_000;
 
-export interface MonitoredConnection {
+interface MonitoredConnection {
   sendHeartbeat(): void;
   /** Resolves if the server is reachable by a request that does not use the monitored connection. */
   probe(): Promise<void>;
@@ -31,6 +31,10 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
     state = nextState;
   }
 
+  function isConnected(): boolean {
+    return state === 'connected' || state === 'awaitingEcho';
+  }
+
   function isRecovering(): boolean {
     return state === 'probing' || state === 'reconnecting';
   }
@@ -43,7 +47,7 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
 
   /** Skipped during recovery, because Firestore would queue each write. */
   function sendHeartbeat(): void {
-    if (state === 'stopped' || isRecovering()) return;
+    if (!isConnected()) return;
     expectEcho();
     connection.sendHeartbeat();
   }
@@ -53,11 +57,11 @@ export function startConnectionMonitor(connection: MonitoredConnection) {
    * that fails at once counts, so that a slow network is left to the heartbeat.
    */
   async function checkForReset(): Promise<void> {
-    if (state !== 'connected' || isCheckingForReset) return;
+    if (!isConnected() || isCheckingForReset) return;
     isCheckingForReset = true;
     const startMs = performance.now();
     await connection.probe().catch(() => {
-      if (state === 'connected' && performance.now() - startMs < RESET_CHECK_INTERVAL_MS) startRecovery();
+      if (isConnected() && performance.now() - startMs < RESET_CHECK_INTERVAL_MS) startRecovery();
     });
     isCheckingForReset = false;
   }

@@ -126,6 +126,14 @@ describe('connection', () => {
     expect(server.hasStream).toBe(true);
   });
 
+  test('a reset shows within 1 s while a heartbeat awaits its echo', async () => {
+    const { dropNetwork, rerender, result } = await joinSession();
+    dropNetwork();
+    rerender('downloading');
+    await advanceTime(1000);
+    expect(result.current.isReconnecting).toBe(true);
+  });
+
   test('a probe that times out on a slow network does not replace the stream', async () => {
     await joinSession();
     probeFirestore.mockImplementation(() => new Promise((_resolve, reject) => setTimeout(reject, 3000)));
