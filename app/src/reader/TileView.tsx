@@ -1,11 +1,11 @@
 import { memo, useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PendingState } from '../components/StateView';
 import { createReaderImageRequest, usePageImage } from '../offline/pageImages';
 import type { SavedSheet } from '../offline/tables';
 import { PageImage } from '../platform/PageImage';
-import { useIsDark } from '../theme';
+import { createStyles, useIsDark } from '../theme';
 import type { Tile } from './scene/geometry';
 
 export interface TileContent {
@@ -26,7 +26,8 @@ export const TileView = memo(function TileView({
   renderOverlay,
   onLoadEnd,
 }: TileViewProps) {
-  const { pageIndex, crop, frame, pageSize } = tile;
+  const styles = useStyles();
+  const { pageIndex, crop, frame, pageSize, overlap } = tile;
   const image = usePageImage(createReaderImageRequest(savedSheet, pageIndex, useIsDark()));
   useEffect(() => {
     if (image.isError) onLoadEnd?.();
@@ -53,11 +54,22 @@ export const TileView = memo(function TileView({
           needsNetwork={false}
         />
       )}
+      {overlap && (
+        <View style={[styles.overlap, { borderTopWidth: overlap.top, borderBottomWidth: overlap.bottom }]} />
+      )}
       {renderOverlay?.(tile)}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((palette) => ({
   tile: { overflow: 'hidden' },
-});
+  // Dims the ink that may belong to another staff.
+  overlap: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.5,
+    borderColor: palette.paper,
+    pointerEvents: 'none',
+  },
+}));

@@ -3,7 +3,7 @@ import { useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampCamera, unprojectPoint } from './scene/camera';
-import { convertToPage, findNearestTile, type Point, type Scene } from './scene/geometry';
+import { convertTapToPage, convertToPage, findNearestTile, type Point, type Scene } from './scene/geometry';
 import { moveCamera, readCamera, zoomCamera, type CameraValues } from './useCamera';
 import { usePageTurns } from './usePageTurns';
 
@@ -90,7 +90,7 @@ export function useSceneGestures(
     if (onStroke) return onStroke(tile.pageIndex, [convertToPage(tile, contentPoint)]);
     if (viewportPoint.x < EDGE_WIDTH_PX && turnPage(-1)) return;
     if (viewportPoint.x > scene.viewport.width - EDGE_WIDTH_PX && turnPage(1)) return;
-    onTap?.(tile.pageIndex, convertToPage(tile, contentPoint));
+    onTap?.(tile.pageIndex, convertTapToPage(scene, tile, contentPoint));
   }
 
   const tapGesture = Gesture.Tap()

@@ -39,7 +39,7 @@ export interface PageLocation {
 }
 
 /** Largest distance that a crop extends beyond its staff, as a page-height fraction. */
-const MAX_CROP_MARGIN = 0.045;
+export const MAX_CROP_MARGIN = 0.045;
 
 function listColumnLines(lines: StaffLine[], pageIndex: number): TableLine[] {
   const getMargin = (gap: number) => clamp(gap / 2, 0, MAX_CROP_MARGIN);

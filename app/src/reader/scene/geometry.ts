@@ -1,5 +1,5 @@
 // A scene arranges crops of pages in "content" pixels. A camera maps the content into the viewport.
-import { getSkewOffset, type TableLine } from '@tactus/core';
+import { getItem, getSkewOffset, type TableLine } from '@tactus/core';
 
 export interface Point {
   x: number;
@@ -29,6 +29,8 @@ export interface Tile {
   frame: Rectangle;
   /** Size of the whole page at the tile's scale. */
   pageSize: Size;
+  /** Heights, in pixels, of the edges of a slice that the neighbouring lines show too. */
+  overlap?: { top: number; bottom: number };
 }
 
 /** A run of bars that the read line crosses without a break: a line, or a slice of one. */
@@ -95,6 +97,14 @@ export function convertToPage({ crop, frame, pageSize }: Tile, contentPoint: Poi
     x: crop.left + (contentPoint.x - frame.x) / pageSize.width,
     y: crop.top + (contentPoint.y - frame.y) / pageSize.height,
   };
+}
+
+/** A slice of line view overlaps its neighbouring lines, so a tap on it is moved to the middle of its own. */
+export function convertTapToPage({ mode, tiles, rows }: Scene, tile: Tile, contentPoint: Point): Point {
+  const pagePoint = convertToPage(tile, contentPoint);
+  if (mode === 'page') return pagePoint;
+  const { top, bottom } = getItem(rows, tiles.indexOf(tile)).crop;
+  return { x: pagePoint.x, y: (top + bottom) / 2 };
 }
 
 /** Returns the crop of a line between two x fractions, following the line's skew. */

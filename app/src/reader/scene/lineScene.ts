@@ -1,4 +1,4 @@
-import { getItem, type BarTable, type PrintedBar, type TableLine } from '@tactus/core';
+import { getItem, MAX_CROP_MARGIN, type BarTable, type TableLine } from '@tactus/core';
 
 import {
   createRow,
@@ -21,6 +21,9 @@ const MAX_STAFF_RATIO = 0.05;
 const LINE_START_PADDING = 0.03;
 const BARLINE_PADDING = 0.006;
 
+/** Widens a line's margins from half to three quarters of the gap between two staves. */
+const MARGIN_SCALE = 1.5;
+
 const BALANCE_STEP = 0.05;
 
 interface Slice {
@@ -40,11 +43,11 @@ function chooseEnlargedWidth(line: TableLine, aspectRatio: number, bounds: Size)
 }
 
 /** Cuts one line's bars into as few runs as fit `maxWidth`, a fraction of the page width. */
-function packBars(line: TableLine, bars: PrintedBar[], maxWidth: number): Slice[] {
+function packBars(line: TableLine, maxWidth: number): Slice[] {
   const slices: Slice[] = [];
-  for (const bar of bars) {
+  for (const bar of line.bars) {
     const right =
-      (bar === bars.at(-1) ? Math.max(bar.right, line.rightFraction) : bar.right) + BARLINE_PADDING;
+      (bar === line.bars.at(-1) ? Math.max(bar.right, line.rightFraction) : bar.right) + BARLINE_PADDING;
     const slice = slices.at(-1);
     if (slice && right - slice.left <= maxWidth) {
       slice.right = right;
@@ -61,14 +64,24 @@ function packBars(line: TableLine, bars: PrintedBar[], maxWidth: number): Slice[
 }
 
 /** Narrows the limit while the number of slices stays the same, so that the last one is not a lone bar. */
-function cutLine(line: TableLine, bars: PrintedBar[], maxWidth: number): Slice[] {
-  let slices = packBars(line, bars, maxWidth);
+function cutLine(line: TableLine, maxWidth: number): Slice[] {
+  let slices = packBars(line, maxWidth);
   for (let ratio = 1 - BALANCE_STEP; ratio > 0.5; ratio -= BALANCE_STEP) {
-    const narrowerSlices = packBars(line, bars, maxWidth * ratio);
+    const narrowerSlices = packBars(line, maxWidth * ratio);
     if (narrowerSlices.length > slices.length) break;
     slices = narrowerSlices;
   }
   return slices;
+}
+
+/** Keeps ending brackets, ledger lines and dynamics that are nearer to the neighbouring staff than to their own. */
+function widenMargins(line: TableLine): TableLine {
+  const widenMargin = (margin: number) => Math.min(margin * MARGIN_SCALE, MAX_CROP_MARGIN);
+  return {
+    ...line,
+    cropTop: line.topFraction - widenMargin(line.topFraction - line.cropTop),
+    cropBottom: line.bottomFraction + widenMargin(line.cropBottom - line.bottomFraction),
+  };
 }
 
 /** Shows enlarged slices of the lines in one scrolling column. A bar that is too wide is scaled to fit. */
@@ -83,19 +96,31 @@ export function buildLineScene(table: BarTable, aspectRatios: number[], viewport
     rows: [],
     rowIndexes: [],
   };
-  for (const line of table.lines) {
+  const cutLines = table.lines.map((line) => {
     const aspectRatio = getItem(aspectRatios, line.pageIndex);
     const pageWidth = chooseEnlargedWidth(line, aspectRatio, bounds);
-    for (const { left, right, barCount } of cutLine(line, line.bars, bounds.width / pageWidth)) {
-      const crop = getLineCrop(line, left, right);
+    return { line, aspectRatio, pageWidth, slices: cutLine(line, bounds.width / pageWidth) };
+  });
+  for (const [lineIndex, { line, aspectRatio, pageWidth, slices }] of cutLines.entries()) {
+    // Whole lines join up as on the page, so wider margins would show the ink between them twice.
+    const isAmongWholeLines = cutLines
+      .slice(Math.max(0, lineIndex - 1), lineIndex + 2)
+      .every((neighbour) => neighbour.slices.length === 1);
+    const shownLine = isAmongWholeLines ? line : widenMargins(line);
+    for (const { left, right, barCount } of slices) {
+      const crop = getLineCrop(shownLine, left, right);
       const pageSize = getPageSize(Math.min(pageWidth, bounds.width / (right - left)), aspectRatio);
       const tile = createTile(line.pageIndex, 0, crop, pageSize, {
         x: SIDE_PADDING_PX,
         y: scene.contentHeight,
       });
       const tileIndex = scene.tiles.length;
-      scene.tiles.push(tile);
-      scene.rows.push(createRow(tile, tileIndex, line, crop));
+      const overlap = {
+        top: Math.round((line.cropTop - shownLine.cropTop) * pageSize.height),
+        bottom: Math.round((shownLine.cropBottom - line.cropBottom) * pageSize.height),
+      };
+      scene.tiles.push({ ...tile, overlap });
+      scene.rows.push(createRow(tile, tileIndex, line, getLineCrop(line, left, right)));
       scene.rowIndexes.push(...Array.from({ length: barCount }, () => tileIndex));
       scene.contentHeight += tile.frame.height;
     }

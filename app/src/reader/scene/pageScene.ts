@@ -18,6 +18,9 @@ const TWO_PAGE_MIN_ASPECT_RATIO = 1.3;
 /** A page that would be narrower than this fills the width instead, and scrolls. */
 const MIN_PAGE_WIDTH = 260;
 
+/** The same in a slot more than twice as wide as it is high, as on a phone in landscape. */
+const MIN_PAGE_WIDTH_IN_WIDE_SLOT = 420;
+
 const FULL_PAGE: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 const CROP_PADDING = { left: 0.035, right: 0.02, vertical: 0.02 };
 const ROW_PADDING = 0.008;
@@ -39,7 +42,9 @@ function getPageCrop(lines: TableLine[], hasTitle: boolean): Crop {
 
 function choosePageWidth(crop: Crop, aspectRatio: number, slot: Size): number {
   const wholePageWidth = fitPageWidth(crop, aspectRatio, slot);
-  return wholePageWidth < MIN_PAGE_WIDTH ? slot.width / (crop.right - crop.left) : wholePageWidth;
+  const isWideSlot = slot.width > 2 * slot.height;
+  const minWidth = isWideSlot ? MIN_PAGE_WIDTH_IN_WIDE_SLOT : MIN_PAGE_WIDTH;
+  return wholePageWidth < minWidth ? slot.width / (crop.right - crop.left) : wholePageWidth;
 }
 
 /** Returns the largest width at which a single page's tallest line leaves room to preview the next one. */

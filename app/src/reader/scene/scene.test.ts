@@ -3,11 +3,12 @@ import {
   compilePlayback,
   createEvenLines,
   createTransport,
+  findBarAtPoint,
   locateMeasure,
 } from '@tactus/core';
 
 import { getFollowingCamera, getRowOffset, projectRectangle } from './camera';
-import { areOverlapping } from './geometry';
+import { areOverlapping, convertTapToPage } from './geometry';
 import { buildLineScene } from './lineScene';
 import { findDestination, getBarRow } from './lookahead';
 import { listMountedTileIndexes } from './mountedTiles';
@@ -86,6 +87,33 @@ test('line view draws every staff at least 28 px high on a 390 px screen', () =>
 test('line view scales a bar that is too wide until it fits', () => {
   const { tiles } = buildLineScene(...createSheet(1, 10, { barlines: [0.12, 0.2, 0.8, 0.85, 0.93] }), PHONE);
   expect(Math.max(...tiles.map(({ frame }) => frame.x + frame.width))).toBeLessThanOrEqual(390);
+});
+
+test('a slice of line view shows an ending bracket that is nearer to the staff above', () => {
+  const [table, aspectRatios] = createSheet(1, 10);
+  const [upperLine, line] = table.lines;
+  const bracketY = line.topFraction - 0.7 * (line.topFraction - upperLine.bottomFraction);
+  const scene = buildLineScene(table, aspectRatios, PHONE);
+  expect(scene.tiles[getBarRow(scene, 4).tileIndex].crop.top).toBeLessThan(bracketY);
+});
+
+test('whole lines of line view join without overlap', () => {
+  const { tiles } = buildLineScene(...createSheet(1, 10), { width: 1366, height: 610 });
+  expect(tiles[1].crop.top).toBeCloseTo(tiles[0].crop.bottom, 6);
+});
+
+test("a tap at the top edge of a slice selects a bar of the slice's own line", () => {
+  const [table, aspectRatios] = createSheet(1, 10);
+  const scene = buildLineScene(table, aspectRatios, PHONE);
+  const tile = scene.tiles[getBarRow(scene, 4).tileIndex];
+  const { x, y } = convertTapToPage(scene, tile, { x: 100, y: tile.frame.y + 1 });
+  expect(findBarAtPoint(table, 0, x, y).firstMeasure).toBe(5);
+});
+
+test('page view fills the width of a phone in landscape with a part of half a page', () => {
+  const [{ lines }] = createSheet(1, 10);
+  const table = buildBarTable([{ rotation: 0, lines: lines.slice(0, 4) }], 1);
+  expect(buildPageScene(table, [A4], { width: 844, height: 255 }).tiles[0].frame.width).toBeCloseTo(844);
 });
 
 test('the read line follows a skewed staff', () => {
