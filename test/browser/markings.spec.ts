@@ -44,6 +44,17 @@ test('text stays text, the eraser removes only what it touches, and undo restore
   await expect(page.getByText('<b>breathe</b>')).toBeVisible();
 });
 
+test('text written at the edge of the page is shown whole', async ({ openApp }) => {
+  const page = await openPractice(openApp, await createEnsemble({ instruments: ['Flute'] }));
+  await openPencil(page, 'Text');
+
+  await page.mouse.click(375, 250);
+  await getField(page, 'Note').fill('watch the conductor');
+  await submitDialog(page, 'Add');
+
+  await expect(getMarkings(page)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('the keyboard alone marks the current measure and erases those markings', async ({ openApp }) => {
   const page = await openPractice(openApp, await createEnsemble({ instruments: ['Flute'] }));
   async function applyTool(tool) {

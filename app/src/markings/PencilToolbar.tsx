@@ -66,7 +66,7 @@ export function PencilToolbar({ pencil, onApplyToMeasure }: PencilToolbarProps) 
           label="Note"
           schema={markingTextSchema}
           submitLabel="Add"
-          onSubmit={(text) => pencil.addMarking({ ...textDraft, text })}
+          onSubmit={(text) => pencil.addText(textDraft, text)}
           onClose={pencil.discardTextDraft}
         />
       )}

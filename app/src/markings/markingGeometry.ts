@@ -4,6 +4,7 @@ import {
   getSkewOffset,
   LIMITS,
   type Marking,
+  type PageLayout,
   type PrintedBar,
   type Rotation,
   type TableLine,
@@ -90,10 +91,31 @@ function samplePath(points: Point[], spacing: number): Point[] {
   });
 }
 
+/** Returns a fraction of the page width. */
+function estimateTextWidth(text: string): number {
+  return text.length * CHARACTER_WIDTH_RATIO * TEXT_SIZE_FRACTION;
+}
+
+/** Moves a text's stored `coordinates` sideways until it is clear of the margins, which the reader crops. */
+export function fitTextOnPage(
+  coordinates: number[],
+  text: string,
+  { rotation, lines }: PageLayout,
+): number[] {
+  const left = lines.length === 0 ? 0 : Math.min(...lines.map((line) => line.leftFraction));
+  const right = lines.length === 0 ? 1 : Math.max(...lines.map((line) => line.rightFraction));
+  const halfWidth = Math.min(estimateTextWidth(text), right - left) / 2;
+  const centres = decodePoints(coordinates, rotation, { width: 1, height: 1 });
+  return encodePoints(
+    centres.map(({ x, y }) => ({ x: clamp(x, left + halfWidth, right - halfWidth), y })),
+    rotation,
+  );
+}
+
 /** Returns a stroke's path, or the line through the middle of a text, in pixels. */
 function getMarkingPath({ tool, points, text }: Marking, rotation: Rotation, pageSize: Size): Point[] {
   const path = decodePoints(points, rotation, pageSize);
-  const textWidth = text.length * CHARACTER_WIDTH_RATIO * TEXT_SIZE_FRACTION * pageSize.width;
+  const textWidth = estimateTextWidth(text) * pageSize.width;
   return tool === 'text'
     ? path.flatMap(({ x, y }) => [
         { x: x - textWidth / 2, y },

@@ -7,7 +7,7 @@ import { useOwnMembership } from '../data/memberships';
 import { getPageAspectRatio } from '../offline/savedSheets';
 import { unsyncedMarkings, type MarkingChange, type SavedSheet } from '../offline/tables';
 import { getPageSize, type Point, type Tile } from '../reader/scene/geometry';
-import { createBarStroke, encodePoints, findErasedMarkings } from './markingGeometry';
+import { createBarStroke, encodePoints, findErasedMarkings, fitTextOnPage } from './markingGeometry';
 import { MarkingLayer } from './MarkingLayer';
 import { useMarkings } from './markingStore';
 import type { PencilTool } from './strokes';
@@ -87,6 +87,14 @@ export function usePencil(savedSheet: SavedSheet) {
     }
   }
 
+  function addText(draft: Marking, text: string): void {
+    addMarking({
+      ...draft,
+      text,
+      points: fitTextOnPage(draft.points, text, getItem(pages, draft.pageIndex)),
+    });
+  }
+
   function applyToMeasure(table: BarTable, measure: number): void {
     const { pageIndex, lineIndex, barIndex } = locateMeasure(table, measure, 0);
     if (tool)
@@ -125,7 +133,7 @@ export function usePencil(savedSheet: SavedSheet) {
     /** A text marking that has a position and is waiting for its text. */
     textDraft,
     discardTextDraft: () => setTextDraft(undefined),
-    addMarking,
+    addText,
     canShare: useOwnMembership(sheet.classId).data?.role === 'instructor',
     isSharing,
     toggleSharing,
