@@ -41,7 +41,9 @@ export const browserFiles: DeviceFiles = {
     const cacheKey = getCacheKey(path);
     if (!objectUrls.has(cacheKey)) {
       const response = await caches.match(cacheKey, { cacheName: CACHE_NAME });
-      if (response) objectUrls.set(cacheKey, URL.createObjectURL(await response.blob()));
+      const blob = await response?.blob();
+      // A concurrent call may have stored a URL, which would never be revoked if it were replaced.
+      if (blob && !objectUrls.has(cacheKey)) objectUrls.set(cacheKey, URL.createObjectURL(blob));
     }
     return objectUrls.get(cacheKey) ?? null;
   },

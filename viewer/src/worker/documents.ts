@@ -1,6 +1,7 @@
 // With the worker module imported, pdf.js parses on this thread instead of starting a nested worker.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
+import pLimit from 'p-limit';
 import {
   getDocument,
   VerbosityLevel,
@@ -32,7 +33,7 @@ function loadDocument(data: ArrayBuffer): PDFDocumentLoadingTask {
 /** Returns a function that runs tasks one at a time, with at most one document open, which bounds memory. */
 export function createDocumentQueue(readFile: (fileUri: string) => Promise<Blob>) {
   let current: { fileUri: string; loadingTask: PDFDocumentLoadingTask } | undefined;
-  let previousTask: Promise<unknown> = Promise.resolve();
+  const runInOrder = pLimit(1);
 
   async function openDocument(fileUri: string): Promise<PDFDocumentProxy> {
     if (current?.fileUri !== fileUri) {
@@ -49,8 +50,6 @@ export function createDocumentQueue(readFile: (fileUri: string) => Promise<Blob>
     fileUri: string,
     task: (document: PDFDocumentProxy) => Promise<Result>,
   ): Promise<Result> {
-    const result = previousTask.then(() => openDocument(fileUri)).then(task);
-    previousTask = Promise.allSettled([result]);
-    return result;
+    return runInOrder(async () => task(await openDocument(fileUri)));
   };
 }
