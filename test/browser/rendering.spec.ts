@@ -1,11 +1,13 @@
+import { createEvenLines } from '@tactus/core';
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { openViewer } from '../../bench/detect/viewerClient';
 import { createPdf } from '../functions/pdfFixtures';
 import { createEnsemble } from '../support/classes';
+import { getPageImagePattern } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
-import { getPageImage, getSwitch, openPractice } from '../support/reader';
+import { enterNumber, getPageImage, getSwitch, openPractice } from '../support/reader';
 
 /** The scans are the Flute part of Morning March, rasterized and stored with each codec. */
 const getScanUrl = (name) => new URL(`scans/${name}.pdf`, import.meta.url);
@@ -60,6 +62,19 @@ test('the dark page is light ink on black', async ({ openApp }) => {
   await getSwitch(page, 'Dark page').click();
   await expect(async () => expect(await measureDarkShare(page)).toBeGreaterThan(0.8)).toPass();
   expect(await measureDarkShare(page)).toBeLessThan(0.99);
+});
+
+test('pages are drawn ahead of a page far into a long part', async ({ openApp }) => {
+  const layout = Array(30).fill({ rotation: 0, lines: createEvenLines(1, 1, 'portrait') });
+  const piece = { title: 'Long', parts: { Flute: { pdf: await createPdf(30), layout } } };
+  const page = await openPractice(openApp, await createEnsemble({ piece, instruments: ['Flute'] }));
+
+  await enterNumber(page, 'From measure', 26);
+
+  const listStoredUrls = async () => (await (await caches.open('tactus-files')).keys()).map(({ url }) => url);
+  await expect
+    .poll(() => page.evaluate(listStoredUrls))
+    .toContainEqual(expect.stringMatching(getPageImagePattern(29)));
 });
 
 test('a 600 dpi scan draws with no canvas over 16,777,216 pixels', async () => {
