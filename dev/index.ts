@@ -22,7 +22,9 @@ const mediaStore = createHttpMediaStore({
   signUrl: (request) => callFunction(firebase.functions, 'signUrl', request),
   files: deviceFiles,
 });
-const firestoreOrigin = `http://${host}:${process.env.EXPO_PUBLIC_FIRESTORE_PORT}`;
+const firestoreProbeUrl = `http://${host}:${process.env.EXPO_PUBLIC_FIRESTORE_PORT}`;
 const webAppUrl = String(process.env.EXPO_PUBLIC_WEB_APP_URL);
-const rootElement = createElement(App, { services: { ...firebase, firestoreOrigin, mediaStore, webAppUrl } });
+const rootElement = createElement(App, {
+  services: { ...firebase, firestoreProbeUrl, mediaStore, webAppUrl },
+});
 registerRootComponent(() => rootElement);

@@ -8,8 +8,8 @@ import { getAuthPersistence } from '../platform/authPersistence';
 export interface FirebaseServices {
   auth: Auth;
   firestore: Firestore;
-  /** The server that `firestore` talks to, for reachability probes. */
-  firestoreOrigin: string;
+  /** An unbilled URL on the server that `firestore` talks to. A browser logs an error unless it answers 2xx. */
+  firestoreProbeUrl: string;
   functions: Functions;
 }
 
@@ -18,7 +18,7 @@ export function createFirebaseServices(options: FirebaseOptions): FirebaseServic
   return {
     auth: initializeAuth(app, { persistence: getAuthPersistence() }),
     firestore: getFirestore(app),
-    firestoreOrigin: 'https://firestore.googleapis.com',
+    firestoreProbeUrl: 'https://firestore.googleapis.com/generate_204',
     functions: getFunctions(app),
   };
 }

@@ -14,7 +14,7 @@ const LISTEN_RPC_PATH = '/google.firestore.v1.Firestore/Listen/';
 
 /** Reports `readiness` to the session, keeps the connection alive and writes `isReconnecting` to the store. */
 export function useHeartbeat(sessionId: string, readiness: Readiness): void {
-  const { firestore, firestoreOrigin } = useServices();
+  const { firestore, firestoreProbeUrl } = useServices();
   const presence = useOwnPresence(sessionId);
   const monitorRef = useRef<ConnectionMonitor>(null);
   const writePresence = useEffectEvent(() => presence.write(readiness));
@@ -22,7 +22,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
   useEffect(() => {
     const monitor = startConnectionMonitor({
       sendHeartbeat: () => writePresence(),
-      probe: () => probeFirestore(firestoreOrigin),
+      probe: () => probeFirestore(firestoreProbeUrl),
       reconnect: () => void reconnectFirestore(firestore),
       onChange: (isReconnecting) => useLiveStore.setState({ isReconnecting }),
     });
@@ -46,7 +46,7 @@ export function useHeartbeat(sessionId: string, readiness: Readiness): void {
       presence.remove();
       useLiveStore.setState({ isReconnecting: false });
     };
-  }, [firestore, firestoreOrigin, presence]);
+  }, [firestore, firestoreProbeUrl, presence]);
 
   useEffect(() => monitorRef.current?.sendHeartbeat(), [presence, readiness]);
 }
