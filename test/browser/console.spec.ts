@@ -88,6 +88,17 @@ test('while stopped, a roadmap edit renumbers the console and the readers at onc
   await expectMeasure(reader, 101);
 });
 
+test('a piece without parts says so on the console and in the reader', async ({ openApp }) => {
+  const emptyClass = await createEnsemble({ piece: { title: 'Encore', parts: {} }, instruments: [null] });
+  await startControlledSession(emptyClass);
+  const { instructor, students, classId } = emptyClass;
+  const consolePage = await openApp(instructor, `/classes/${classId}/console`);
+  const reader = await openApp(students[0], `/classes/${classId}/live`);
+
+  await expect(consolePage.getByText('Students see no read line')).toBeVisible();
+  await expect(reader.getByText("hasn't added parts")).toBeVisible();
+});
+
 test('Resume starts where the music stopped', async ({ openApp }) => {
   await session.play(1, { loop: null, tempoBpm: 120, beatsPerMeasure: 2 });
   await expect.poll(session.getCurrentMeasure).toBeGreaterThan(1);

@@ -1,5 +1,26 @@
+import { MINUTE_MS } from '@tactus/core';
+
 import { getButton, getField } from '../support/controls';
+import { stepWallClock } from '../support/faultProxyDevice';
 import { expect, expectToFollow, test } from '../support/faultProxyFixtures';
+
+const COMMAND_NAMES = ['sessionPlay', 'sessionStop', 'sessionSeek', 'sessionStepTempo', 'sessionSelectPiece'];
+
+/** Waits until each command function has answered `page` once. */
+async function expectWarmUp(page): Promise<void> {
+  const listRequestNames = () =>
+    page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name.split('/').at(-1)));
+  await expect.poll(listRequestNames).toEqual(expect.arrayContaining(COMMAND_NAMES));
+}
+
+test('opening the console warms each command function and leaves the session unchanged', async ({
+  session,
+  openConsole,
+}) => {
+  const record = await session.play();
+  await expectWarmUp(await openConsole());
+  expect(await session.fetchRecord()).toEqual(record);
+});
 
 test('a reloaded console finds the session as it was', async ({ session, openConsole }) => {
   await session.play(5, { tempoBpm: 200, beatsPerMeasure: 3 });
@@ -46,6 +67,7 @@ test('a Play whose response is lost is retried and makes one cue', async ({
   openConsole,
 }) => {
   const page = await openConsole();
+  await expectWarmUp(page);
   const heldResponse = faultProxy.holdTraffic('down', /sessionPlay/);
   await getButton(page, 'Play').click();
   await heldResponse.matched;
@@ -64,6 +86,7 @@ test('a Play whose response is lost is retried and makes one cue', async ({
 test('a late Play does not undo a newer Stop', async ({ session, faultProxy, openConsole }) => {
   await session.play();
   const page = await openConsole();
+  await expectWarmUp(page);
   const heldPlay = faultProxy.holdTraffic('up', /sessionPlay/);
   await getButton(page, 'Again').click();
   await heldPlay.matched;
@@ -110,4 +133,21 @@ test('the roster follows a student who joins, reloads and leaves', async ({
 
   await getButton(readerPage, 'Back').click();
   await expect(roster.getByText('Not joined')).toHaveCount(2);
+});
+
+test('the joined count omits a device whose heartbeat is old', async ({
+  session: _session,
+  openConsole,
+  openReader,
+}) => {
+  await openReader();
+  const consolePage = await openConsole();
+  await expect(consolePage.getByText('1 joined')).toBeVisible();
+
+  await consolePage.route(/timeSync/, (route) =>
+    route.fulfill({ json: { result: { serverMs: Date.now() + MINUTE_MS } } }),
+  );
+  await stepWallClock(consolePage, MINUTE_MS);
+
+  await expect(consolePage.getByText('0 joined')).toBeVisible();
 });

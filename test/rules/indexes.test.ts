@@ -47,6 +47,7 @@ test('presence has a collection group index on userId', () => {
 
 test.each([
   ['liveSessions', ['state', 'updatedAt']],
+  ['presence', ['heartbeatAt', 'userId']],
   ['markings', ['classId', 'partId', 'authorId']],
   ['markings', ['classId', 'partId', 'shared']],
 ])('%s has a composite index on %s', (collectionGroup, fieldPaths) => {

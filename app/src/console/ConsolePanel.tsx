@@ -1,4 +1,4 @@
-import type { LiveSession, Piece } from '@tactus/core';
+import type { LiveSession } from '@tactus/core';
 import Rabbit from 'lucide-react-native/icons/rabbit';
 import Turtle from 'lucide-react-native/icons/turtle';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +12,7 @@ import { Notice } from '../components/Notice';
 import { PreferenceChip } from '../components/PreferenceChip';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
+import { listPieceParts, type ClassMusic } from '../data/classMusic';
 import { BeatsField, StartField, TempoField } from '../transport/CueFields';
 import { CueOptions } from '../transport/CueOptions';
 import type { CueDialogs } from '../transport/useCueDialogs';
@@ -20,7 +21,7 @@ import type { ConsoleControls } from './useConsoleControls';
 
 interface ConsolePanelProps {
   session: LiveSession;
-  pieces: Piece[];
+  music: ClassMusic;
   controls: ConsoleControls;
   dialogs: CueDialogs;
   /** Shown under the tempo card. */
@@ -55,7 +56,7 @@ function TempoCard({ controls }: { controls: ConsoleControls }) {
 
 export function ConsolePanel({
   session,
-  pieces,
+  music,
   controls,
   dialogs,
   scoreButton,
@@ -63,6 +64,7 @@ export function ConsolePanel({
   onEnd,
 }: ConsolePanelProps) {
   const [isEnding, setIsEnding] = useState(false);
+  const hasReadyPart = listPieceParts(music, session.pieceId).some((part) => part.setupComplete);
   return (
     <>
       <TempoCard controls={controls} />
@@ -72,14 +74,20 @@ export function ConsolePanel({
           message={`Fix this piece's roadmap before you play. ${controls.roadmapError.message}`}
         />
       )}
+      {!hasReadyPart && (
+        <Notice
+          tone="warning"
+          message="Students see no read line until you add and set up this piece's parts."
+        />
+      )}
       {scoreButton}
       <CueOptions controls={controls} dialogs={dialogs}>
         <PreferenceChip label="Click" name="hasConsoleClick" />
       </CueOptions>
-      {pieces.length > 1 && (
+      {music.pieces.length > 1 && (
         <Section title="Piece">
           <Row role="radiogroup" aria-label="Piece">
-            {pieces.map(({ id, title }) => (
+            {music.pieces.map(({ id, title }) => (
               <Chip
                 key={id}
                 role="radio"

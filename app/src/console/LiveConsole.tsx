@@ -4,6 +4,7 @@ import { ErrorNotice } from '../components/Notice';
 import { listPieceSheets, type ClassMusic } from '../data/classMusic';
 import type { LiveConnection } from '../live/liveStore';
 import { RosterButton } from '../live/RosterButton';
+import { useFunctionWarmUp } from '../live/useFunctionWarmUp';
 import { useLiveConnection } from '../live/useLiveConnection';
 import { useSessionCommands, type SessionCommands } from '../live/useSessionCommands';
 import { useSessionPlayhead } from '../live/useSessionPlayhead';
@@ -56,7 +57,7 @@ function PieceConsole({ music, session, onEnded, connection, commands }: PieceCo
             title={title}
             {...statusProps}
             actions={
-              <RosterButton session={session} music={music} clockOffsetMs={connection.clockOffsetMs} />
+              <RosterButton session={session} joinCode={music.classRecord.joinCode} connection={connection} />
             }
           />
         }
@@ -81,7 +82,7 @@ function PieceConsole({ music, session, onEnded, connection, commands }: PieceCo
         renderPanel={(scoreButton) => (
           <ConsolePanel
             session={session}
-            pieces={music.pieces}
+            music={music}
             controls={controls}
             dialogs={dialogs}
             scoreButton={scoreButton}
@@ -100,5 +101,6 @@ export function LiveConsole(props: LiveConsoleProps) {
   const { session } = props;
   const connection = useLiveConnection(session.id, 'ready');
   const commands = useSessionCommands(session);
+  useFunctionWarmUp(session);
   return <PieceConsole key={session.pieceId} {...props} connection={connection} commands={commands} />;
 }

@@ -1,18 +1,23 @@
-import { presenceSchema, type Presence } from '@tactus/core';
+import { presenceSchema, type LiveSession, type Presence } from '@tactus/core';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import {
   collection,
   deleteDoc,
   doc,
+  getCountFromServer,
   onSnapshot,
+  orderBy,
+  query,
   serverTimestamp,
   setDoc,
+  where,
   type Firestore,
 } from 'firebase/firestore';
 import { useMemo } from 'react';
 
 import { useServices } from '../config/services';
+import { runOnline } from './connection';
 import { useUserId } from './currentUser';
 import { hasErrorCode } from './errors';
 import { createCollectionQuery } from './liveQueries';
@@ -28,7 +33,7 @@ interface EchoObserver {
 }
 
 /** This device's presence document in one session. */
-export interface OwnPresence {
+interface OwnPresence {
   write(readiness: Readiness): void;
   remove(): void;
   /** Returns the unsubscribe function. */
@@ -87,5 +92,22 @@ export function useOwnPresence(sessionId: string): OwnPresence {
 /** Follows the presence of every device in a session. Only the instructor may read it. */
 export function useSessionPresence(sessionId: string) {
   const devices = getPresenceCollection(useServices().firestore, sessionId);
-  return useQuery(createCollectionQuery(['presence', sessionId], devices, presenceSchema));
+  // Not cached, because old heartbeats would show every device as lost.
+  return useQuery({ ...createCollectionQuery(['presence', sessionId], devices, presenceSchema), gcTime: 0 });
+}
+
+/** Counts the students' devices with a heartbeat since `sinceServerMs`. The count is billed as one read. */
+export async function countStudentDevices(
+  firestore: Firestore,
+  session: LiveSession,
+  sinceServerMs: number,
+): Promise<number> {
+  const devices = query(
+    getPresenceCollection(firestore, session.id),
+    where('heartbeatAt', '>=', new Date(sinceServerMs)),
+    where('userId', '!=', session.startedBy),
+    orderBy('heartbeatAt'),
+    orderBy('userId'),
+  );
+  return (await runOnline(() => getCountFromServer(devices))).data().count;
 }

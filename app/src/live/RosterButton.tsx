@@ -7,34 +7,31 @@ import { Badge } from '../components/Badge';
 import { Dialog } from '../components/Dialog';
 import { EmptyState, PendingState } from '../components/StateView';
 import { Touchable } from '../components/Touchable';
-import type { ClassMusic } from '../data/classMusic';
 import { SIZE } from '../theme';
-import { useLiveStore } from './liveStore';
-import { countJoinedDevices } from './roster';
+import type { LiveConnection } from './liveStore';
 import { RosterList } from './RosterList';
-import { useRoster } from './useRoster';
+import { useJoinedCount, useRoster } from './useRoster';
 
-interface RosterButtonProps {
+interface RosterProps {
   session: LiveSession;
-  music: ClassMusic;
-  clockOffsetMs: number | null;
+  joinCode: string;
+  connection: LiveConnection;
+}
+
+function RosterContent({ session, joinCode, connection }: RosterProps) {
+  const { roster, queries } = useRoster(session, connection.clockOffsetMs);
+  // A disconnected console receives no heartbeats, so it would report every student as lost.
+  if (connection.isReconnecting) {
+    return <EmptyState icon={WifiOff} tone="neutral" message="The roster will show when you reconnect." />;
+  }
+  return roster ? <RosterList roster={roster} joinCode={joinCode} /> : <PendingState queries={queries} />;
 }
 
 /** The count of joined devices in the console's hero. It opens the roster. */
-export function RosterButton({ session, music, clockOffsetMs }: RosterButtonProps) {
+export function RosterButton(props: RosterProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const { roster, queries } = useRoster(session, clockOffsetMs);
-  // A disconnected console receives no heartbeats, so it would report every student as lost.
-  const isReconnecting = useLiveStore((connection) => connection.isReconnecting);
-  const label = roster && !isReconnecting ? `${countJoinedDevices(roster)} joined` : 'Roster';
-
-  function renderContent() {
-    if (isReconnecting) {
-      return <EmptyState icon={WifiOff} tone="neutral" message="The roster will show when you reconnect." />;
-    }
-    if (!roster) return <PendingState queries={queries} />;
-    return <RosterList roster={roster} joinCode={music.classRecord.joinCode} />;
-  }
+  const joinedCount = useJoinedCount(props.session, props.connection);
+  const label = joinedCount === undefined ? 'Roster' : `${joinedCount} joined`;
 
   return (
     <>
@@ -46,8 +43,8 @@ export function RosterButton({ session, music, clockOffsetMs }: RosterButtonProp
         <Badge label={label} tone="hero" />
       </Touchable>
       {isOpen && (
-        <Dialog title="Who is ready" onClose={() => setIsOpen(false)}>
-          {renderContent()}
+        <Dialog title="Who is ready" isTopAligned onClose={() => setIsOpen(false)}>
+          <RosterContent {...props} />
         </Dialog>
       )}
     </>

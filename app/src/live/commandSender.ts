@@ -13,7 +13,7 @@ type CommandName = 'sessionPlay' | 'sessionSeek' | 'sessionStepTempo' | 'session
 /** Any later command makes one of these obsolete. */
 const REPLACEABLE_COMMANDS: CommandName[] = ['sessionPlay', 'sessionSeek', 'sessionStepTempo'];
 
-export interface CommandEnvelope {
+interface CommandEnvelope {
   sessionId: string;
   sequence: number;
   deadlineServerMs: number | null;
@@ -23,7 +23,7 @@ export type Command = {
   [Name in CommandName]: { name: Name; fields: Omit<CallableRequest<Name>, keyof CommandEnvelope> };
 }[CommandName];
 
-export interface CommandChannel {
+interface CommandChannel {
   call(command: Command, envelope: CommandEnvelope, timeoutMs: number): Promise<LiveSession>;
   getServerTime(timeoutMs: number): Promise<number>;
   isOnline(): boolean;

@@ -5,7 +5,7 @@ const CHECK_INTERVAL_MS = 100;
 const MIN_CLOCK_STEP_MS = 40;
 const MIN_SUSPENSION_MS = 5000;
 
-export interface Interruption {
+interface Interruption {
   cause: 'foreground' | 'suspension' | 'clockStep';
   /** How far `Date.now()` has jumped relative to real time. */
   clockStepMs: number;

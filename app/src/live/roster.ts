@@ -32,14 +32,6 @@ function getDeviceStatus({ heartbeatAt, readiness }: Presence, serverMs: number)
   return serverMs - heartbeatAt > PRESENCE_TIMEOUT_MS ? 'lost' : readiness;
 }
 
-/** Counts the students' devices that are not lost. */
-export function countJoinedDevices({ students, devices, serverMs }: Roster): number {
-  const studentIds = new Set(students.map(({ userId }) => userId));
-  return devices.filter(
-    (device) => studentIds.has(device.userId) && getDeviceStatus(device, serverMs) !== 'lost',
-  ).length;
-}
-
 function compareSections(left: RosterSection, right: RosterSection): number {
   if (left.instrument === null) return 1;
   if (right.instrument === null) return -1;

@@ -4,7 +4,7 @@ import { useLiveStore, type LiveConnection } from './liveStore';
 import { useClockSync } from './useClockSync';
 import { useHeartbeat } from './useHeartbeat';
 
-export type PartStatus = Exclude<Readiness, 'syncing'>;
+type PartStatus = Exclude<Readiness, 'syncing'>;
 
 /** Joins this device to a session while mounted. Server time is `Date.now() + clockOffsetMs`. */
 export function useLiveConnection(sessionId: string, partStatus: PartStatus): LiveConnection {

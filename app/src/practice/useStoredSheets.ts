@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 
+import { compareNames } from '../data/sorting';
 import { getImageDirectory } from '../offline/pageImages';
 import { savedSheets, type SavedSheet } from '../offline/tables';
 import { deviceFiles } from '../platform/deviceFiles';
@@ -15,7 +16,7 @@ export function useStoredSheets(): StoredSheet[] {
   const isFocused = useIsFocused();
   const entries = Object.values(savedSheets.useEntries()).sort(
     (left, right) =>
-      left.piece.order - right.piece.order || left.sheet.instrument.localeCompare(right.sheet.instrument),
+      left.piece.order - right.piece.order || compareNames(left.sheet.instrument, right.sheet.instrument),
   );
   const imageSizes = useQueries({
     queries: entries.map(({ sheet }) => ({

@@ -9,7 +9,7 @@ import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/StateView';
-import { findOwnSheet, type ClassMusic } from '../data/classMusic';
+import { findOwnSheet, listPieceParts, type ClassMusic } from '../data/classMusic';
 import { useLiveConnection } from '../live/useLiveConnection';
 import { useSessionPlayhead } from '../live/useSessionPlayhead';
 import { usePreference } from '../offline/preferences';
@@ -21,8 +21,16 @@ import { Reader } from './Reader';
 import { SheetDownload } from './SheetDownload';
 import { useBarTable } from './useBarTable';
 
-function InstrumentPrompt({ classId, pieceId }: LiveSession) {
+interface LiveReaderProps {
+  music: ClassMusic;
+  session: LiveSession;
+}
+
+function InstrumentPrompt({ music, session: { classId, pieceId } }: LiveReaderProps) {
   const navigation = useNavigation();
+  if (listPieceParts(music, pieceId).length === 0) {
+    return <EmptyState icon={Music} message="Your instructor hasn't added parts to this piece yet." />;
+  }
   return (
     <EmptyState icon={Music} message="Choose your part in this piece to follow along.">
       <Button
@@ -34,7 +42,7 @@ function InstrumentPrompt({ classId, pieceId }: LiveSession) {
 }
 
 /** The Part Reader in live mode. It shows the student's own part of whichever piece the session is on. */
-export function LiveReader({ music, session }: { music: ClassMusic; session: LiveSession }) {
+export function LiveReader({ music, session }: LiveReaderProps) {
   const sheet = findOwnSheet(music, session.pieceId);
   const piece = music.pieces.find(({ id }) => id === session.pieceId);
   const savedSheet = useDeviceCopy(sheet?.id);
@@ -72,7 +80,11 @@ export function LiveReader({ music, session }: { music: ClassMusic; session: Liv
     );
   return (
     <Screen title={sheet?.instrument ?? piece?.title ?? music.classRecord.name} layout="fill" {...frameProps}>
-      {sheet && piece ? <SheetDownload sheet={sheet} piece={piece} /> : <InstrumentPrompt {...session} />}
+      {sheet && piece ? (
+        <SheetDownload sheet={sheet} piece={piece} />
+      ) : (
+        <InstrumentPrompt music={music} session={session} />
+      )}
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { ClassGate } from '../components/ClassGate';
 import { ErrorNotice } from '../components/Notice';
 import { LiveConsole } from '../console/LiveConsole';
 import { useStartSession } from '../data/liveSessions';
+import { SessionGate } from '../live/SessionGate';
 import type { ScreenProps } from '../navigation/routes';
-import { SessionGate } from '../transport/SessionGate';
 
 export function LiveConsoleScreen({ navigation, route }: ScreenProps<'LiveConsole'>) {
   const { classId } = route.params;

@@ -1,8 +1,8 @@
 import { Button } from '../components/Button';
 import { ClassGate } from '../components/ClassGate';
+import { SessionGate } from '../live/SessionGate';
 import type { ScreenProps } from '../navigation/routes';
 import { LiveReader } from '../reader/LiveReader';
-import { SessionGate } from '../transport/SessionGate';
 
 export function LiveReaderScreen({ navigation, route }: ScreenProps<'LiveReader'>) {
   const { classId } = route.params;

@@ -4,7 +4,7 @@ import { NumberField } from '../components/NumberField';
 import { MeasureField } from './MeasureField';
 import type { CueControls } from './useCueControls';
 
-/** Lets a run of taps on a stepper become one cue. */
+/** Debounces a stepper, so that consecutive presses send one cue. */
 const STEP_DELAY_MS = 500;
 
 export function TempoField({ label, controls }: { label: string; controls: CueControls }) {

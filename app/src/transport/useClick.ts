@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { viewer } from '../viewer/viewerClient';
 import type { Playhead } from './playhead';
 
-/** The timer only tops up the list. The viewer's audio clock times each click. */
+/** The timer only refills the schedule. The viewer's audio clock times each click. */
 const REFILL_INTERVAL_MS = 1000;
 const HORIZON_MS = 4000;
 

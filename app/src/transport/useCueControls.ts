@@ -163,7 +163,7 @@ export function useCueControls({
     start,
     settings: { ...base.settings, tempoBpm },
     isAtFermata,
-    /** True while a Play is on its way. The main button then cancels it. */
+    /** True while a Play is pending. The main button then cancels it. */
     isStarting,
     /** True while the main button stops the music. */
     isRunning,

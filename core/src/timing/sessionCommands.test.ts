@@ -100,6 +100,12 @@ describe('ordering', () => {
     expect(applySessionCommand(startSession(), { ...STOP, sequence: 1 }, 800).state).toBe('stopped');
   });
 
+  test.each([PLAY, STOP])('a $type command with sequence number 0 changes nothing', (command) => {
+    for (const session of [IDLE_SESSION, startSession()]) {
+      expect(applySessionCommand(session, { ...command, sequence: 0 }, 800)).toBe(session);
+    }
+  });
+
   test('a command past its deadline is refused', () => {
     expect(() => applySessionCommand(IDLE_SESSION, { ...PLAY, deadlineServerMs: 99 }, 100)).toThrow(
       'too long',

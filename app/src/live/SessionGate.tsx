@@ -6,7 +6,7 @@ import { Screen } from '../components/Screen';
 import { EmptyState, PendingState } from '../components/StateView';
 import type { ClassMusic } from '../data/classMusic';
 import { useOpenSession } from '../data/liveSessions';
-import { useWakeLock } from './useWakeLock';
+import { useWakeLock } from '../transport/useWakeLock';
 
 interface SessionGateProps {
   music: ClassMusic;
