@@ -90,5 +90,5 @@ const useStyles = createStyles((palette) => ({
   bar: { justifyContent: 'flex-end', borderRadius: 4, overflow: 'hidden' },
   tinted: { backgroundColor: palette.lineTint },
   labels: { gap: 2 },
-  label: { padding: 2, borderRadius: 4, backgroundColor: palette.action },
+  label: { minWidth: 18, textAlign: 'center', padding: 2, borderRadius: 4, backgroundColor: palette.action },
 }));

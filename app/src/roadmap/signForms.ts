@@ -109,7 +109,7 @@ export const SIGN_FORMS: Partial<Record<SignType, SignForm>> = {
   },
   fermata: {
     fields: [createField('beat', 'Last beat of the held note', '1'), createField('beats', 'Extra beats')],
-    hint: 'Leave Extra beats empty to hold until you press Play.',
+    hint: 'Leave Extra beats empty to hold until you press Play on.',
     schema: z
       .object({ beat: beats, beats: optionalBeats })
       .transform((values) => ({ type: 'fermata', ...values })),

@@ -18,6 +18,14 @@ function renderDraft() {
   });
 }
 
+async function saveSigns(result, signs) {
+  act(() => result.current.addSigns(signs));
+  act(() => result.current.saveChanges());
+  await waitFor(() => expect(result.current).toMatchObject({ hasChanges: false, save: { isSuccess: true } }));
+}
+
+afterEach(() => mockSaveRoadmap.mockClear());
+
 it('follows a server update while it has no edits', () => {
   const { result, rerender } = renderDraft();
 
@@ -45,16 +53,15 @@ it('does not suggest a detected sign that was removed', () => {
   expect(result.current.listSuggestions([REPEAT_START, otherSign])).toEqual([otherSign]);
 });
 
-it('does not list a removed opening sign that the previous repeat implies', () => {
+it('gains no opening sign when two closing signs are saved and loaded', async () => {
   const { result, rerender } = renderDraft();
-  const repeats = [
-    { from: 1, to: 4 },
-    { from: 5, to: 8 },
-  ];
+  const signs = [3, 7].map((measureIndex) => ({ type: 'repeatEnd', times: 2, measureIndex }));
+  await saveSigns(result, signs);
+  const [{ roadmap, removedRepeatSigns }] = mockSaveRoadmap.mock.lastCall;
 
-  rerender({ ...PIECE, roadmap: { repeats }, removedRepeatSigns: [REPEAT_START] });
+  rerender({ ...PIECE, roadmap, removedRepeatSigns });
 
-  expect(result.current.signs.map(({ type }) => type)).toEqual(['repeatEnd', 'repeatEnd']);
+  expect(result.current.signs).toEqual(signs);
 });
 
 it('shows the server update once its edits are discarded', () => {
@@ -69,11 +76,9 @@ it('shows the server update once its edits are discarded', () => {
 
 it('bases a second save on the first, before the listener has reported it', async () => {
   const { result } = renderDraft();
-  for (const label of ['A', 'B']) {
-    act(() => result.current.addSigns([{ type: 'mark', label, measureIndex: 0 }]));
-    act(() => result.current.saveChanges());
-    await waitFor(() => expect(result.current.save.isSuccess).toBe(true));
-  }
+  await saveSigns(result, [{ type: 'mark', label: 'A', measureIndex: 0 }]);
+
+  await saveSigns(result, [{ type: 'mark', label: 'B', measureIndex: 8 }]);
 
   const [[firstRequest], [secondRequest]] = mockSaveRoadmap.mock.calls;
   expect(secondRequest.baseRoadmap).toEqual(firstRequest.roadmap);

@@ -14,7 +14,7 @@ import { useCallable } from '../data/callables';
 import { addSigns, isRepeatSign, type BarSign } from './barSigns';
 import { buildNumbering, buildRoadmap } from './buildRoadmap';
 import { describePlayedOrder } from './describeOrder';
-import { excludeSigns, listPieceSigns } from './listSigns';
+import { excludeSigns, listPieceSigns, listRoadmapSigns } from './listSigns';
 
 export type RoadmapDraft = ReturnType<typeof useRoadmapDraft>;
 
@@ -25,6 +25,12 @@ interface DraftSigns {
 
 function getDraftSigns(piece: Piece): DraftSigns {
   return { signs: listPieceSigns(piece), removedRepeatSigns: piece.removedRepeatSigns ?? [] };
+}
+
+/** Adds the repeat signs among `signs` to `repeatSigns`, without duplicates. */
+function addRepeatSigns(repeatSigns: RepeatSign[], signs: BarSign[]): RepeatSign[] {
+  const newSigns = excludeSigns(signs, repeatSigns).filter(isRepeatSign);
+  return [...repeatSigns, ...newSigns.map(({ type, measureIndex }) => ({ type, measureIndex }))];
 }
 
 function evaluateSigns(
@@ -65,7 +71,14 @@ export function useRoadmapDraft(piece: Piece) {
   const save = useMutation({
     async mutationFn(replacedRoadmap: Roadmap) {
       const roadmap = buildRoadmap(signs);
-      await saveRoadmap({ pieceId: piece.id, roadmap, removedRepeatSigns, baseRoadmap: replacedRoadmap });
+      // Stored as removed, an implied opening sign does not turn into an entered one when the roadmap is loaded.
+      const impliedSigns = excludeSigns(listRoadmapSigns(roadmap), signs);
+      await saveRoadmap({
+        pieceId: piece.id,
+        roadmap,
+        removedRepeatSigns: addRepeatSigns(removedRepeatSigns, impliedSigns),
+        baseRoadmap: replacedRoadmap,
+      });
       // `piece` is older than this save, so it must not be loaded.
       setLoadedPiece(piece);
       setBaseRoadmap(roadmap);
@@ -80,12 +93,9 @@ export function useRoadmapDraft(piece: Piece) {
 
   /** Removes signs of the draft, or suggested ones. Repeat signs among them are not suggested again. */
   function removeSigns(removedSigns: BarSign[]): void {
-    const repeatSigns = removedSigns
-      .filter(isRepeatSign)
-      .map(({ type, measureIndex }) => ({ type, measureIndex }));
     changeDraft({
       signs: signs.filter((sign) => !removedSigns.includes(sign)),
-      removedRepeatSigns: [...removedRepeatSigns, ...repeatSigns],
+      removedRepeatSigns: addRepeatSigns(removedRepeatSigns, removedSigns),
     });
   }
 

@@ -55,7 +55,7 @@ export const roadmapSchema = z.strictObject({
   numbering: createSignListSchema({ measure, printed: measure }),
 });
 
-/** Repeat signs that the instructor removed. `measureIndex` counts from the first measure, pickup included. */
+/** Repeat signs that the instructor removed or left out. `measureIndex` is 0 for the first measure or pickup. */
 export const removedRepeatSignsSchema = z
   .array(z.strictObject({ type: z.enum(['repeatStart', 'repeatEnd']), measureIndex: measure }))
   .max(2 * LIMITS.measuresPerPiece);
