@@ -90,6 +90,7 @@ test('a scan with every part is split at its title pages', async ({ openApp }) =
   await chooseFiles(page, { name: 'scan.pdf', mimeType: 'application/pdf', buffer });
 
   await expect(getField(page, 'Instrument')).toHaveCount(4, { timeout: 60_000 });
+  await expect(page.getByRole('img', { name: 'Top of page 4' })).toHaveAttribute('src', /^data:image/);
   for (const [index, instrument] of ['Flute', 'Clarinet', 'Trumpet', 'Tuba'].entries()) {
     await getField(page, 'Instrument').nth(index).fill(instrument);
   }

@@ -3,6 +3,10 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 export function formatByteSize(byteSize: number): string {
   const kilobytes = byteSize / 1024;
   return kilobytes < 1000 ? `${Math.ceil(kilobytes)} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;

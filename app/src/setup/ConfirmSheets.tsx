@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ErrorNotice } from '../components/Notice';
 import { NumberField } from '../components/NumberField';
@@ -38,6 +39,9 @@ export function ConfirmSheets({ label, pieceSheets, sheets }: ConfirmSheetsProps
           onCommit={setChosenBeatsPerMeasure}
         />
       </Row>
+      <AppText variant="caption" color="muted">
+        Set this from the time signature: 3/4 has 3, and 6/8 in two has 2.
+      </AppText>
       <ErrorNotice error={confirmation.error} />
       <Button
         label={label}

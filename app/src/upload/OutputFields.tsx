@@ -8,8 +8,7 @@ import { Notice } from '../components/Notice';
 import { NumberField } from '../components/NumberField';
 import { Row } from '../components/Row';
 import { TextField } from '../components/TextField';
-import { SCORE_NAME } from '../data/sheets';
-import { findRangeError, type NamedSheet, type OutputDraft } from './outputs';
+import { findRangeError, getOutputName, type NamedSheet, type OutputDraft } from './outputs';
 
 interface OutputFieldsProps {
   output: OutputDraft;
@@ -23,10 +22,6 @@ interface OutputFieldsProps {
   onChange: (changes: Partial<OutputDraft>) => void;
   onShowPageRange: () => void;
   onRemove: (() => void) | undefined;
-}
-
-export function getOutputName({ kind, instrument }: OutputDraft): string {
-  return kind === 'score' ? SCORE_NAME : instrument.trim() || 'Unnamed part';
 }
 
 export function OutputFields({

@@ -16,6 +16,7 @@ import {
   type NamedSheet,
   type OutputDraft,
 } from './outputs';
+import { PagePreview } from './PagePreview';
 import type { UploadItem } from './uploadQueue';
 
 const MAX_LISTED_PAGES = 8;
@@ -48,6 +49,7 @@ export function OutputList({ item, allOutputs, pieceSheets, isTargetFixed, onCha
     <>
       {outputs.map((output) => (
         <View key={output.id} style={isSplit && styles.separated}>
+          {hasPageRanges && <PagePreview item={item} pageNumber={output.firstPage} />}
           <OutputFields
             output={output}
             pageCount={pageCount}

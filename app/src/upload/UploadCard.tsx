@@ -8,12 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
-import { formatByteSize, formatCount } from '../components/format';
+import { formatByteSize, formatCount, formatPercent } from '../components/format';
 import { IconButton } from '../components/IconButton';
 import { IconTile } from '../components/IconTile';
 import { ErrorNotice } from '../components/Notice';
 import { ProgressBar } from '../components/ProgressBar';
-import { getOutputName } from './OutputFields';
+import { getOutputName } from './outputs';
 import type { UploadItem } from './uploadQueue';
 
 interface UploadCardProps {
@@ -24,17 +24,18 @@ interface UploadCardProps {
   children: ReactNode;
 }
 
-function describeStatus({ status, file, pageCount, searchedPage, progress, outputs }: UploadItem): string {
+function describeStatus(item: UploadItem): string {
+  const { status, file, pageCount, pageRotations, progress, outputs } = item;
   switch (status) {
     case 'inspecting':
       return 'Reading…';
     case 'refused':
       return "Can't be uploaded";
     case 'editing':
-      if (searchedPage !== null) return `Looking for parts… page ${searchedPage} of ${pageCount}`;
+      if (item.isSearching) return `Looking for parts… ${formatPercent(pageRotations.length / pageCount)}`;
       return `${formatCount(pageCount, 'page')} · ${formatByteSize(file.byteSize)}`;
     case 'uploading':
-      return progress === 0 ? 'Waiting…' : `Uploading… ${Math.round(progress * 100)}%`;
+      return progress === 0 ? 'Waiting…' : `Uploading… ${formatPercent(progress)}`;
     case 'finalizing':
       return 'Finishing…';
     case 'uploaded':

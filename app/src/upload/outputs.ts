@@ -1,7 +1,7 @@
 // The form's entries: one for each sheet that an uploaded file will become.
 import { getInstrumentKey, instrumentSchema, type SheetKind, type UploadOutput } from '@tactus/core';
 
-import type { Sheet } from '../data/sheets';
+import { SCORE_NAME, type Sheet } from '../data/sheets';
 import type { SheetProposal } from './naming/proposals';
 import type { SheetName } from './naming/sheetNames';
 
@@ -24,6 +24,10 @@ export interface FixedTarget {
 function isSameSheet(left: SheetName, right: SheetName): boolean {
   if (left.kind === 'score' || right.kind === 'score') return left.kind === right.kind;
   return getInstrumentKey(left.instrument) === getInstrumentKey(right.instrument);
+}
+
+export function getOutputName({ kind, instrument }: OutputDraft): string {
+  return kind === 'score' ? SCORE_NAME : instrument.trim() || 'Unnamed part';
 }
 
 export function createOutputDrafts(

@@ -6,7 +6,7 @@ import { proposeScannedSheets, type SheetProposal } from './naming/proposals';
 
 interface SearchOptions {
   isNeeded: () => boolean;
-  onProgress: (searchedPageCount: number) => void;
+  onProgress: (searchedPages: readonly DetectedPage[]) => void;
 }
 
 /** Proposes a sheet for each part in a scan, from its pixels. Returns none once `isNeeded` is false. */
@@ -17,10 +17,10 @@ export async function findScannedParts(
 ): Promise<SheetProposal[]> {
   const pages: DetectedPage[] = [];
   for (let pageIndex = 0; pageIndex < pageCount && isNeeded(); pageIndex++) {
-    onProgress(pageIndex);
     // A damaged page counts as one without music here; Part Setup reports it.
     const blankPage: DetectedPage = { rotation: 0, lines: [] };
     pages.push(await viewer.detectPage({ fileUri, pageIndex, rotation: null }).catch(() => blankPage));
+    onProgress(pages);
   }
   return isNeeded() ? proposeScannedSheets(findPartStarts(pages), pageCount, name) : [];
 }

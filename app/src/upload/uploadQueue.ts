@@ -1,3 +1,4 @@
+import type { Rotation } from '@tactus/core';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
@@ -17,8 +18,10 @@ export interface UploadItem {
   status: 'inspecting' | 'refused' | 'editing' | 'uploading' | 'finalizing' | 'uploaded';
   pageCount: number;
   outputs: OutputDraft[];
-  /** The page, from 1, that the search for a scan's parts is reading; null when no search runs. */
-  searchedPage: number | null;
+  /** True while a scan is being searched for its parts. */
+  isSearching: boolean;
+  /** The rotation of each page that has been searched. */
+  pageRotations: Rotation[];
   /** The transferred share of the file, from 0 to 1. */
   progress: number;
   error: unknown;
@@ -31,8 +34,6 @@ type UploadFile = (
   options: UploadOptions,
 ) => Promise<void>;
 
-export type UploadQueue = ReturnType<typeof createUploadQueue>;
-
 function createItem(file: PickedFile): UploadItem {
   return {
     requestId: randomUUID(),
@@ -40,7 +41,8 @@ function createItem(file: PickedFile): UploadItem {
     status: 'inspecting',
     pageCount: 0,
     outputs: [],
-    searchedPage: null,
+    isSearching: false,
+    pageRotations: [],
     progress: 0,
     error: null,
     isFinalizeRequested: false,
@@ -69,11 +71,11 @@ export function createUploadQueue(uploadFile: UploadFile) {
       isNeeded: () =>
         !attempts.has(item.requestId) &&
         store.getState().items.some(({ outputs }) => outputs === item.outputs),
-      onProgress: (searchedPageCount) => updateItem(item, { searchedPage: searchedPageCount + 1 }),
+      onProgress: (pages) => updateItem(item, { pageRotations: pages.map((page) => page.rotation) }),
     });
     if (proposals.length > 1)
       updateItem(item, { outputs: createOutputDrafts(proposals, item.pageCount, null) });
-    updateItem(item, { searchedPage: null });
+    updateItem(item, { isSearching: false });
   }
 
   async function inspectItem(item: UploadItem, target: FixedTarget | null): Promise<void> {
@@ -81,7 +83,7 @@ export function createUploadQueue(uploadFile: UploadFile) {
       const { pageCount, proposals, hasPrintedNames } = await runInspection(() => inspectFile(item.file));
       const outputs = createOutputDrafts(proposals, pageCount, target);
       const needsSearch = !target && !hasPrintedNames && pageCount > 1;
-      updateItem(item, { status: 'editing', pageCount, outputs, searchedPage: needsSearch ? 1 : null });
+      updateItem(item, { status: 'editing', pageCount, outputs, isSearching: needsSearch });
       if (needsSearch) await runPartSearch(() => splitScan({ ...item, pageCount, outputs }));
     } catch (error) {
       updateItem(item, { status: 'refused', error });

@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { Button } from '../../components/Button';
+import { formatPercent } from '../../components/format';
 import { Notice } from '../../components/Notice';
 import { describeDetection, findNextDoubtful } from '../draft/lineList';
 import { confirmLine } from '../draft/pageEdits';
@@ -27,7 +28,7 @@ export function DetectionNotice({ editor }: { editor: LayoutEditor }) {
   const { detection, draft, lineEntries } = editor;
   if (detection.isRunning) {
     return (
-      <Notice icon={Sparkles} message={`Finding lines and bars… ${Math.round(detection.progress * 100)}%`} />
+      <Notice icon={Sparkles} message={`Finding lines and bars… ${formatPercent(detection.progress)}`} />
     );
   }
   if (detection.error) {

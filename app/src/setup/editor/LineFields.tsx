@@ -60,7 +60,8 @@ export function LineFields({ editor, entry, zoomScale }: LineFieldsProps) {
         />
       </Row>
       <AppText variant="caption" color="muted">
-        Tap the enlarged staff to add a barline. Tap a barline to remove it, or drag it.
+        Tap the enlarged staff to add a barline. Tap a barline to remove it, or drag it. For a multi-bar rest,
+        tap the number under it and set the count.
       </AppText>
       <Row>
         <Chip

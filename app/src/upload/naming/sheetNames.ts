@@ -1,5 +1,6 @@
 import { getInstrumentKey, LIMITS, type SheetKind } from '@tactus/core';
 
+import { foldText } from '../../classes/textMatching';
 import { INSTRUMENT_WORDS, QUALIFIER_WORDS, SCORE_QUALIFIER_WORDS, SCORE_WORDS } from './vocabulary';
 
 export interface SheetName {
@@ -13,11 +14,9 @@ export const SCORE_SHEET_NAME: SheetName = { kind: 'score', instrument: '' };
 const PART_NUMBER = /^[1-9](st|nd|rd|th)?$/;
 
 function normalizeWord(word: string): string {
-  return word
-    .normalize('NFKD')
-    .toLowerCase()
+  return foldText(word)
     .replace(/♭/g, 'b')
-    .replace(/[\u0300-\u036f.]|['’]s$/g, '');
+    .replace(/\.|'s$/g, '');
 }
 
 function splitWords(text: string): string[] {
