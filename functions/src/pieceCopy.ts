@@ -65,8 +65,15 @@ export const copyPiece = defineCallable('copyPiece', PDF_JOB_OPTIONS, async (req
     await runTransaction(async (transaction) => {
       const order = await readNewPieceOrder(transaction, { id: pieceId, classId }, caller.uid);
       if (order === null) return;
-      const { title, roadmap, lastMeasure } = piece;
-      transaction.create(collections.pieces.doc(pieceId), { classId, title, order, roadmap, lastMeasure });
+      const { title, roadmap, removedRepeatSigns = [], lastMeasure } = piece;
+      transaction.create(collections.pieces.doc(pieceId), {
+        classId,
+        title,
+        order,
+        roadmap,
+        removedRepeatSigns,
+        lastMeasure,
+      });
       for (const target of targets) {
         writeSheet(transaction, target);
         attachFile(transaction, target);

@@ -132,6 +132,14 @@ describe('copyPiece', () => {
     );
   });
 
+  test('copies the removed repeat signs', async () => {
+    const { source, copyPiece } = await prepareCopy();
+    const removedRepeatSigns = [{ type: 'repeatEnd', measureIndex: 2 } as const];
+    await source.owner.call('saveRoadmap', { pieceId: source.pieceId, roadmap: {}, removedRepeatSigns });
+    const { pieceId } = await copyPiece();
+    expect(await readDocument(`pieces/${pieceId}`)).toMatchObject({ removedRepeatSigns });
+  });
+
   test('a double tap makes one copy', async () => {
     const { target, copyPiece } = await prepareCopy();
     expect(await raceCalls(2, copyPiece)).toEqual({ ok: 2 });
