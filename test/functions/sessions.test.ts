@@ -86,6 +86,13 @@ describe('commands', () => {
     expect(await sendPlay(1)).toEqual(firstResponse);
   });
 
+  test('a warm-up Play, with sequence number 0, succeeds and changes nothing', async () => {
+    const { sendPlay, readSession } = await openConsole();
+    const storedSession = await readSession();
+    await sendPlay(0);
+    expect(await readSession()).toEqual(storedSession);
+  });
+
   test('a late Play cannot undo a newer Stop', async () => {
     const { sendPlay, sendStop, readSession } = await openConsole();
     await sendPlay(1);
