@@ -27,8 +27,8 @@ const OPEN_BAR_CONFIDENCE = 0.6;
 /** The confidence of such a bar at the page's margin, where a copier cuts off the closing barlines. */
 const CROPPED_BAR_CONFIDENCE = 0.95;
 
-/** The confidence of such a bar within `MAX_TRAILING_WIDTH`, where its symbols can be unrecognized signatures. */
-const SHORT_OPEN_BAR_CONFIDENCE = 0.4;
+/** The confidence of such a bar if it is short enough for unrecognized signatures, or mostly a black border. */
+const UNLIKELY_OPEN_BAR_CONFIDENCE = 0.4;
 
 /** The confidence of a barline that counts only if the printed measure numbers call for it. */
 const ALTERNATIVE_CONFIDENCE = 0.1;
@@ -37,6 +37,7 @@ const ALTERNATIVE_CONFIDENCE = 0.1;
 const NARROW_BAR_FACTOR = 0.001;
 
 const MIN_NOTES_DENSITY = 0.05;
+const MIN_BORDER_DENSITY = 0.4;
 
 /** The horizontal structure of a system, in page columns. */
 export interface BarBoundaries {
@@ -111,15 +112,20 @@ function closeUnbarredLine(strip: Strip, boundaries: BarBoundaries): BarBoundari
 /** Adds a last bar if music follows the last barline. */
 function closeOpenBar(strips: Strip[], boundaries: BarBoundaries): BarBoundaries {
   const { right, minBarWidth, candidates } = boundaries;
+  const topStrip = getItem(strips, 0);
   const trailing = { start: findMusicStart(strips, boundaries), end: right };
-  if (!candidates.some(isAccepted)) return closeUnbarredLine(getItem(strips, 0), boundaries);
+  if (!candidates.some(isAccepted)) return closeUnbarredLine(topStrip, boundaries);
   if (getLength(trailing) <= minBarWidth) return boundaries;
-  if (getLength(trailing) <= MAX_TRAILING_WIDTH * getItem(strips, 0).staff.space) {
+  const isBorder = getSymbolDensity(topStrip, trailing, getRows(-4, 4)) >= MIN_BORDER_DENSITY;
+  if (isBorder || getLength(trailing) <= MAX_TRAILING_WIDTH * topStrip.staff.space) {
     if (isBlankBar(strips, trailing)) return boundaries;
-    return { ...boundaries, candidates: [...candidates, createBoundary(right, SHORT_OPEN_BAR_CONFIDENCE)] };
+    return {
+      ...boundaries,
+      candidates: [...candidates, createBoundary(right, UNLIKELY_OPEN_BAR_CONFIDENCE)],
+    };
   }
   const innerCandidates = candidates.filter((barline) => barline.end < right - minBarWidth);
-  const confidence = getItem(strips, 0).staff.endsAtMargin ? CROPPED_BAR_CONFIDENCE : OPEN_BAR_CONFIDENCE;
+  const confidence = topStrip.staff.endsAtMargin ? CROPPED_BAR_CONFIDENCE : OPEN_BAR_CONFIDENCE;
   return { ...boundaries, candidates: [...innerCandidates, createBoundary(right, confidence)] };
 }
 

@@ -4,8 +4,9 @@ import { findBarBoundaries, isAccepted } from './bars';
 import type { Bitmap } from './image/bitmap';
 import { groupAdjacent, listDifferences } from './series';
 import { getCentreY } from './staves/staff';
-import { listClearBarlineXs, pairBarlines } from './symbols/perspective';
+import { pairBarlines } from './symbols/perspective';
 import type { Strip } from './symbols/strip';
+import { listClearBarlineXs } from './symbols/strokes';
 import { MAX_MISALIGNMENT } from './symbols/systemStrokes';
 
 const MIN_BARLINE_COUNT = 4;

@@ -58,9 +58,10 @@ function findLevelPage(ink: Bitmap): UprightPage {
   const turned = { rotation: 90, ...estimateSkew(ink, true) } as const;
   const [likely, unlikely] = turned.strength > unturned.strength ? [turned, unturned] : [unturned, turned];
   const page = straightenPage(ink, likely.rotation, likely.angle);
-  if (likely.strength > DECISIVE_STRENGTH_RATIO * unlikely.strength) return page;
+  const staffCount = listSystems(page).flat().length;
+  if (staffCount > 0 && likely.strength > DECISIVE_STRENGTH_RATIO * unlikely.strength) return page;
   const otherPage = straightenPage(ink, unlikely.rotation, unlikely.angle);
-  return listSystems(otherPage).length > listSystems(page).flat().length + MAX_BORDER_STAFF_COUNT
+  return staffCount === 0 || listSystems(otherPage).length > staffCount + MAX_BORDER_STAFF_COUNT
     ? otherPage
     : page;
 }

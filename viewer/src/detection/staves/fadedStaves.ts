@@ -5,7 +5,6 @@ import { FAINT_INK, getDensity, getInk, type Bitmap } from '../image/bitmap';
 import type { Point } from '../image/transforms';
 import { findBest, findRuns, getLength, type Run } from '../series';
 import { estimateBarlineHeight, findBareStrokes, findBarlineRows } from './barlineRows';
-import { MIN_BARLINE_COUNT } from './incompleteStaves';
 import { getOneLineSpace, hasOuterLine } from './oneLineStaves';
 import {
   getCentreY,
@@ -13,7 +12,6 @@ import {
   getStaffLength,
   overlapsStaff,
   PATH_STEP_PX,
-  sharesEnd,
   SPACE_OFFSETS,
   type Staff,
 } from './staff';
@@ -21,9 +19,11 @@ import {
 /** In staff spaces, with the thickness of the outer lines. */
 const BARLINE_HEIGHT = 4.12;
 const BARLINE_WIDTH_PX = 2;
+const MIN_BARLINE_COUNT = 3;
 
 // In staff spaces.
 const MAX_PATH_ERROR = 0.7;
+const MAX_END_MISALIGNMENT = 2.5;
 const CLEF_INDENT = 0.7;
 const MIN_CLEF_WIDTH = 1.2;
 const MAX_CLEF_GAP = 0.6;
@@ -96,18 +96,24 @@ function isSparse(page: Bitmap, { path, space, left, right }: Staff): boolean {
   return sum(gapWidths.filter((width) => width >= MIN_GAP_WIDTH_PX)) >= MIN_GAP_SHARE * (right - left);
 }
 
-/** Finds a staff for each row of barlines. `trackedStaves` give the staff space, if any has five lines. */
+/** Returns the staff space, if at least half of `staves` have five lines. A single line can be any of five. */
+function findKnownSpace(staves: Staff[]): number | null {
+  const spaces = staves.filter(({ lineCount }) => lineCount === 5).map(({ space }) => space);
+  return spaces.length >= Math.max(1, staves.length / 2) ? getMedian(spaces) : null;
+}
+
+/** Finds a staff for each row of barlines. */
 function findBarlineStaves(page: Bitmap, trackedStaves: Staff[]): Staff[] {
   const strokes = findBareStrokes(page);
-  const spaces = trackedStaves.filter(({ lineCount }) => lineCount === 5).map(({ space }) => space);
-  const height = spaces.length > 0 ? BARLINE_HEIGHT * getMedian(spaces) : estimateBarlineHeight(strokes);
+  const knownSpace = findKnownSpace(trackedStaves);
+  const height = knownSpace === null ? estimateBarlineHeight(strokes) : BARLINE_HEIGHT * knownSpace;
   if (height === undefined) return [];
   const rows = findBarlineRows(strokes, height).filter(({ length }) => length >= MIN_BARLINE_COUNT);
   const fiveLineStaves = rows.map((row) => createStaff(page, row, 5, height / BARLINE_HEIGHT));
   const isLong = (staff: Staff) => getStaffLength(staff) >= MIN_PAGE_WIDTH_SHARE * page.width;
   // Letters form rows of strokes too, so some line on the page must show that it holds music.
-  const isWitness = (staff: Staff) => isLong(staff) && hasOuterLine(page, staff) && isSparse(page, staff);
-  if (spaces.length > 0 || fiveLineStaves.some(isWitness)) return fiveLineStaves;
+  const isMusic = (staff: Staff) => isLong(staff) && hasOuterLine(page, staff) && isSparse(page, staff);
+  if (knownSpace !== null || fiveLineStaves.some(isMusic)) return fiveLineStaves;
   return trackedStaves.some(isLong)
     ? rows.map((row) => createStaff(page, row, 1, getOneLineSpace(page, height / 2)))
     : [];
@@ -120,29 +126,35 @@ function isFragmentOf(fragment: Staff, staff: Staff): boolean {
 /** Tells whether the surviving lines of `worn` were miscounted, which moves it off the barlines of `faded`. */
 function isMisplaced(worn: Staff, faded: Staff): boolean {
   const distance = Math.abs(getPathY(worn.path, (faded.left + faded.right) / 2) - getCentreY(faded));
-  return worn.isClear === false && distance > MAX_PATH_ERROR * faded.space && !isFragmentOf(faded, worn);
+  return !worn.isClear && distance > MAX_PATH_ERROR * faded.space && !isFragmentOf(faded, worn);
 }
 
-/** Adds the staves that only their barlines locate to `trackedStaves`, which are sorted from the top. */
-export function addFadedStaves(page: Bitmap, trackedStaves: Staff[]): Staff[] {
-  const longest = findBest(trackedStaves, getStaffLength);
-  const isIntact =
-    longest &&
-    trackedStaves.every(({ isClear }) => isClear) &&
-    !trackedStaves.slice(1, -1).some((staff) => isFragmentOf(staff, longest));
-  if (isIntact) return trackedStaves;
+/** Tells whether `staff` starts or ends in the same column as another of `staves`. */
+function sharesEnd(staff: Staff, staves: readonly Staff[]): boolean {
+  const getMisalignment = (other: Staff) =>
+    Math.min(Math.abs(staff.left - other.left), Math.abs(staff.right - other.right));
+  return staves.some(
+    (other) => other !== staff && getMisalignment(other) < MAX_END_MISALIGNMENT * staff.space,
+  );
+}
 
-  const hasOnlySingleLines = trackedStaves.every(({ lineCount }) => lineCount === 1);
+/** Adds the staves that only their barlines locate to `trackedStaves`, in place of their tracked fragments. */
+export function addFadedStaves(page: Bitmap, trackedStaves: Staff[]): Staff[] {
+  if (trackedStaves.length > 0 && trackedStaves.every(({ isClear }) => isClear)) return trackedStaves;
+
+  const hasSingleLines =
+    findKnownSpace(trackedStaves) === null && !trackedStaves.some(({ isClear }) => isClear);
   let staves = trackedStaves;
   const candidates = findBarlineStaves(page, trackedStaves);
   // The letters of a title are at neither margin.
   for (const faded of candidates.filter((staff) => sharesEnd(staff, [...trackedStaves, ...candidates]))) {
-    const rivals = staves.filter((staff) => overlapsStaff(faded.path, faded.space, [staff]));
-    const isRemnant = (rival: Staff) =>
-      isFragmentOf(rival, faded) ||
-      isMisplaced(rival, faded) ||
-      (hasOnlySingleLines && rival.lineCount < faded.lineCount);
-    if (rivals.every(isRemnant)) staves = [...staves.filter((staff) => !rivals.includes(staff)), faded];
+    const overlapping = staves.filter((staff) => overlapsStaff(faded.path, faded.space, [staff]));
+    const isReplaced = (tracked: Staff) =>
+      isFragmentOf(tracked, faded) ||
+      isMisplaced(tracked, faded) ||
+      (hasSingleLines && tracked.lineCount < faded.lineCount);
+    if (overlapping.every(isReplaced))
+      staves = [...staves.filter((staff) => !overlapping.includes(staff)), faded];
   }
   return staves;
 }

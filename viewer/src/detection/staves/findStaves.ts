@@ -4,10 +4,10 @@ import type { Bitmap } from '../image/bitmap';
 import { findBest } from '../series';
 import { addFadedStaves } from './fadedStaves';
 import { findFiveLineStaves } from './fiveLineStaves';
-import { alignWithMargins, markMarginEnds } from './margins';
+import { completeStaves, markMarginEnds } from './margins';
 import { findOneLineStaves } from './oneLineStaves';
 import { computeRidgeProfiles } from './profiles';
-import { getCentreY, getStaffLength, PATH_STEP_PX, sharesEnd, type Staff } from './staff';
+import { getCentreY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 
 // Relative to the longest staff of the page.
 const MAX_OSSIA_SIZE = 0.87;
@@ -40,24 +40,20 @@ function removeOssias(staves: Staff[]): Staff[] {
   );
 }
 
-/** Removes rows of text, whose serifs pass for worn lines. They are oversized, or share no end with a staff. */
-function removeTextRows(staves: Staff[]): Staff[] {
-  if (!staves.some(({ isClear }) => isClear)) return staves;
-  const maxSpace = MAX_SIZE_RATIO * getMedian(staves.map(({ space }) => space));
-  return staves
-    .filter(({ space }) => space <= maxSpace)
-    .filter((staff) => staff.isClear || sharesEnd(staff, staves));
-}
-
-function sortStaves(staves: Staff[]): Staff[] {
-  return staves.toSorted((first, second) => getCentreY(first) - getCentreY(second));
+/** Removes staves of a very different size, whose lines are rows of text, beams or every other staff line. */
+function removeSizeOutliers(staves: Staff[]): Staff[] {
+  if (staves.length === 0) return [];
+  const medianSpace = getMedian(staves.map(({ space }) => space));
+  return staves.filter(({ space }) => Math.max(space / medianSpace, medianSpace / space) <= MAX_SIZE_RATIO);
 }
 
 /** Returns the staves of a deskewed page, from the top. */
 export function findStaves(page: Bitmap): Staff[] {
   const profiles = computeRidgeProfiles(page, { bandWidth: PATH_STEP_PX, sampleStep: 2 });
-  const fiveLineStaves = removeOssias(removeLedgerStacks(findFiveLineStaves(page, profiles)));
+  const fiveLineStaves = removeOssias(
+    removeLedgerStacks(removeSizeOutliers(findFiveLineStaves(page, profiles))),
+  );
   const trackedStaves = [...fiveLineStaves, ...findOneLineStaves(page, profiles, fiveLineStaves)];
-  const alignedStaves = sortStaves(alignWithMargins(page, trackedStaves));
-  return markMarginEnds(sortStaves(removeTextRows(addFadedStaves(page, alignedStaves))));
+  const staves = completeStaves(page, profiles, addFadedStaves(page, trackedStaves));
+  return markMarginEnds(staves).sort((first, second) => getCentreY(first) - getCentreY(second));
 }

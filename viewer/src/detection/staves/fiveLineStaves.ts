@@ -1,18 +1,18 @@
 import { getItem, getMedian } from '@tactus/core';
 
 import type { Bitmap } from '../image/bitmap';
-import { findBest, getShare } from '../series';
-import { refineCurvedPath } from './curvedPaths';
+import { getLength, getShare } from '../series';
 import { findStaffExtent, hasLineInk } from './extent';
-import { addIncompleteStaves } from './incompleteStaves';
-import { estimateStaffSpace, MAX_WORN_SPACE_PX, MIN_SPACE_PX } from './lineSpacing';
+import { fitPathToLines } from './pathFitting';
 import { findPeaks, MIN_LINE_STRENGTH, sampleProfile, type RidgeProfile } from './profiles';
-import { selectStaves } from './selection';
-import { FIVE_LINE_OFFSETS, getPathY, type Staff } from './staff';
-import { trackPath, trackWornStaff, type Seed } from './tracking';
+import { FIVE_LINE_OFFSETS, getPathY, getStaffLength, overlapsStaff, type Staff } from './staff';
+import { trackPath, type Seed } from './tracking';
 
+const MIN_SPACE_PX = 4.5;
 const MAX_SPACE_PX = 60;
 
+/** Rows of text are as faint as a worn staff, but farther apart. */
+const MAX_WORN_SPACE_PX = 22;
 const MIN_WORN_LINE_STRENGTH = 5;
 
 /** How far a line may be from its evenly spaced position, in staff spaces. */
@@ -26,6 +26,9 @@ const MIN_CLEAR_LINE_SHARE = 0.6;
 
 /** Breaks a tie in favour of the track that more bands agree with. */
 const SEED_SCORE = 0.001;
+
+/** A path that rises and falls by less is level. */
+const MIN_CURVE_HEIGHT_PX = 4;
 
 /** Bounds the work on a page of hatching or noise. */
 const MAX_TRACK_COUNT = 400;
@@ -84,7 +87,8 @@ function trackSeeds(profiles: RidgeProfile[]): Track[] {
   return tracks.filter((track) => track.spaces.length >= MIN_SEED_COUNT);
 }
 
-function averageProfiles(profiles: RidgeProfile[], length: number): RidgeProfile {
+function averageProfiles(profiles: RidgeProfile[]): RidgeProfile {
+  const { length } = getItem(profiles, 0);
   const mean = new Float32Array(length);
   for (const profile of profiles) {
     for (let y = 0; y < length; y++) mean[y] = (mean[y] ?? 0) + (profile[y] ?? 0) / profiles.length;
@@ -93,10 +97,10 @@ function averageProfiles(profiles: RidgeProfile[], length: number): RidgeProfile
 }
 
 /** Finds staves whose lines are too worn to show in any one band, from the mean of all bands. */
-function findWornTracks(profiles: RidgeProfile[], meanProfile: RidgeProfile): Track[] {
-  return findSeeds(meanProfile, 0, MIN_WORN_LINE_STRENGTH)
+function findWornTracks(profiles: RidgeProfile[]): Track[] {
+  return findSeeds(averageProfiles(profiles), 0, MIN_WORN_LINE_STRENGTH)
     .filter(({ space }) => space <= MAX_WORN_SPACE_PX)
-    .map(({ y, space }) => ({ path: trackWornStaff(profiles, y, space), spaces: [space] }));
+    .map(({ y, space }) => ({ path: profiles.map(() => y), spaces: [space] }));
 }
 
 /** Scores a track by its weakest line, so that four lines and a row of ledger lines lose to the real five. */
@@ -112,29 +116,25 @@ function scoreTrack(page: Bitmap, { path, spaces }: Track) {
   return { path, space, isClear, score: Math.min(...coverages) + SEED_SCORE * spaces.length };
 }
 
-function refineStaff(page: Bitmap, profiles: RidgeProfile[], staff: Staff): Staff {
-  const path = refineCurvedPath(profiles, staff.path, staff.space);
-  const extent = path === staff.path ? null : findStaffExtent(page, path, staff.space);
-  return extent ? { ...staff, path, left: extent.start, right: extent.end } : staff;
+/** Fits a curved staff again, because band-by-band tracking loses it wherever notes hide faint lines. */
+function extendCurvedStaff(page: Bitmap, profiles: RidgeProfile[], staff: Staff): Staff {
+  if (Math.max(...staff.path) - Math.min(...staff.path) < MIN_CURVE_HEIGHT_PX) return staff;
+  const path = fitPathToLines(profiles, staff);
+  const extent = findStaffExtent(page, path, staff.space);
+  return extent && getLength(extent) > getStaffLength(staff) + staff.space
+    ? { ...staff, path, left: extent.start, right: extent.end }
+    : staff;
 }
 
+/** Returns the best of each group of overlapping tracks that follows a five-line staff. */
 export function findFiveLineStaves(page: Bitmap, profiles: RidgeProfile[]): Staff[] {
-  const meanProfile = averageProfiles(profiles, page.height);
-  const tracks = [...trackSeeds(profiles), ...findWornTracks(profiles, meanProfile)];
-  const candidates = tracks.map((track) => scoreTrack(page, track));
-
-  const clearStaves = selectStaves(
-    page,
-    candidates.filter(({ isClear }) => isClear),
-  ).map((staff) => refineStaff(page, profiles, staff));
-  const lineYs = findPeaks(meanProfile, MIN_LINE_STRENGTH);
-  const trackedSpace = findBest(candidates, ({ score }) => score)?.space;
-  const space = clearStaves.length > 0 ? trackedSpace : (estimateStaffSpace(lineYs) ?? trackedSpace);
-  if (space === undefined) return [];
-  // A weak candidate may be a few lines off, so staves that barlines locate take precedence over it.
-  return selectStaves(
-    page,
-    candidates.filter(({ isClear }) => !isClear),
-    addIncompleteStaves(page, profiles, lineYs, clearStaves, space),
-  );
+  const candidates = [...trackSeeds(profiles), ...findWornTracks(profiles)]
+    .map((track) => scoreTrack(page, track))
+    .sort((first, second) => Number(second.isClear) - Number(first.isClear) || second.score - first.score);
+  const staves: Staff[] = [];
+  for (const { path, space, isClear } of candidates) {
+    const extent = overlapsStaff(path, space, staves) ? null : findStaffExtent(page, path, space);
+    if (extent) staves.push({ lineCount: 5, space, path, isClear, left: extent.start, right: extent.end });
+  }
+  return staves.map((staff) => extendCurvedStaff(page, profiles, staff));
 }

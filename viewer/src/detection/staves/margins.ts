@@ -1,32 +1,27 @@
-// The staves of a page repeat a clef at the left margin and a barline at the right one. Both outlast worn lines.
+// A staff runs from a clef to a barline, so the two complete what line tracking lost.
 import { getItem } from '@tactus/core';
 
-import { FAINT_INK, hasInkInRow, SOLID_INK, type Bitmap } from '../image/bitmap';
-import { findRuns, getCentre, getLength } from '../series';
-import { findBarlineColumns, MIN_BARLINE_COUNT } from './incompleteStaves';
-import { getPathY, overlapsStaff, sampleStaffRegion, type Staff } from './staff';
+import { FAINT_INK, hasInkInRow, type Bitmap } from '../image/bitmap';
+import type { Point } from '../image/transforms';
+import { findBest, hasShare } from '../series';
+import { BARLINE_CLEARANCE, createStrip, getColumn, getRows, type Strip } from '../symbols/strip';
+import { listClearBarlineXs } from '../symbols/strokes';
+import { findClefs } from './clefs';
+import { fitPathToLines } from './pathFitting';
+import type { RidgeProfile } from './profiles';
+import { getPathY, getStaffLength, MIN_STAFF_DISTANCE, type Staff } from './staff';
 
 // In staff spaces.
-const STAFF_HEIGHT = 4;
-const HEIGHT_TOLERANCE = 0.45;
-const MARGIN_TOLERANCE = 0.5;
-const MAX_SHIFT = 3;
-const MAX_OVERHANG = 3;
-const CLEF_REGION = { left: 0, right: 4, top: -3, bottom: 3 };
-
-/** In pixels per staff space. */
-const CLEF_RESOLUTION = 6;
-const MIN_CLEF_SIMILARITY = 0.5;
-const MIN_CLEF_DENSITY = 0.1;
+const MAX_END_ERROR = 1.5;
+const MAX_PATH_ERROR = 0.5;
+const MAX_WORN_PATH_ERROR = 3.5;
+const MIN_STAFF_LENGTH = 8;
 
 const MIN_MARGIN_STAFF_COUNT = 3;
+const MIN_STREAK_COVERAGE = 0.85;
 
-interface Margins {
-  /** A staff that starts at the left margin. */
-  clefStaff: Staff;
-  right: number;
-  barlineYs: number[];
-}
+/** With fewer barlines, and neither five clear lines nor a known clef, a staff is text or the paper's edge. */
+const MIN_BARLINE_COUNT = 2;
 
 /** Returns the staff whose end on `side` is the median, rounded towards the edge of the page. */
 function findMarginStaff(staves: Staff[], side: 'left' | 'right'): Staff {
@@ -35,75 +30,85 @@ function findMarginStaff(staves: Staff[], side: 'left' | 'right'): Staff {
   return getItem(sortedStaves, Math.floor(staves.length / 2));
 }
 
-/** Returns the middle row of each stroke at the right end of `staff`, anywhere on the page, that has its height. */
-function listClosingBarlineYs(page: Bitmap, { right, space }: Staff): number[] {
-  const tolerancePx = Math.round(MARGIN_TOLERANCE * space);
-  const columns = { start: right - tolerancePx, end: right + tolerancePx };
-  return findRuns({ start: 0, end: page.height }, (y) => hasInkInRow(page, columns, y, FAINT_INK), 1)
-    .filter((rows) => Math.abs(getLength(rows) / space - STAFF_HEIGHT) <= HEIGHT_TOLERANCE)
-    .map(getCentre);
+/** Returns the distance of `clef` from the middle line of a staff, in staff spaces. */
+function getClefDistance({ path, space }: Staff, clef: Point): number {
+  return Math.abs(clef.y - getPathY(path, clef.x)) / space;
 }
 
-function moveStaff(staff: Staff, deltaY: number): Staff {
-  return { ...staff, isClear: false, path: staff.path.map((y) => y + deltaY) };
+function startsAtClef(staff: Staff, clef: Point): boolean {
+  return (
+    getClefDistance(staff, clef) < MAX_PATH_ERROR &&
+    Math.abs(staff.left - clef.x) < MAX_END_ERROR * staff.space
+  );
 }
 
-/** Returns the intersection over union of the solid ink that two staves have at the left end of `reference`. */
-function compareClefs(page: Bitmap, staff: Staff, reference: Staff): number {
-  const clef = sampleStaffRegion(page, reference, CLEF_REGION, CLEF_RESOLUTION).data;
-  const patch = sampleStaffRegion(
-    page,
-    { ...staff, left: reference.left },
-    CLEF_REGION,
-    CLEF_RESOLUTION,
-  ).data;
-  const countSolidPixels = (select: (first: number, second: number) => number) =>
-    clef.filter((ink, index) => select(ink, patch[index] ?? 0) >= SOLID_INK).length;
-  return countSolidPixels(Math.min) / Math.max(countSolidPixels(Math.max), MIN_CLEF_DENSITY * clef.length);
+/** A clef can be off the path of a worn staff or a fragment. Off five clear lines, it is a C clef on another line. */
+function isClefOf(staff: Staff, clef: Point): boolean {
+  const isTrackedAtClef = staff.isClear && staff.left - clef.x < MAX_END_ERROR * staff.space;
+  return getClefDistance(staff, clef) < (isTrackedAtClef ? MAX_PATH_ERROR : MAX_WORN_PATH_ERROR);
 }
 
-/** Starts `staff` where `reference` starts if it has the same clef there. */
-function alignWithClef(page: Bitmap, staff: Staff, reference: Staff): Staff {
-  const isMisaligned = Math.abs(staff.left - reference.left) > staff.space;
-  return isMisaligned && compareClefs(page, staff, reference) >= MIN_CLEF_SIMILARITY
-    ? { ...staff, left: reference.left }
-    : staff;
+/** Returns two staves of zero length at `clef`: one along the surviving lines, and one parallel to `neighbour`. */
+function traceFromClef(profiles: RidgeProfile[], neighbour: Staff, clef: Point): Staff[] {
+  const deltaY = clef.y - getPathY(neighbour.path, clef.x);
+  const path = neighbour.path.map((y) => y + deltaY);
+  const parallel = { ...neighbour, path, isClear: false, left: clef.x, right: clef.x };
+  return [{ ...parallel, path: fitPathToLines(profiles, parallel) }, parallel];
 }
 
-/** Extends a short staff, such as a piece's last, to the last barline before column `maxRight`. */
-function extendToLastBarline(page: Bitmap, staff: Staff, maxRight: number): Staff {
-  const barline = findBarlineColumns(page, staff.path, staff.space).findLast(({ end }) => end < maxRight);
-  return { ...staff, right: Math.max(staff.right, barline?.end ?? 0) };
+/** Tells whether the stroke at page column `x` continues far above and below the staff, as a copier's streak does. */
+function isStreak(strip: Strip, x: number): boolean {
+  const columns = {
+    start: getColumn(strip, x) - BARLINE_CLEARANCE,
+    end: getColumn(strip, x) + BARLINE_CLEARANCE,
+  };
+  return hasShare(
+    getRows(-4, 4),
+    (y) => hasInkInRow(strip.image, columns, y, FAINT_INK),
+    MIN_STREAK_COVERAGE,
+  );
 }
 
-/** Extends `staff` to its closing barline, and moves it by whole lines if its surviving lines were miscounted. */
-function alignWithBarline(page: Bitmap, staff: Staff, { clefStaff, right, barlineYs }: Margins): Staff {
-  const shift = barlineYs
-    .map((y) => Math.round((y - getPathY(staff.path, right)) / staff.space))
-    .find((candidate) => Math.abs(candidate) <= MAX_SHIFT);
-  if (staff.right > right + MAX_OVERHANG * staff.space) return staff;
-  if (shift === undefined) return extendToLastBarline(page, staff, right);
-  const extendedStaff = { ...staff, right: Math.max(staff.right, right) };
-  if (shift === 0) return extendedStaff;
-  const movedStaff: Staff = { ...moveStaff(extendedStaff, shift * staff.space), lineCount: 5 };
-  // A stem at the margin suggests a shift too, so a staff with five clear lines moves only if its clef agrees.
-  const minSimilarity = Math.max(MIN_CLEF_SIMILARITY, compareClefs(page, staff, clefStaff));
-  return !staff.isClear || compareClefs(page, movedStaff, clefStaff) > minSimilarity ? movedStaff : staff;
+/** Counts the barlines along `staff` up to column `marginX`, and extends the staff to the last one. */
+function followBarlines(page: Bitmap, staff: Staff, marginX: number) {
+  const strip = createStrip(page, { ...staff, right: Math.max(staff.right, marginX) });
+  const barlineXs = listClearBarlineXs(strip);
+  const lastX = Math.ceil(barlineXs.findLast((x) => !isStreak(strip, x)) ?? 0);
+  const right = lastX - staff.right > MAX_END_ERROR * staff.space ? lastX : staff.right;
+  return { staff: { ...staff, right }, barlineCount: barlineXs.length };
 }
 
-/** Corrects the ends of `staves` from the page's margins, and adds the staves that kept only their barlines. */
-export function alignWithMargins(page: Bitmap, staves: Staff[]): Staff[] {
+/** Extends `staves` to their clefs and last barlines, adds a staff for each other clef, and removes false ones. */
+export function completeStaves(page: Bitmap, profiles: RidgeProfile[], staves: Staff[]): Staff[] {
   if (staves.length === 0) return [];
-  const clefStaff = findMarginStaff(staves, 'left');
-  const fullStaff = findMarginStaff(staves, 'right');
-  const { path, right, space } = fullStaff;
-  const barlineYs = listClosingBarlineYs(page, fullStaff);
-  const alignedStaves = staves.map((staff) => alignWithBarline(page, staff, { clefStaff, right, barlineYs }));
-  const fadedStaves = barlineYs
-    .map((y) => moveStaff(fullStaff, y - getPathY(path, right)))
-    .filter((staff) => !overlapsStaff(staff.path, space, alignedStaves))
-    .filter((staff) => findBarlineColumns(page, staff.path, space).length >= MIN_BARLINE_COUNT);
-  return [...alignedStaves, ...fadedStaves].map((staff) => alignWithClef(page, staff, clefStaff));
+  const reference = findMarginStaff(staves, 'left');
+  const marginX = findMarginStaff(staves, 'right').right;
+  const clefs = findClefs(page, reference);
+  const wholeStaves = staves.filter(
+    (staff) =>
+      marginX - staff.right < MAX_END_ERROR * staff.space && clefs.some((clef) => startsAtClef(staff, clef)),
+  );
+  const selectStaffAtClef = (clef: Point, fragments: Staff[]) => {
+    const neighbour = findBest(wholeStaves, (staff) => -getClefDistance(staff, clef)) ?? reference;
+    const candidates = [...fragments, ...traceFromClef(profiles, neighbour, clef)]
+      .map((staff) => followBarlines(page, staff, marginX))
+      .filter(({ staff }) => getStaffLength(staff) >= MIN_STAFF_LENGTH * staff.space);
+    return findBest(candidates, ({ barlineCount }) => barlineCount)?.staff ?? [];
+  };
+
+  const completedStaves = staves.flatMap((staff) => {
+    if (wholeStaves.includes(staff)) return staff;
+    const clef = clefs.find((candidate) => isClefOf(staff, candidate));
+    if (clef)
+      return selectStaffAtClef(clef, [startsAtClef(staff, clef) ? staff : { ...staff, left: clef.x }]);
+    if (staff.isClear) return staff;
+    const extended = followBarlines(page, staff, marginX);
+    return extended.barlineCount >= MIN_BARLINE_COUNT ? extended.staff : [];
+  });
+  const missedStaves = clefs
+    .filter((clef) => completedStaves.every((staff) => getClefDistance(staff, clef) >= MIN_STAFF_DISTANCE))
+    .flatMap((clef) => selectStaffAtClef(clef, []));
+  return [...completedStaves, ...missedStaves];
 }
 
 /** Sets `endsAtMargin` on each of `staves`. */

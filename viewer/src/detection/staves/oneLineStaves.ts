@@ -3,8 +3,8 @@ import { getItem, getMedian } from '@tactus/core';
 import { FAINT_INK, getInk, type Bitmap } from '../image/bitmap';
 import { findBest, findRuns, getCentre, getLength, getShare, hasShare, type Run } from '../series';
 import { hasLineInk } from './extent';
+import { trackSingleLine } from './pathFitting';
 import { findPeaks, MIN_LINE_STRENGTH, type RidgeProfile } from './profiles';
-import { trackSingleLine } from './singleLine';
 import { getCentreY, getPathY, getStaffLength, PATH_STEP_PX, type Staff } from './staff';
 import type { Seed } from './tracking';
 
@@ -28,6 +28,11 @@ const MIN_BARE_SHARE = 0.25;
 const MIN_STAFF_DISTANCE = 4.5;
 const MAX_MISALIGNMENT = 2.5;
 const MAX_COURTESY_WIDTH = 5;
+
+/** In staff spaces from the left end. */
+const CLEF_COLUMNS = { start: 1, end: 3.2 };
+const TREBLE_CLEF_OFFSETS = [-2.5, -1.5, 1.5, 2.5];
+const MIN_CLEF_COVERAGE = 0.06;
 
 /** The largest distance of a tempo or expression text from its staff's middle line, in staff spaces. */
 const MAX_STAFF_TEXT_DISTANCE = 7;
@@ -74,10 +79,12 @@ function measureSpace(page: Bitmap, path: number[], extent: Run): number | null 
 }
 
 function traceStaff(page: Bitmap, path: number[], knownSpace: number | undefined): Staff | null {
-  const isOnLine = (x: number) => hasLineInk(page, x, getPathY(path, x));
+  const hasInk = (x: number, offsetPx: number) => hasLineInk(page, x, getPathY(path, x) + offsetPx);
+  const isInBorder = (x: number) => hasInk(x, -MAX_BARLINE_REACH_PX) && hasInk(x, MAX_BARLINE_REACH_PX);
+  const isOnLine = (x: number) => hasInk(x, 0) && !isInBorder(x);
   const extent = findBest(findRuns({ start: 0, end: page.width }, isOnLine, MAX_DROPOUT_PX), getLength);
   if (!extent || getShare(extent, isOnLine) < MIN_LINE_COVERAGE) return null;
-  const hasInkAbove = (x: number) => hasLineInk(page, x, getPathY(path, x) - 2 * MIN_BARLINE_REACH_PX);
+  const hasInkAbove = (x: number) => hasInk(x, -2 * MIN_BARLINE_REACH_PX);
   if (getShare(extent, hasInkAbove) > MAX_BACKGROUND_COVERAGE) return null;
   const space = measureSpace(page, path, extent);
   if (space === null) return null;
@@ -117,6 +124,15 @@ export function hasOuterLine(page: Bitmap, { path, space, left, right }: Staff):
   );
 }
 
+/** Tells whether `staff` starts with a G clef, which reaches beyond both outer lines of a five-line staff. */
+function hasTrebleClef(page: Bitmap, { path, space, left }: Staff): boolean {
+  const columns = { start: left + CLEF_COLUMNS.start * space, end: left + CLEF_COLUMNS.end * space };
+  const hasInk = (offset: number) =>
+    hasShare(columns, (x) => hasLineInk(page, x, getPathY(path, x) + offset * space), MIN_CLEF_COVERAGE);
+  // A black border continues below the clef.
+  return TREBLE_CLEF_OFFSETS.every(hasInk) && !hasInk(MIN_STAFF_DISTANCE);
+}
+
 /** Finds percussion staves, and worn staves that kept their middle line, where `fiveLineStaves` leave room. */
 export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLineStaves: Staff[]): Staff[] {
   const staves = [...fiveLineStaves];
@@ -137,5 +153,9 @@ export function findOneLineStaves(page: Bitmap, profiles: RidgeProfile[], fiveLi
   const oneLineStaves = staves.slice(fiveLineStaves.length);
   return oneLineStaves
     .map((staff) => ({ ...staff, space: getMedian(oneLineStaves.map(({ space }) => space)) }))
-    .map((staff) => (hasOuterLine(page, staff) ? { ...staff, lineCount: 5, isClear: false } : staff));
+    .map((staff) =>
+      hasOuterLine(page, staff) || hasTrebleClef(page, staff)
+        ? { ...staff, lineCount: 5, isClear: false }
+        : staff,
+    );
 }

@@ -12,10 +12,7 @@ export const FIVE_LINE_OFFSETS = [-2, -1, 0, 1, 2];
 export const SPACE_OFFSETS = [-1.5, -0.5, 0.5, 1.5];
 
 /** Between the middle lines of two five-line staves, in staff spaces. */
-const MIN_STAFF_DISTANCE = 5.8;
-
-/** Between the ends of two staves at one margin, in staff spaces. */
-const MAX_END_MISALIGNMENT = 2.5;
+export const MIN_STAFF_DISTANCE = 5.8;
 
 /** A staff in a deskewed page, in pixels. */
 export interface Staff {
@@ -38,6 +35,11 @@ export function getPathY(path: readonly number[], x: number): number {
   return before + (getItem(path, Math.ceil(position)) - before) * (position % 1);
 }
 
+/** Returns the distance of each line from the middle one, in staff spaces. */
+export function getLineOffsets({ lineCount }: Staff): number[] {
+  return lineCount === 1 ? [0] : FIVE_LINE_OFFSETS;
+}
+
 export function getStaffLength(staff: Staff): number {
   return staff.right - staff.left;
 }
@@ -48,15 +50,6 @@ export function overlapsStaff(path: readonly number[], space: number, staves: re
     const distance = Math.abs(getPathY(path, (staff.left + staff.right) / 2) - getCentreY(staff));
     return distance < (MIN_STAFF_DISTANCE * (space + staff.space)) / 2;
   });
-}
-
-/** Tells whether `staff` starts or ends in the same column as another of `staves`. */
-export function sharesEnd(staff: Staff, staves: readonly Staff[]): boolean {
-  const getMisalignment = (other: Staff) =>
-    Math.min(Math.abs(staff.left - other.left), Math.abs(staff.right - other.right));
-  return staves.some(
-    (other) => other !== staff && getMisalignment(other) < MAX_END_MISALIGNMENT * staff.space,
-  );
 }
 
 export function getTopY(staff: Staff, x: number): number {

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import { findStaves } from '../staves/findStaves';
 import { SPACE_PX, STAFF_RIGHT, SyntheticPage, warpBitmap } from '../testing/syntheticPage';
-import { correctPerspective, listClearBarlineXs } from './perspective';
+import { correctPerspective } from './perspective';
 import { createStrip } from './strip';
+import { listClearBarlineXs } from './strokes';
 
 const STAFF_YS = [7.5, 16.5, 25.5, 34.5, 43.5, 52.5];
 const BARLINE_XS = [18, 35, 62];

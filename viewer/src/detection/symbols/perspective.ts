@@ -1,11 +1,9 @@
 import { getItem } from '@tactus/core';
 
-import { getCentre, getMean } from '../series';
+import { getMean } from '../series';
 import { getCentreY, getStaffLength } from '../staves/staff';
 import type { Strip } from './strip';
-import { findStrokes } from './strokes';
-
-const MIN_CLEAR_CONFIDENCE = 0.95;
+import { listClearBarlineXs } from './strokes';
 
 /** With fewer pairs of strokes, a wrong pair would distort the mean. */
 const MIN_PAIR_COUNT = 6;
@@ -14,14 +12,6 @@ const MIN_PAIR_COUNT = 6;
 interface BarlinePair {
   x: number;
   slope: number;
-}
-
-/** Returns the page column of each barline that one staff shows clearly; of a double barline, the last stroke's. */
-export function listClearBarlineXs(strip: Strip): number[] {
-  return findStrokes(strip, [])
-    .filter(({ confidence }) => confidence >= MIN_CLEAR_CONFIDENCE)
-    .map(getCentre)
-    .filter((x, index, xs) => (xs[index + 1] ?? Infinity) - x > 2 * strip.staff.space);
 }
 
 /** Pairs the clear barlines of two adjacent staves that are within a staff space of each other. */

@@ -2,7 +2,7 @@ import { getMedian } from '@tactus/core';
 
 import { getDensity, getInk, type Bitmap } from '../image/bitmap';
 import { getMean, type Run } from '../series';
-import { FIVE_LINE_OFFSETS, sampleStaffRegion, type Staff } from '../staves/staff';
+import { getLineOffsets, sampleStaffRegion, type Staff } from '../staves/staff';
 
 /** Pixels per staff space in a strip. */
 export const SPACE = 12;
@@ -98,7 +98,7 @@ export function createStrip(page: Bitmap, staff: Staff): Strip {
   const region = { left: -SIDE_MARGIN, right: length + SIDE_MARGIN, top: -HALF_HEIGHT, bottom: HALF_HEIGHT };
   const image = sampleStaffRegion(page, staff, region, SPACE);
   const symbols = { ...image, data: image.data.slice() };
-  removeStaffLines(symbols, (staff.lineCount === 1 ? [0] : FIVE_LINE_OFFSETS).map(getRow));
+  removeStaffLines(symbols, getLineOffsets(staff).map(getRow));
   return {
     staff,
     image,

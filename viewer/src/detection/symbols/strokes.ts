@@ -17,6 +17,9 @@ export const MIN_CONFIDENCE = 0.02;
 /** No alternative reading leaves out a barline with this confidence. */
 export const CERTAIN_CONFIDENCE = 0.995;
 
+/** One staff alone establishes a barline with this confidence. */
+const MIN_CLEAR_CONFIDENCE = 0.95;
+
 // The references for a stroke's thickness are the staff's certain barlines, without the heavy ones.
 const MIN_REFERENCE_COUNT = 3;
 const MAX_REFERENCE_WIDTH = SPACE / 2;
@@ -92,4 +95,12 @@ export function findStrokes(strip: Strip, outerSides: StaffSide[]): Stroke[] {
   return selectOneLineBarlines(strip, findStrokeCandidates(strip)).map((columns) =>
     createStroke(strip, columns, 1),
   );
+}
+
+/** Returns the page column of each barline that one staff shows clearly; of a double barline, the last stroke's. */
+export function listClearBarlineXs(strip: Strip): number[] {
+  return findStrokes(strip, [])
+    .filter(({ confidence }) => confidence >= MIN_CLEAR_CONFIDENCE)
+    .map(getCentre)
+    .filter((x, index, xs) => (xs[index + 1] ?? Infinity) - x > 2 * strip.staff.space);
 }

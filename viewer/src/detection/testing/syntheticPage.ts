@@ -61,6 +61,10 @@ export class SyntheticPage {
     for (const offset of lineOffsets)
       this.fillRectangle(PAGE_WIDTH / 2, y + offset, STAFF_RIGHT - STAFF_LEFT, 0.12);
     for (const x of [...barlineXs, STAFF_RIGHT]) this.fillRectangle(x, y, 0.16, 4.1);
+    return this.drawClef(y);
+  }
+
+  drawClef(y: number): this {
     this.fillRectangle(STAFF_LEFT + 1, y, 0.5, 4).fillRectangle(STAFF_LEFT + 1.6, y, 0.16, 4);
     return this.fillEllipse(STAFF_LEFT + 2.5, y - 1, 1.6, 1.8).fillEllipse(STAFF_LEFT + 2.5, y + 1, 1.6, 1.8);
   }
