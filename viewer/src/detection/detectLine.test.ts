@@ -113,6 +113,14 @@ test('does not skip two longas after the clef as a time signature', async () => 
   expect(getItem((await detectOnlyLine(page)).barlines, 0) * PAGE_WIDTH).toBeLessThan(13);
 });
 
+test('does not skip a longa and a whole rest after the clef as a time signature', async () => {
+  const page = new SyntheticPage()
+    .drawStaff(STAFF_Y, [18])
+    .fillRectangle(13.5, STAFF_Y, 0.6, 2)
+    .fillRectangle(14.7, STAFF_Y - 0.72, 1.2, 0.56);
+  expect(getItem((await detectOnlyLine(page)).barlines, 0) * PAGE_WIDTH).toBeLessThan(13);
+});
+
 test('doubts a line with a blank bar', async () => {
   expect((await detectOnlyLine(createPage([30, 50]))).doubtful).toBe(true);
 });

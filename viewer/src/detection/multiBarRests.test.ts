@@ -97,3 +97,24 @@ test('reads a multi-bar rest whose end a clef overlaps', async () => {
     .drawNumber(27, REST_X, STAFF_Y - 4);
   expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 27, 1]);
 });
+
+test('reads a church-style rest directly before a change of clef', async () => {
+  const page = createPage()
+    .fillRectangle(45.6, STAFF_Y, 0.6, 2)
+    .fillEllipse(47.4, STAFF_Y - 1.4, 2.1, 1.6)
+    .drawNumber(4, 45.5, STAFF_Y - 4.5);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 4, 1]);
+});
+
+test('does not take numbered bars of notes in the third space for rests', async () => {
+  const page = createPage().drawNumber(7, REST_X, STAFF_Y - 4);
+  for (const x of [REST_X - 3, REST_X + 3])
+    page.fillRectangle(x, STAFF_Y - 0.5, 1.25, 1).fillRectangle(x - 0.55, STAFF_Y + 1.25, 0.16, 3.5);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 1, 1]);
+});
+
+test('does not take a whole note below the text "a 2" for a breve rest', async () => {
+  const page = createPage().drawNumber(2, REST_X + 0.5, STAFF_Y - 4);
+  for (const x of [REST_X - 0.55, REST_X + 0.55]) page.fillRectangle(x, STAFF_Y - 0.5, 0.5, 1);
+  expect((await detectOnlyLine(page)).measuresPerBar).toEqual([1, 1, 1]);
+});

@@ -1,30 +1,18 @@
 import { getItem } from '@tactus/core';
 
-import { getHeight, type Bitmap, type Box } from './image/bitmap';
-import { CERTAIN_PROBABILITY, getTopProbability, readNumber } from './numbers/readNumber';
+import type { Bitmap } from './image/bitmap';
+import { CERTAIN_PROBABILITY, getTopProbability } from './numbers/readNumber';
 import type { NumberGuess } from './numbers/readWord';
+import { readNumberAbove, readNumberBelow } from './numbers/restNumbers';
 import { findBest, getCentre, getLength, type Run } from './series';
-import { getCentreY } from './staves/staff';
 import { isBlankBar } from './symbols/glyphs';
-import { findRestGlyph } from './symbols/restGlyphs';
+import { findInnerColumns, findRestGlyph } from './symbols/restGlyphs';
 import { findRestSymbol, type RestSymbol } from './symbols/restSymbols';
-import { skipSignatures } from './symbols/signatures';
-import { BARLINE_CLEARANCE, getBarColumns, getStaffOffset, SPACE, type Strip } from './symbols/strip';
-
-// In staff spaces.
-const NUMBER_REGION_RADIUS = 4.5;
-const NUMBER_HEIGHT = 2.3;
-const MAX_NUMBER_MISALIGNMENT = 1.3;
-const MAX_NUMBER_ELEVATION = 3.2;
-const MIN_NUMBER_HEIGHT = 1.1;
-const NUMBER_BELOW_ROWS = { top: 1.6, bottom: 5.8 };
+import { getBarColumns, SPACE, type Strip } from './symbols/strip';
 
 // How far a clef after a rest, or signatures before it, move it from its bar's centre, in staff spaces.
 const MAX_CLEF_OFFSET = 3;
 const MAX_SIGNATURE_OFFSET = 6;
-
-/** A number set by hand over a long bar is off centre by up to this share of the bar's half length. */
-const MAX_MISALIGNMENT_SHARE = 0.15;
 
 /** A less probable reading is taken as no number at all. */
 const MIN_PROBABILITY = 0.02;
@@ -32,8 +20,9 @@ const MIN_PROBABILITY = 0.02;
 /** The measures that a breve rest and a longa rest stand for. */
 const SINGLE_BLOCK_COUNTS = [2, 4];
 
-/** The upper edge of a five-line staff's top line, from the middle line. */
-const STAFF_TOP = -2.2;
+/** Without a number, a shorter share of the bar is a tie or a row of ordinary rests. */
+const MIN_UNNUMBERED_LENGTH_SHARE = 0.4;
+const MIN_SHORT_BAR_PROBABILITY = 0.1;
 
 /** The number of measures that a printed bar stands for. */
 export interface MeasureCount {
@@ -52,75 +41,49 @@ interface NumberedRest {
 
 const SINGLE_MEASURE: MeasureCount = { value: 1, isDoubtful: false, alternatives: [] };
 
-function readRestNumber(page: Bitmap, { staff }: Strip, rest: RestSymbol, upperStrip?: Strip): NumberGuess[] {
-  const centre = getStaffOffset(getCentre(rest));
-  const bottom = staff.lineCount > 1 ? Math.min(STAFF_TOP, rest.top) : rest.top;
-  // Two staves can share one number, halfway between them.
-  const staffDistance = upperStrip ? (getCentreY(staff) - getCentreY(upperStrip.staff)) / staff.space : 0;
-  const maxElevation = Math.max(MAX_NUMBER_ELEVATION, staffDistance / 2 + STAFF_TOP);
-  // A number that stands on the bar is between its serifs, which must not be read with it.
-  const innerRadius = (getLength(rest) / 2 - BARLINE_CLEARANCE) / SPACE;
-  const radius = Math.min(
-    NUMBER_REGION_RADIUS,
-    staff.lineCount === 1 && rest.impliedCount === null ? innerRadius : Infinity,
-  );
-  const region = {
-    left: centre - radius,
-    right: centre + radius,
-    top: bottom - maxElevation - NUMBER_HEIGHT,
-    bottom,
-  };
-  const maxMisalignment = Math.max(MAX_NUMBER_MISALIGNMENT, MAX_MISALIGNMENT_SHARE * innerRadius);
-  const isExpected = (bounds: Box) =>
-    Math.abs((bounds.left + bounds.right) / 2 - centre) <= maxMisalignment &&
-    bottom - bounds.bottom <= maxElevation &&
-    getHeight(bounds) >= MIN_NUMBER_HEIGHT;
-  return readNumber(page, staff, region, isExpected);
-}
-
-/** Reads the number under a rest, where old editions put it if a tempo or a fermata stands above. */
-function readNumberBelow(page: Bitmap, { staff }: Strip, rest: RestSymbol): NumberGuess[] {
-  const centre = getStaffOffset(getCentre(rest));
-  const region = {
-    left: centre - NUMBER_REGION_RADIUS,
-    right: centre + NUMBER_REGION_RADIUS,
-    ...NUMBER_BELOW_ROWS,
-  };
-  const isExpected = (bounds: Box) =>
-    Math.abs((bounds.left + bounds.right) / 2 - centre) <= MAX_NUMBER_MISALIGNMENT &&
-    bounds.bottom < region.bottom - 0.1 &&
-    getHeight(bounds) >= MIN_NUMBER_HEIGHT;
-  return readNumber(page, staff, region, isExpected);
-}
-
 /** A quarter rest can pass for a longa and a beam for a bar, so a symbol needs a number that agrees with it. */
-function isConfirmed({ rest: { impliedCount, hasInkAbove, shift }, guesses }: NumberedRest): boolean {
-  if (impliedCount === null)
-    return getTopProbability(guesses) >= (shift === 0 ? MIN_PROBABILITY : CERTAIN_PROBABILITY);
-  const minProbability = hasInkAbove ? CERTAIN_PROBABILITY : 0;
-  return guesses.some(({ value, probability }) => value === impliedCount && probability >= minProbability);
+function isConfirmed({ rest: { impliedCount, shift }, guesses, isAlone }: NumberedRest): boolean {
+  return impliedCount === null
+    ? getTopProbability(guesses) >= (shift === 0 ? MIN_PROBABILITY : CERTAIN_PROBABILITY)
+    : guesses.some(
+        ({ value, probability }) => value === impliedCount && (isAlone || probability >= MIN_PROBABILITY),
+      );
+}
+
+/** A note can pass for one block, but hardly for a row. A clef can hide all of a row but its first and largest block. */
+function isBlockRow(impliedCount: number, [guess]: NumberGuess[]): boolean {
+  if (!SINGLE_BLOCK_COUNTS.includes(impliedCount)) return true;
+  if (!guess || guess.probability < CERTAIN_PROBABILITY) return false;
+  return guess.value > impliedCount && guess.value < 2 * impliedCount;
+}
+
+function isShortUnnumberedBar({ rest, guesses }: NumberedRest, columns: Run): boolean {
+  return (
+    rest.impliedCount === null &&
+    getLength(rest) < MIN_UNNUMBERED_LENGTH_SHARE * getLength(columns) &&
+    getTopProbability(guesses) < MIN_SHORT_BAR_PROBABILITY
+  );
 }
 
 /** Returns the rest in one staff of a bar: a standard symbol with its number, or else any glyph that can only be a rest. */
 function findBarRest(page: Bitmap, strip: Strip, bar: Run, upperStrip?: Strip): NumberedRest | undefined {
   const columns = getBarColumns(strip, bar);
+  const innerColumns = findInnerColumns(strip, columns);
   const addNumber = (rest?: RestSymbol) =>
-    rest && { rest, guesses: readRestNumber(page, strip, rest, upperStrip) };
-  const firstRest = addNumber(findRestSymbol(strip, columns));
-  if (firstRest && isConfirmed(firstRest)) return firstRest;
-  // The back of a common-time sign can pass for a longa.
-  const start = firstRest ? skipSignatures(strip, columns) : columns.start;
-  const standardRest =
-    start > columns.start ? addNumber(findRestSymbol(strip, { ...columns, start })) : firstRest;
+    rest && { rest, guesses: readNumberAbove(page, strip, rest, upperStrip) };
+  const standardRest = addNumber(findRestSymbol(strip, columns));
   if (standardRest && isConfirmed(standardRest)) return standardRest;
+  // The back of a common-time sign can pass for a longa.
+  const innerRest = standardRest && innerColumns && addNumber(findRestSymbol(strip, innerColumns));
+  if (innerRest && isConfirmed(innerRest)) return innerRest;
 
-  const glyph = findRestGlyph(strip, columns);
-  if (!standardRest?.rest.impliedCount || standardRest.rest.shift !== 0) return addNumber(glyph);
-  // Heavy printing gives a whole rest the height of a breve, which is narrower.
-  const isWideBreve = standardRest.rest.impliedCount === 2 && getLength(standardRest.rest) >= SPACE;
-  if (glyph?.impliedCount) return isWideBreve ? addNumber(glyph) : { ...standardRest, isAlone: true };
-  // A note can pass for one block, but hardly for a row of them.
-  return SINGLE_BLOCK_COUNTS.includes(standardRest.rest.impliedCount) ? addNumber(glyph) : standardRest;
+  const soleGlyph = findRestGlyph(strip, columns);
+  if (standardRest?.rest.impliedCount && standardRest.rest.shift === 0) {
+    if (soleGlyph?.impliedCount) return { ...standardRest, isAlone: true };
+    if (isBlockRow(standardRest.rest.impliedCount, standardRest.guesses)) return standardRest;
+  }
+  const glyphRest = addNumber(soleGlyph ?? (innerColumns && findRestGlyph(strip, innerColumns)));
+  return glyphRest && !isShortUnnumberedBar(glyphRest, columns) ? glyphRest : undefined;
 }
 
 function countRestMeasures(numbered: NumberedRest): MeasureCount {

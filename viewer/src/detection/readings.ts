@@ -1,6 +1,6 @@
 import { getItem, getMedian, LIMITS, sum, type BarReading } from '@tactus/core';
 
-import type { BarBoundaries } from './bars';
+import { isAccepted, type BarBoundaries } from './bars';
 import type { MeasureCount } from './multiBarRests';
 import { getLength, type Run } from './series';
 import { ACCEPTED_CONFIDENCE, type Barline } from './symbols/barlines';
@@ -61,7 +61,7 @@ export function listReadings(
 ): SystemReadings | null {
   const createBars = (toggled?: Barline): Bar[] =>
     candidates
-      .filter((barline) => barline.confidence >= ACCEPTED_CONFIDENCE !== (barline === toggled))
+      .filter((barline) => (barline === toggled ? !isAccepted(barline) : isAccepted(barline)))
       .slice(0, LIMITS.barsPerLine)
       .map((closing, index, barlines) => {
         const previous = barlines[index - 1] ?? opening;

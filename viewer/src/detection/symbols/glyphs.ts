@@ -30,9 +30,7 @@ export function findGlyphs({ symbols }: Strip, columns: Run, maxGap = 1): Glyph[
 }
 
 function hasSolidInk({ symbols }: Strip, columns: Run, rows: Run): boolean {
-  for (let x = columns.start; x < columns.end; x++) {
-    for (let y = rows.start; y < rows.end; y++) if (getInk(symbols, x, y) >= SOLID_INK) return true;
-  }
+  for (let y = rows.start; y < rows.end; y++) if (hasInkInRow(symbols, columns, y, SOLID_INK)) return true;
   return false;
 }
 

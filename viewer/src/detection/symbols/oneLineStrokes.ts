@@ -11,6 +11,9 @@ const MAX_ASYMMETRY = 0.3;
 const MAX_THIN_WIDTH = 0.33;
 const MAX_PAIR_DISTANCE = 1.1;
 
+/** The strip columns between a repeat sign's dots and its inner or outer stroke. */
+const DOT_GAPS = [0, SPACE / 2];
+
 /** Relative to the median stroke of the staff. */
 const MIN_HEIGHT_SHARE = 0.8;
 
@@ -57,8 +60,11 @@ export function selectOneLineBarlines(strip: Strip, candidates: Run[]): Run[] {
   );
   const thinStrokes = strokes.filter((columns) => measureInkWidth(strip, columns) <= MAX_THIN_WIDTH * SPACE);
   const hasDots = ({ start, end }: Run) =>
-    hasRepeatSign([strip], getPageX(strip, start - SPACE / 2), -1) ||
-    hasRepeatSign([strip], getPageX(strip, end + SPACE / 2), 1);
+    DOT_GAPS.some(
+      (gap) =>
+        hasRepeatSign([strip], getPageX(strip, start - gap), -1) ||
+        hasRepeatSign([strip], getPageX(strip, end + gap), 1),
+    );
   return strokes.filter(
     (columns) =>
       hasDots(columns) ||

@@ -13,8 +13,6 @@ export interface RestSymbol extends Run {
   top: number;
   /** How far the symbol is moved down from its usual position, in staff spaces. */
   shift: number;
-  /** True for a church-style rest with ink directly above it, which could also be part of a note. */
-  hasInkAbove?: boolean;
 }
 
 const MIN_SOLID_DENSITY = 0.72;
@@ -24,10 +22,7 @@ const MAX_TILT = 0.55;
 const MIN_HORIZONTAL_BAR_LENGTH = 1.9;
 const MIN_BLOCK_WIDTH = 0.25;
 const MAX_BLOCK_WIDTH = 1.4;
-const MIN_NOTEHEAD_WIDTH = 1;
-
-/** How much of a long bar's end a change of clef can overlap, in staff spaces. */
-const MAX_CLEF_WIDTH = 2.5;
+const MAX_WHOLE_NOTE_WIDTH = 2.1;
 
 /** Engravers move the rests of an upper or a lower voice by whole staff spaces. */
 const VOICE_SHIFTS = [-2, -1, 1, 2];
@@ -66,9 +61,7 @@ function findHorizontalBar(strip: Strip, columns: Run, shift: number): Run | und
   const getLift = (start: number) =>
     getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift - 0.5, shift - 0.25)) -
     getSymbolDensity(strip, { start, end: start + SPACE / 2 }, getRows(shift + 0.25, shift + 0.5));
-  const canOverlapClef = strip.staff.lineCount > 1 && getLength(bar) > 2 * MAX_CLEF_WIDTH * SPACE;
-  const clefWidth = canOverlapClef ? MAX_CLEF_WIDTH * SPACE : 0;
-  if (Math.abs(getLift(bar.start) - getLift(bar.end - clefWidth - SPACE / 2)) > MAX_TILT) return undefined;
+  if (Math.abs(getLift(bar.start) - getLift(bar.end - SPACE / 2)) > MAX_TILT) return undefined;
   const isClearBelow = (x: number) =>
     getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(shift + 0.75, shift + 1.8)) < 0.15;
   return getShare(bar, isClearBelow) > 0.6 &&
@@ -108,12 +101,7 @@ function findChurchRest(strip: Strip, columns: Run, shift: number): RestSymbol |
   // On a one-line staff the rest's number stands directly above it.
   const isClearAbove = (run: Run) =>
     strip.staff.lineCount === 1 || areRowsClear(strip, run, getRows(shift - 1.4, shift - 1.3));
-  // Detached ink above a bar's only block can be noise or the rest's own number.
-  const isOnlyBlock = (run: Run) =>
-    solidRuns.length === 1 &&
-    getLength(run) < MIN_NOTEHEAD_WIDTH * SPACE &&
-    !isSolid(strip, Math.floor(getCentre(run)), shift - 1.4, shift - 1.15);
-  const allBlocks = solidRuns.filter((run) => (isOnlyBlock(run) || isClearAbove(run)) && isClearBelow(run));
+  const allBlocks = solidRuns.filter((run) => isClearAbove(run) && isClearBelow(run));
   const allValues = allBlocks.map((block) => getBlockValue(strip, block, shift));
   // Parts of a signature before the rest can resemble blocks, so the row is matched from its end.
   const firstIndex = allValues.join('').search(/4*2?1?$/);
@@ -122,16 +110,10 @@ function findChurchRest(strip: Strip, columns: Run, shift: number): RestSymbol |
   const first = blocks[0];
   const last = blocks.at(-1);
   if (!first || !last || sum(values) < 2 || getLength(first) > MAX_BLOCK_WIDTH * SPACE) return undefined;
-
-  const hasInkAbove = !isClearAbove(first);
-  return {
-    start: first.start,
-    end: last.end,
-    impliedCount: sum(values),
-    top: shift - 1.1,
-    shift,
-    hasInkAbove,
-  };
+  // The two sides of a whole note resemble two breves.
+  const previous = allBlocks[firstIndex - 1];
+  if (previous && first.end - previous.start < MAX_WHOLE_NOTE_WIDTH * SPACE) return undefined;
+  return { start: first.start, end: last.end, impliedCount: sum(values), top: shift - 1.1, shift };
 }
 
 function findRestAtShift(strip: Strip, columns: Run, shift: number): RestSymbol | undefined {

@@ -1,5 +1,5 @@
 import { FAINT_INK, hasInkInRow } from '../image/bitmap';
-import { findBest, findRuns, getLength, getShare, type Run } from '../series';
+import { findBest, findRuns, getCentre, getLength, getShare, type Run } from '../series';
 import { findGlyphs, type Glyph } from './glyphs';
 import { getRow, getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 
@@ -22,6 +22,8 @@ const MIN_NUMBERS_HEIGHT = 3.6;
 
 /** Stacked numbers are denser than a flagged note of the same size. */
 const MIN_NUMBERS_DENSITY = 0.27;
+
+const MIN_ARM_DENSITY = 0.04;
 
 /** Removing the staff lines leaves gaps this wide in a flat or a C. */
 const MAX_GLYPH_GAP_PX = 5;
@@ -57,11 +59,13 @@ function isAccidental(strip: Strip, upright: Run): boolean {
   );
 }
 
-/** Counts the solid blocks across the two middle spaces. A C has one, its back; a church-style rest can have more. */
-function countLongas(strip: Strip, glyph: Glyph): number {
+/** Tells a row of rests from a C, whose only solid block is its back and whose lower arm reaches its right side. */
+function isChurchRest(strip: Strip, glyph: Glyph): boolean {
   const isSolid = (x: number) =>
     getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(-0.75, 0.75)) > 0.85;
-  return findRuns(glyph, isSolid).filter((block) => getLength(block) >= MIN_LONGA_WIDTH * SPACE).length;
+  const longas = findRuns(glyph, isSolid).filter((block) => getLength(block) >= MIN_LONGA_WIDTH * SPACE);
+  const armDensity = getSymbolDensity(strip, { ...glyph, start: getCentre(glyph) }, getRows(0.25, 0.75));
+  return longas.length > 1 || (longas.length === 1 && armDensity < MIN_ARM_DENSITY);
 }
 
 /** Tells whether the glyph is two stacked numbers or a C: centred on the staff, and wide in every space. */
@@ -77,7 +81,7 @@ function isTimeSignature(strip: Strip, glyph: Glyph): boolean {
       (x) => getSymbolDensity(strip, { start: x, end: x + 1 }, getRows(offset, offset + 1)) > 0.1,
     );
   if (isStacked && getSymbolDensity(strip, glyph, getRows(-2, 2)) < MIN_NUMBERS_DENSITY) return false;
-  if (!isStacked && countLongas(strip, glyph) > 1) return false;
+  if (!isStacked && isChurchRest(strip, glyph)) return false;
   const isCentred = isStacked || Math.abs(glyph.top + glyph.bottom) < 0.6;
   return isCentred && (isStacked ? [-2, -1, 0, 1] : [-1, 0]).every((offset) => getInkWidth(offset) >= 0.55);
 }
