@@ -21,6 +21,9 @@ interface Span {
 /** How many consecutive printed numbers may be discarded as misread. */
 const MAX_MISREAD_ANCHORS = 3;
 
+/** False barlines do not triple a count, so a number that advances by a smaller share of the bars is no continuation. */
+const MIN_NUMBERED_BAR_SHARE = 1 / 3;
+
 /** Tells whether `anchor` has only the first or last digits of the number that `reference` implies for its line. */
 function isTruncated(checks: readonly LineCheck[], anchor: Anchor, reference: Anchor): boolean {
   const countBefore = ({ lineIndex }: Anchor) => sumMeasures(checks.slice(0, lineIndex));
@@ -51,12 +54,13 @@ function listAnchors(checks: readonly LineCheck[]): Anchor[] {
 
 function createSpan(allChecks: readonly LineCheck[], start: Anchor, end: Anchor): Span {
   const checks = allChecks.slice(start.lineIndex, end.lineIndex);
+  const barCount = sum(checks.map(({ reading }) => reading.measuresPerBar.length));
   return {
     checks,
     difference: end.measureNumber - start.measureNumber - sumMeasures(checks),
     allowedExcess: sum(checks.map(({ line }) => line.upbeatCount)) + (start.lineIndex === 0 ? 1 : 0),
     isRestart:
-      end.measureNumber <= start.measureNumber ||
+      end.measureNumber - start.measureNumber < Math.max(1, MIN_NUMBERED_BAR_SHARE * barCount) ||
       checks.some((_, index) => index > 0 && sumMeasures(checks.slice(index)) === end.measureNumber - 1),
   };
 }

@@ -56,6 +56,10 @@ describe('printed measure numbers', () => {
     expect(listDoubtfulIndexes([null, 5, 10, 14].map((number) => createLine(number)))).toEqual([1]);
   });
 
+  test('add no doubt where a number is far too low for the bars before it', () => {
+    expect(listDoubtfulIndexes([null, null, null, null, 4].map((number) => createLine(number)))).toEqual([]);
+  });
+
   test('add doubt to two lines whose errors cancel out', () => {
     expect(listDoubtfulIndexes([null, 5, 10, 14, 17].map((number) => createLine(number)))).toEqual([1, 3]);
   });
