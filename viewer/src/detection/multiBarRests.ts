@@ -68,16 +68,17 @@ function isShortUnnumberedBar({ rest, guesses }: NumberedRest, columns: Run): bo
 /** Returns the rest in one staff of a bar: a standard symbol with its number, or else any glyph that can only be a rest. */
 function findBarRest(page: Bitmap, strip: Strip, bar: Run, upperStrip?: Strip): NumberedRest | undefined {
   const columns = getBarColumns(strip, bar);
-  const innerColumns = findInnerColumns(strip, columns);
   const addNumber = (rest?: RestSymbol) =>
     rest && { rest, guesses: readNumberAbove(page, strip, rest, upperStrip) };
   const standardRest = addNumber(findRestSymbol(strip, columns));
   if (standardRest && isConfirmed(standardRest)) return standardRest;
+
+  const soleGlyph = findRestGlyph(strip, columns);
+  const innerColumns = soleGlyph ? undefined : findInnerColumns(strip, columns);
   // The back of a common-time sign can pass for a longa.
   const innerRest = standardRest && innerColumns && addNumber(findRestSymbol(strip, innerColumns));
   if (innerRest && isConfirmed(innerRest)) return innerRest;
 
-  const soleGlyph = findRestGlyph(strip, columns);
   if (standardRest?.rest.impliedCount && standardRest.rest.shift === 0) {
     if (soleGlyph?.impliedCount) return { ...standardRest, isAlone: true };
     if (isBlockRow(standardRest.rest.impliedCount, standardRest.guesses)) return standardRest;

@@ -5,6 +5,7 @@ import { getRows, getSymbolDensity, SPACE, type Strip } from './strip';
 // Factors on the classifier's odds. They decide only where it is unsure, as on unfamiliar editions.
 const OVERSHOOT_FACTOR = 0.01;
 const INCOMPLETE_FACTOR = 0.1;
+const NOTEHEAD_FACTOR = 0.1;
 const EXACT_FACTOR = 4;
 const MERGED_BARLINE_FACTOR = 10_000;
 
@@ -13,6 +14,9 @@ const MIN_COVERAGE = 0.92;
 const MIN_MERGED_WIDTH = 0.85 * SPACE;
 const MAX_MERGED_WIDTH = 1.8 * SPACE;
 const MIN_MERGED_DENSITY = 0.75;
+
+const NOTEHEAD_WIDTH = 1.25 * SPACE;
+const MIN_NOTEHEAD_CONTRAST = 0.08;
 
 /** Ink in all of these rows, in staff spaces from the middle line, continues a stroke beyond the staff. */
 const OVERSHOOT_ROWS = { above: getRows(-2.9, -2.2), below: getRows(2.2, 2.9) };
@@ -37,6 +41,18 @@ export function getShapeFactor(strip: Strip, columns: Run, outerSides: StaffSide
   if (outerSides.some((side) => isCovered(OVERSHOOT_ROWS[side]))) return isComplete ? OVERSHOOT_FACTOR : 0;
   if (isMergedBarline(strip, columns)) return MERGED_BARLINE_FACTOR;
   return isComplete ? EXACT_FACTOR : INCOMPLETE_FACTOR;
+}
+
+/** Returns the factor for ink on one side of a stroke's end, where a stem has its head: lower left or upper right. */
+export function getNoteheadFactor(strip: Strip, { start, end }: Run): number {
+  const measureRightExcess = (rows: Run) =>
+    getSymbolDensity(strip, { start: end + 1, end: end + NOTEHEAD_WIDTH }, rows) -
+    getSymbolDensity(strip, { start: start - NOTEHEAD_WIDTH, end: start - 1 }, rows);
+  const contrast = Math.max(measureRightExcess(getRows(-2.4, -1.1)), -measureRightExcess(getRows(1.1, 2.4)));
+  // The other stroke of a double barline has ink beside the middle too.
+  return contrast - Math.abs(measureRightExcess(getRows(-0.6, 0.6))) >= MIN_NOTEHEAD_CONTRAST
+    ? NOTEHEAD_FACTOR
+    : 1;
 }
 
 export function multiplyOdds(probability: number, factor: number): number {

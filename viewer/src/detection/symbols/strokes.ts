@@ -8,7 +8,7 @@ import { getCentre, getLength, type Run } from '../series';
 import { selectOneLineBarlines } from './oneLineStrokes';
 import { getPageX, SPACE, type Strip } from './strip';
 import { findStrokeCandidates } from './strokeCandidates';
-import { getShapeFactor, multiplyOdds, type StaffSide } from './strokeShape';
+import { getNoteheadFactor, getShapeFactor, multiplyOdds, type StaffSide } from './strokeShape';
 import { measureMinThickness } from './strokeThickness';
 
 /** A candidate with less confidence is not even an alternative. */
@@ -65,7 +65,10 @@ function rateStroke(strip: Strip, candidate: Candidate, outerSides: StaffSide[])
   const shapeFactor = getShapeFactor(strip, candidate.columns, outerSides);
   if (shapeFactor === 0) return 0;
   candidate.probability ??= classifyStroke(strip, candidate.columns);
-  return multiplyOdds(candidate.probability, shapeFactor);
+  const confidence = multiplyOdds(candidate.probability, shapeFactor);
+  return confidence < MIN_CONFIDENCE
+    ? confidence
+    : multiplyOdds(confidence, getNoteheadFactor(strip, candidate.columns));
 }
 
 /** Rates the candidates of one staff, lowering the odds of those much thinner than its certain barlines. */
