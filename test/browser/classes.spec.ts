@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { addStudent, createClass } from '../support/classes';
+import { addStudent, createClass, createEnsemble } from '../support/classes';
 import { getButton, getField, submitDialog } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createUser } from '../support/users';
@@ -136,4 +136,14 @@ test('deleting a class requires its name', async ({ openApp }) => {
   await submitDialog(page, 'Delete class');
 
   await expect(page.getByText('No classes yet')).toBeVisible();
+});
+
+test("Back opens the class after one of the class's screens was loaded by its URL", async ({ openApp }) => {
+  const { instructor, classId, pieceId } = await createEnsemble();
+  const page = await openApp(instructor, `/classes/${classId}/pieces/${pieceId}/roadmap`);
+  await page.getByText('Played order').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page).toHaveURL(`/classes/${classId}?pieceId=${pieceId}`);
 });

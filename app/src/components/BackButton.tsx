@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import type { ColorName } from '../theme';
 import { IconButton } from './IconButton';
 
 export function BackButton({ color }: { color?: ColorName }) {
-  const navigation = useNavigation();
-  return <IconButton label="Back" icon={ChevronLeft} color={color} onPress={navigation.goBack} />;
+  const closeScreen = useCloseScreen();
+  return <IconButton label="Back" icon={ChevronLeft} color={color} onPress={closeScreen} />;
 }

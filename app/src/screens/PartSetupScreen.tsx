@@ -9,6 +9,7 @@ import { listPieceSheets, type ClassMusic } from '../data/classMusic';
 import type { PieceSheets } from '../data/layouts';
 import type { Sheet } from '../data/sheets';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useSavedSheet } from '../offline/savedSheets';
 import type { SavedSheet } from '../offline/tables';
 import { SheetEditor } from '../setup/editor/SheetEditor';
@@ -27,6 +28,7 @@ interface SheetSetupProps {
 /** Opens the editor once the device has the sheet's current layout. A newer layout never replaces edits. */
 function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
   const navigation = useNavigation<ScreenProps<'PartSetup'>['navigation']>();
+  const closeScreen = useCloseScreen();
   const { savedSheet, query } = useSavedSheet(sheet, pieceSheets.piece);
   const { reviews } = usePendingSheets(isReview ? pieceSheets.sheets : []);
   const nextSheet = findNextReview(reviews, pieceSheets.sheets, sheet.id)?.sheet;
@@ -59,7 +61,7 @@ function SheetSetup({ sheet, pieceSheets, isReview }: SheetSetupProps) {
       savedSheet={openedSheet}
       pieceSheets={pieceSheets}
       saveLabel={nextSheet ? 'Save and next' : 'Save'}
-      onSaved={() => (nextSheet ? navigation.setParams({ sheetId: nextSheet.id }) : navigation.goBack())}
+      onSaved={() => (nextSheet ? navigation.setParams({ sheetId: nextSheet.id }) : closeScreen())}
       onOutdated={reopenEditor}
     />
   );

@@ -2,19 +2,13 @@ import { PickInstrumentForm } from '../classes/PickInstrumentForm';
 import { ClassGate } from '../components/ClassGate';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 
 const TITLE = 'Pick Instrument';
 
-export function PickInstrumentScreen({ navigation, route }: ScreenProps<'PickInstrument'>) {
+export function PickInstrumentScreen({ route }: ScreenProps<'PickInstrument'>) {
   const { classId, pieceId } = route.params;
-
-  /** Returns to the class's previous screen. After a join or a link there is none, so it opens Class Detail. */
-  function closePicker(): void {
-    if (!navigation.isFocused()) return;
-    const previousParams = navigation.getState().routes.at(-2)?.params ?? {};
-    if ('classId' in previousParams && previousParams.classId === classId) navigation.goBack();
-    else navigation.replace('ClassDetail', { classId });
-  }
+  const closeScreen = useCloseScreen();
 
   return (
     <ClassGate classId={classId} title={TITLE}>
@@ -23,7 +17,7 @@ export function PickInstrumentScreen({ navigation, route }: ScreenProps<'PickIns
           <PickInstrumentForm
             music={music}
             piece={music.pieces.find(({ id }) => id === pieceId)}
-            onDone={closePicker}
+            onDone={closeScreen}
           />
         </Screen>
       )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getItem, sum } from '@tactus/core';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { Button } from '../components/Button';
 import { formatCount } from '../components/format';
 import { Notice } from '../components/Notice';
 import { ProgressBar } from '../components/ProgressBar';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { findFormError } from './formValidation';
 import type { NamedSheet } from './outputs';
 import type { UploadItem } from './uploadQueue';
@@ -23,7 +23,7 @@ function formatItems(items: UploadItem[]): string {
 }
 
 export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [isValidated, setIsValidated] = useState(false);
   const listItems = (...statuses: UploadItem['status'][]) =>
     items.filter((item) => statuses.includes(item.status));
@@ -52,7 +52,7 @@ export function UploadFooter({ items, pieceSheets, onUpload }: UploadFooterProps
     return (
       <>
         {refusalNotice}
-        <Button label="Done" variant="secondary" onPress={navigation.goBack} />
+        <Button label="Done" variant="secondary" onPress={closeScreen} />
       </>
     );
   }
