@@ -116,3 +116,10 @@ test("opening the class saves the student's part, which the Practice tab lists a
   await expect(page.getByText('Nothing is on this device yet.')).toBeVisible();
   await expect.poll(() => countStoredFiles(page)).toBe(0);
 });
+
+test('Play shares a row with the fields on a 360 px screen', async ({ openApp }) => {
+  const page = await openPractice(openApp, ensemble, { viewport: { width: 360, height: 640 } });
+  const playBox = await getButton(page, 'Play').boundingBox();
+  const tempoBox = await getField(page, 'Tempo').boundingBox();
+  expect(playBox.y).toBeLessThan(tempoBox.y + tempoBox.height);
+});

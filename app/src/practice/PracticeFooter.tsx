@@ -48,10 +48,11 @@ export function PracticeFooter({ controls, ...readoutProps }: PracticeFooterProp
 const useStyles = createStyles((palette) => ({
   footer: { columnGap: 24, rowGap: 4 },
   readout: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  controls: { flexGrow: 1, flexShrink: 1, flexBasis: 344, alignItems: 'flex-end' },
+  // The gap lets both fields and Play share one row on a 360 px screen.
+  controls: { flexGrow: 1, flexShrink: 1, flexBasis: 344, alignItems: 'flex-end', columnGap: 4 },
   play: {
     flexGrow: 1,
-    width: SIZE.field,
+    width: SIZE.target,
     height: SIZE.field,
     alignItems: 'center',
     justifyContent: 'center',
