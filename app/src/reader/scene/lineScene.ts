@@ -101,6 +101,10 @@ export function buildLineScene(table: BarTable, aspectRatios: number[], viewport
     const pageWidth = chooseEnlargedWidth(line, aspectRatio, bounds);
     return { line, aspectRatio, pageWidth, slices: cutLine(line, bounds.width / pageWidth) };
   });
+  const sliceWidths = cutLines.flatMap(({ pageWidth, slices }) =>
+    slices.map(({ left, right }) => (right - left) * pageWidth),
+  );
+  const columnLeft = Math.max(SIDE_PADDING_PX, (viewport.width - Math.max(0, ...sliceWidths)) / 2);
   for (const [lineIndex, { line, aspectRatio, pageWidth, slices }] of cutLines.entries()) {
     // Whole lines join up as on the page, so wider margins would show the ink between them twice.
     const isAmongWholeLines = cutLines
@@ -111,7 +115,7 @@ export function buildLineScene(table: BarTable, aspectRatios: number[], viewport
       const crop = getLineCrop(shownLine, left, right);
       const pageSize = getPageSize(Math.min(pageWidth, bounds.width / (right - left)), aspectRatio);
       const tile = createTile(line.pageIndex, 0, crop, pageSize, {
-        x: SIDE_PADDING_PX,
+        x: columnLeft,
         y: scene.contentHeight,
       });
       const tileIndex = scene.tiles.length;

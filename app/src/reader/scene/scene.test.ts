@@ -89,6 +89,12 @@ test('line view scales a bar that is too wide until it fits', () => {
   expect(Math.max(...tiles.map(({ frame }) => frame.x + frame.width))).toBeLessThanOrEqual(390);
 });
 
+test('line view centres slices that are narrower than the screen', () => {
+  const { tiles } = buildLineScene(...createSheet(1, 10), { width: 700, height: 1020 });
+  const rightMargin = 700 - Math.max(...tiles.map(({ frame }) => frame.x + frame.width));
+  expect(tiles[0].frame.x).toBeCloseTo(rightMargin);
+});
+
 test('a slice of line view shows an ending bracket that is nearer to the staff above', () => {
   const [table, aspectRatios] = createSheet(1, 10);
   const [upperLine, line] = table.lines;
