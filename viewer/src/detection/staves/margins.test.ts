@@ -41,3 +41,9 @@ test('does not move a staff whose C clef is on another line', () => {
   for (const offset of [0, 1, 2, 3, 4]) page.fillRectangle(24, LAST_STAFF_Y + offset, 32, 0.12);
   expect(measureAddedStaves(page)).toEqual([[STAFF_LEFT, 40, LAST_STAFF_Y + 2]]);
 });
+
+test('moves a track that took in two ledger lines back to its clef', () => {
+  const page = createPage().fillRectangle(40, LAST_STAFF_Y, 0.16, 4.1);
+  for (const offset of [-4, -3, -2, -1, 0]) page.fillRectangle(24, LAST_STAFF_Y + offset, 32, 0.12);
+  expect(measureAddedStaves(page)).toEqual([[STAFF_LEFT, 40, LAST_STAFF_Y]]);
+});

@@ -14,7 +14,7 @@ import { getPathY, getStaffLength, MIN_STAFF_DISTANCE, type Staff } from './staf
 // In staff spaces.
 const MAX_END_ERROR = 1.5;
 const MAX_PATH_ERROR = 0.5;
-const MAX_WORN_PATH_ERROR = 3.5;
+const MAX_CLEF_DISTANCE = 3.5;
 const MIN_STAFF_LENGTH = 8;
 
 const MIN_MARGIN_STAFF_COUNT = 3;
@@ -42,10 +42,11 @@ function startsAtClef(staff: Staff, clef: Point): boolean {
   );
 }
 
-/** A clef can be off the path of a worn staff or a fragment. Off five clear lines, it is a C clef on another line. */
-function isClefOf(staff: Staff, clef: Point): boolean {
-  const isTrackedAtClef = staff.isClear && staff.left - clef.x < MAX_END_ERROR * staff.space;
-  return getClefDistance(staff, clef) < (isTrackedAtClef ? MAX_PATH_ERROR : MAX_WORN_PATH_ERROR);
+/** Starts `staff` at `clef`. A match off its path can be another symbol, so it does not shorten the staff. */
+function moveStartToClef(staff: Staff, clef: Point): Staff {
+  if (startsAtClef(staff, clef)) return staff;
+  const isOnPath = getClefDistance(staff, clef) < MAX_PATH_ERROR;
+  return { ...staff, left: isOnPath ? clef.x : Math.min(staff.left, clef.x) };
 }
 
 /** Returns two staves of zero length at `clef`: one along the surviving lines, and one parallel to `neighbour`. */
@@ -98,9 +99,8 @@ export function completeStaves(page: Bitmap, profiles: RidgeProfile[], staves: S
 
   const completedStaves = staves.flatMap((staff) => {
     if (wholeStaves.includes(staff)) return staff;
-    const clef = clefs.find((candidate) => isClefOf(staff, candidate));
-    if (clef)
-      return selectStaffAtClef(clef, [startsAtClef(staff, clef) ? staff : { ...staff, left: clef.x }]);
+    const clef = clefs.find((candidate) => getClefDistance(staff, candidate) < MAX_CLEF_DISTANCE);
+    if (clef) return selectStaffAtClef(clef, [moveStartToClef(staff, clef)]);
     if (staff.isClear) return staff;
     const extended = followBarlines(page, staff, marginX);
     return extended.barlineCount >= MIN_BARLINE_COUNT ? extended.staff : [];
