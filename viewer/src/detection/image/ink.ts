@@ -38,20 +38,21 @@ function getBlockMean(image: RgbaImage, column: number, row: number, minimum: nu
   return total / sampleCount;
 }
 
-function filterNeighbours(blocks: Bitmap, select: (first: number, second: number) => number): Bitmap {
-  const { width, height } = blocks;
-  const data = blocks.data.map((value, index) => {
-    const column = index % width;
-    const row = Math.floor(index / width);
-    let selected = value;
-    for (let y = Math.max(0, row - 1); y < Math.min(height, row + 2); y++) {
-      for (let x = Math.max(0, column - 1); x < Math.min(width, column + 2); x++) {
-        selected = select(selected, getInk(blocks, x, y));
+/** Replaces each block with the maximum of its 3 by 3 neighbourhood, or with the minimum for a `sign` of -1. */
+function filterNeighbours({ width, height, data }: Bitmap, sign: 1 | -1): Bitmap {
+  const filtered = createBitmap(width, height);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      let maximum = -MAX_INK;
+      for (let y = Math.max(0, row - 1); y < Math.min(height, row + 2); y++) {
+        for (let x = Math.max(0, column - 1); x < Math.min(width, column + 2); x++) {
+          maximum = Math.max(maximum, sign * (data[y * width + x] ?? 0));
+        }
       }
+      filtered.data[row * width + column] = sign * maximum;
     }
-    return selected;
-  });
-  return { width, height, data };
+  }
+  return filtered;
 }
 
 /** Returns the paper's brightness in each block. A morphological closing fills blocks that print covers. */
@@ -63,7 +64,7 @@ function estimatePaper(image: RgbaImage): Bitmap {
       paper.data[row * paper.width + column] = getBlockMean(image, column, row, mean);
     }
   }
-  return filterNeighbours(filterNeighbours(paper, Math.max), Math.min);
+  return filterNeighbours(filterNeighbours(paper, 1), -1);
 }
 
 /** Scales faded print up to `MAX_INK`. Mutates `ink`. */

@@ -3,7 +3,7 @@ import { getItem } from '@tactus/core';
 
 import { createBitmap, getInk, MAX_INK, type Bitmap } from '../image/bitmap';
 import type { Point } from '../image/transforms';
-import { findBest, groupAdjacent, hasShare } from '../series';
+import { findBest, groupAdjacent } from '../series';
 import { findPeaks } from './profiles';
 import { getPathY, sampleStaffRegion, type Staff } from './staff';
 
@@ -24,7 +24,7 @@ const MIN_CORRELATION = 0.7;
 
 // A position is correlated only if most of the template's darkest cells have ink there.
 const PROBE_COUNT = 10;
-const MIN_PROBE_SHARE = 0.8;
+const MAX_BLANK_PROBE_COUNT = 2;
 const MIN_PROBE_INK_SHARE = 1 / 3;
 
 /** Averages the left margin of `staff`, over the page's height, into cells. Thin horizontal lines are left out. */
@@ -70,18 +70,21 @@ function correlateWindows(cells: Bitmap, first: Point, second: Point): number {
 }
 
 /** Returns a fast test that rejects most windows which differ from the one at `template`. */
-function createPrefilter(cells: Bitmap, template: Point): (corner: Point) => boolean {
+function createPrefilter(cells: Bitmap, template: Point): (left: number, top: number) => boolean {
   const probes = Array.from({ length: CLEF_HEIGHT }, (_, y) => {
     const row = Array.from({ length: CLEF_WIDTH }, (_, x) => getInk(cells, template.x + x, template.y + y));
     const ink = Math.max(...row);
     return { x: row.indexOf(ink), y, minInk: MIN_PROBE_INK_SHARE * ink };
-  }).sort((first, second) => second.minInk - first.minInk);
-  return (corner) => {
-    const hasInk = (index: number) => {
-      const { x, y, minInk } = getItem(probes, index);
-      return getInk(cells, corner.x + x, corner.y + y) > minInk;
-    };
-    return hasShare({ start: 0, end: PROBE_COUNT }, hasInk, MIN_PROBE_SHARE);
+  })
+    .sort((first, second) => second.minInk - first.minInk)
+    .slice(0, PROBE_COUNT);
+  return (left, top) => {
+    let blankCount = 0;
+    for (const { x, y, minInk } of probes) {
+      if (getInk(cells, left + x, top + y) <= minInk) blankCount++;
+      if (blankCount > MAX_BLANK_PROBE_COUNT) return false;
+    }
+    return true;
   };
 }
 
@@ -91,9 +94,7 @@ function matchTemplate(cells: Bitmap, template: Point): Point[] {
   const rowMatches = Array.from({ length: cells.height }, (_, y) => {
     let best = { x: 0, score: 0 };
     for (let x = 0; x <= cells.width - CLEF_WIDTH; x++) {
-      const score = isCandidate({ x, y })
-        ? correlateWindows(cells, template, { x, y }) - CHANCE_CORRELATION
-        : 0;
+      const score = isCandidate(x, y) ? correlateWindows(cells, template, { x, y }) - CHANCE_CORRELATION : 0;
       if (score > best.score) best = { x, score };
     }
     return best;

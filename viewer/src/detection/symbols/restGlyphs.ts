@@ -118,7 +118,10 @@ export function findInnerColumns(strip: Strip, columns: Run): Run | undefined {
     (run) => getLength(run) >= MIN_REST_GAP_WIDTH * SPACE,
   );
   if (!gap || columns.end - gap.end > MAX_CLEF_WIDTH * SPACE) return undefined;
-  const start = skipSignatures(strip, columns);
   const end = Math.min(gap.end - CLEF_CLEARANCE * SPACE, columns.end - REPEAT_DOTS_WIDTH * SPACE);
+  // Skipping signatures is slow, and most gaps are only the blank staff after a bar's last note.
+  const isBlank = (x: number) => !hasInkInSpace(strip, x, -0.6) && !isSolid(strip, x, -0.1, 0.1);
+  if (hasShare({ start: gap.start + SPACE / 2, end: gap.end }, isBlank, 1)) return undefined;
+  const start = skipSignatures(strip, columns);
   return gap.start <= start + SPACE ? { start: Math.max(start, gap.start), end: Math.floor(end) } : undefined;
 }
