@@ -1,4 +1,4 @@
-export { startServerClock, type ClockDevice, type ServerClock } from './clock/serverClock';
+export { startServerClock, type ClockDevice } from './clock/serverClock';
 export * from './detection/consensus';
 export * from './detection/detectedPage';
 export * from './detection/partStarts';
@@ -25,7 +25,7 @@ export * from './schemas/roadmap';
 export * from './storageKeys';
 export { compilePlayback, getNextIndex, type Playback } from './timing/playback';
 export { getPosition, type Position } from './timing/position';
-export { listClicks, type Click } from './timing/schedule';
+export { listClicks } from './timing/schedule';
 export * from './timing/sessionCommands';
 export * from './timing/tempoChanges';
 export * from './timing/transport';

@@ -131,7 +131,6 @@ export const markingSchema = z.object({
   text: z.string().max(LIMITS.markingTextLength),
 });
 
-export type User = z.infer<typeof userSchema>;
 export type ClassRecord = z.infer<typeof classSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
 export type PartPick = z.infer<typeof partPickSchema>;
