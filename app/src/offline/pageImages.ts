@@ -18,8 +18,11 @@ export interface PageImageRequest {
   isInverted: boolean;
 }
 
-/** Renders wait here and not in the viewer, so that one that is no longer needed can be skipped. */
-const runRender = pLimit(1);
+/**
+ * Renders wait here and not in the viewer, so that one that is no longer needed can be skipped. A task must
+ * read its picture before it ends: the viewer's `blob:` URL is valid only until the next render.
+ */
+export const runRender = pLimit(1);
 
 /** Returns the request for a page as the reader shows it. */
 export function createReaderImageRequest(

@@ -1,17 +1,14 @@
 import type { RenderRequest } from '@tactus/viewer/protocol';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import pLimit from 'p-limit';
 
+import { runRender } from '../offline/pageImages';
 import { convertToDataUrl } from '../platform/dataUrls';
 import { createStyles, RADIUS, useIsDark } from '../theme';
 import { viewer } from '../viewer/viewerClient';
 import type { UploadItem } from './uploadQueue';
 
 const PREVIEW_WIDTH_PX = 640;
-
-/** The viewer's `blob:` URL is valid only until its next render, so previews are drawn one at a time. */
-const runRender = pLimit(1);
 
 function renderPreview(request: RenderRequest, signal: AbortSignal): Promise<string | null> {
   return runRender(async () => (signal.aborted ? null : convertToDataUrl(await viewer.renderPage(request))));
