@@ -34,6 +34,10 @@ export function getPageAspectRatio({ pages, pageSizes }: SavedSheet, pageIndex: 
   return getAspectRatio(getItem(pageSizes, pageIndex), getItem(pages, pageIndex).rotation);
 }
 
+export function listPageAspectRatios(savedSheet: SavedSheet): number[] {
+  return savedSheet.pages.map((_, pageIndex) => getPageAspectRatio(savedSheet, pageIndex));
+}
+
 async function removeFiles({ mediaStore }: Services, client: QueryClient, storageKey: string): Promise<void> {
   client.removeQueries({ queryKey: getImageQueryKey(storageKey) });
   await Promise.all([mediaStore.delete(storageKey), waitForRenders()]);

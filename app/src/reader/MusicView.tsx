@@ -3,7 +3,7 @@ import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { usePreference } from '../offline/preferences';
-import { getPageAspectRatio } from '../offline/savedSheets';
+import { listPageAspectRatios } from '../offline/savedSheets';
 import { createStyles, IsDarkContext } from '../theme';
 import { buildLineScene } from './scene/lineScene';
 import { buildPageScene } from './scene/pageScene';
@@ -25,7 +25,7 @@ function MeasuredMusicView({ isLineView, onBarPress, ...sceneProps }: MusicViewP
 
   const scene = useMemo(() => {
     if (!viewport) return undefined;
-    const aspectRatios = savedSheet.pages.map((_, pageIndex) => getPageAspectRatio(savedSheet, pageIndex));
+    const aspectRatios = listPageAspectRatios(savedSheet);
     return isLineView && table
       ? buildLineScene(table, aspectRatios, viewport)
       : buildPageScene(table ?? EMPTY_TABLE, aspectRatios, viewport);

@@ -2,7 +2,7 @@ import type { BarTable } from '@tactus/core';
 import { useMemo } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { getPageAspectRatio } from '../offline/savedSheets';
+import { listPageAspectRatios } from '../offline/savedSheets';
 import { buildLineScene } from '../reader/scene/lineScene';
 import { useViewSize } from '../reader/useViewSize';
 import { createStyles } from '../theme';
@@ -16,7 +16,7 @@ export function RoadmapMusic({ table, ...musicProps }: SignedMusicProps & { tabl
   const width = size?.width;
   const { height } = useWindowDimensions();
   const scene = useMemo(() => {
-    const aspectRatios = savedSheet.pages.map((_, pageIndex) => getPageAspectRatio(savedSheet, pageIndex));
+    const aspectRatios = listPageAspectRatios(savedSheet);
     return width === undefined ? undefined : buildLineScene(table, aspectRatios, { width, height });
   }, [height, savedSheet, table, width]);
 
